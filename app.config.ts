@@ -1,6 +1,6 @@
-import type { ExpoConfig } from 'expo/config';
+import type { ExpoConfig } from 'expo/config'
 
-const appId = process.env.APP_ID ?? 'org.example.islamickeyboard';
+const appId = process.env.APP_ID ?? 'org.example.islamickeyboard'
 
 const config: ExpoConfig = {
   name: 'Islamic Arabic Keyboard',
@@ -12,6 +12,6 @@ const config: ExpoConfig = {
   android: { package: appId },
   web: { bundler: 'metro', output: 'single' },
   plugins: [['expo-localization', { supportsRTL: true, supportedLocales: ['en', 'ar'] }]],
-};
+}
 
-export default config;
+export default config
