@@ -1,0 +1,36 @@
+import { Text, type TextProps, type TextStyle } from 'react-native'
+
+import { FONTS, type FontWeight } from '@/theme/fonts'
+import type { Palette } from '@/theme/palette'
+
+import { usePalette } from './usePalette'
+
+export interface LabelProps extends TextProps {
+  size?: number
+  weight?: FontWeight
+  color?: keyof Palette
+  /** By default Inter, or the system font for text with Arabic in it, which Inter lacks. */
+  font?: 'system' | 'dua' | 'quran'
+}
+
+const SYSTEM_WEIGHTS = { regular: '400', medium: '500', semibold: '600' } as const
+const ARABIC_SCRIPT = /[\u0600-\u06FF]/
+
+function typeface({ font, weight = 'regular', children }: LabelProps): TextStyle {
+  if (font === 'dua' || font === 'quran') return { fontFamily: FONTS[font] }
+  const isSystem = font === 'system' || (typeof children === 'string' && ARABIC_SCRIPT.test(children))
+  return isSystem ? { fontWeight: SYSTEM_WEIGHTS[weight] } : { fontFamily: FONTS.latin[weight] }
+}
+
+/** All text in the keyboard. It never scales, because an iOS extension reports a font scale of zero. */
+export function Label(props: LabelProps) {
+  const { size = 16, color = 'text', weight, font, style, ...rest } = props
+  const palette = usePalette()
+  return (
+    <Text
+      {...rest}
+      allowFontScaling={false}
+      style={[{ fontSize: size, color: palette[color] }, typeface(props), style]}
+    />
+  )
+}

@@ -1,0 +1,11 @@
+import ar from '@/i18n/locales/ar/keyboard.json'
+import en from '@/i18n/locales/en/keyboard.json'
+
+import { useText } from './useText'
+
+export type KeyboardText = typeof en
+
+/** The wording of the keys, the bar and the gear panel. */
+export function useKeyboardText(): KeyboardText {
+  return useText({ en, ar })
+}
