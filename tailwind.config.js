@@ -1,5 +1,23 @@
+const { PALETTES } = require('./src/theme/palette')
+
+const GRID = 4
+const GRID_STEPS = [0, 0.5, 1, 2, 3, 4, 5, 6, 7, 8, 10, 11, 12, 13, 14, 16, 20, 24, 28, 32]
+
 /** @type {import('tailwindcss').Config} */
 module.exports = {
-  content: ['./src/**/*.tsx'],
+  content: ['./src/{components,navigation,screens}/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
+  // No `dark:` class is used: `Surface` gives each colour its value. NativeWind's default, 'media', throws in development.
+  darkMode: 'class',
+  theme: {
+    colors: {
+      transparent: 'transparent',
+      scrim: 'rgba(0, 0, 0, 0.6)',
+      ...Object.fromEntries(Object.keys(PALETTES.light).map((name) => [name, `var(--${name})`])),
+    },
+    // In points rather than rem, so that large text gets the room instead of the margins.
+    spacing: { px: '1px', ...Object.fromEntries(GRID_STEPS.map((step) => [step, `${step * GRID}px`])) },
+    borderRadius: { none: '0', DEFAULT: '4px', lg: '8px', full: '9999px' },
+    extend: { maxWidth: { column: '640px', dialog: '440px' } },
+  },
 }

@@ -1,0 +1,86 @@
+import { type Ref, useId, useState } from 'react'
+import { TextInput, type TextInputProps, View } from 'react-native'
+
+import { useInterfaceLang } from '@/hooks/useInterfaceLang'
+import { usePalette } from '@/hooks/usePalette'
+import { DIRECTIONS, leadingLang } from '@/i18n/direction'
+
+import { Icon } from './Icon'
+import { Text } from './Text'
+import { typeFace } from './typography'
+
+interface InputProps extends TextInputProps {
+  ref?: Ref<TextInput>
+}
+
+/** A bare input that takes the direction and the typeface of what is typed in it. */
+export function Input({ className = '', ...props }: InputProps) {
+  const palette = usePalette()
+  const ui = useInterfaceLang()
+  const lang = props.value ? (leadingLang(props.value) ?? 'en') : ui.lang
+
+  return (
+    <TextInput
+      placeholderTextColor={palette.secondaryText}
+      cursorColor={palette.accent}
+      {...props}
+      {...{ dir: DIRECTIONS[lang] }}
+      className={`min-w-0 flex-1 text-[1rem] text-text web:outline-none ${className}`}
+      style={{ fontFamily: typeFace('regular', lang), writingDirection: DIRECTIONS[lang] }}
+    />
+  )
+}
+
+interface FieldProps extends InputProps {
+  label: string
+  error?: string
+  /** Under the field at its start, until there is an error. */
+  hint?: string
+  /** Under the field at its end, such as "13 / 500". */
+  counter?: string
+}
+
+export function Field({ label, error, hint, counter, onFocus, onBlur, ...input }: FieldProps) {
+  const [isFocused, setFocused] = useState(false)
+  const noteId = useId()
+  const border = error ? 'border-error' : isFocused ? 'border-accent' : 'border-outline'
+
+  return (
+    <View className='gap-2'>
+      <Text size='small' weight='semibold' tone='secondaryText'>
+        {label}
+      </Text>
+      <View className={`flex-row rounded bg-card ${border} ${error || isFocused ? 'border-2' : 'border p-px'}`}>
+        <Input
+          {...input}
+          {...{ 'aria-invalid': Boolean(error), 'aria-describedby': noteId }}
+          aria-label={label}
+          accessibilityHint={error ?? hint}
+          textAlignVertical={input.multiline ? 'top' : 'center'}
+          className={`px-3 ${input.multiline ? 'max-h-32 min-h-24 py-3' : 'min-h-12 py-2'}`}
+          onFocus={(event) => {
+            setFocused(true)
+            onFocus?.(event)
+          }}
+          onBlur={(event) => {
+            setFocused(false)
+            onBlur?.(event)
+          }}
+        />
+      </View>
+      {Boolean(error ?? hint ?? counter) && (
+        <View id={noteId} className='flex-row items-center gap-2'>
+          {error && <Icon name='circle-alert' tone='error' size={16} />}
+          <Text size='small' tone={error ? 'error' : 'secondaryText'} aria-live='polite' className='flex-1'>
+            {error ?? hint}
+          </Text>
+          {counter && (
+            <Text size='caption' tone='secondaryText'>
+              {counter}
+            </Text>
+          )}
+        </View>
+      )}
+    </View>
+  )
+}

@@ -1,0 +1,25 @@
+import { vars } from 'nativewind'
+import { type ReactNode, useMemo } from 'react'
+import { Platform, View } from 'react-native'
+
+import { useInterfaceLang } from '@/hooks/useInterfaceLang'
+import { usePalette } from '@/hooks/usePalette'
+
+/**
+ * Gives the colour classes their values and lays its children out in the interface's direction, with no restart.
+ * The app has one, and so has each dialog, since a dialog is drawn outside the app's own views.
+ */
+export function Surface({ children }: { children: ReactNode }) {
+  const palette = usePalette()
+  const { lang, direction } = useInterfaceLang()
+  const colours = useMemo(() => vars(palette), [palette])
+  const directionProps = Platform.OS === 'web' ? { lang, dir: direction } : { style: { direction } }
+
+  return (
+    <View className='flex-1' style={colours}>
+      <View className='flex-1' {...directionProps}>
+        {children}
+      </View>
+    </View>
+  )
+}

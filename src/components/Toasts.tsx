@@ -1,0 +1,56 @@
+import { AccessibilityInfo, Pressable, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message'
+
+import { Column } from './Screen'
+import { Text } from './Text'
+
+interface ToastAction {
+  label: string
+  onPress: () => void
+}
+
+const READING_MS = 3000
+const ACTING_MS = 8000
+const TAB_BAR_CLEARANCE = 72
+
+/** A passing message above the tab bar. It stays longer when it offers an action, such as Undo. */
+export function showToast(message: string, action?: ToastAction): void {
+  AccessibilityInfo.announceForAccessibility(message)
+  Toast.show({ type: 'note', text1: message, props: { action }, visibilityTime: action ? ACTING_MS : READING_MS })
+}
+
+function Note({ text1, isVisible, hide, props: { action } }: ToastConfigParams<{ action?: ToastAction }>) {
+  // The library only moves a finished toast off the screen, where its action could still be reached by keyboard.
+  if (!isVisible) return null
+  return (
+    <Column>
+      <View role='status' className='min-h-12 flex-row items-center rounded-lg border border-accent bg-banner'>
+        <Text size='small' tone='onBanner' className='flex-1 px-4 py-3'>
+          {text1}
+        </Text>
+        {action && (
+          <Pressable
+            role='button'
+            className='min-h-12 justify-center px-4 active:opacity-70'
+            onPress={() => {
+              hide()
+              action.onPress()
+            }}
+          >
+            <Text size='small' weight='semibold' tone='bannerAmber'>
+              {action.label}
+            </Text>
+          </Pressable>
+        )}
+      </View>
+    </Column>
+  )
+}
+
+const CONFIG: ToastConfig = { note: (params) => <Note {...params} /> }
+
+export function Toasts() {
+  const { bottom } = useSafeAreaInsets()
+  return <Toast config={CONFIG} position='bottom' bottomOffset={bottom + TAB_BAR_CLEARANCE} />
+}

@@ -1,0 +1,42 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+
+import { useInterfaceLang } from '@/hooks/useInterfaceLang'
+import { usePalette } from '@/hooks/usePalette'
+import { HomeScreen } from '@/screens/home/HomeScreen'
+import { ShortcutsScreen } from '@/screens/shortcuts/ShortcutsScreen'
+import { StickersScreen } from '@/screens/stickers/StickersScreen'
+import { WordsScreen } from '@/screens/words/WordsScreen'
+
+import type { TabRoutes } from './routes'
+import { SettingsStack } from './SettingsStack'
+import { TabBar } from './TabBar'
+
+const Tab = createBottomTabNavigator<TabRoutes>()
+
+export function Tabs() {
+  const { t } = useTranslation()
+  const { direction } = useInterfaceLang()
+  const { page } = usePalette()
+
+  return (
+    <NavigationContainer
+      direction={direction}
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }}
+      documentTitle={{ formatter: () => t('appName') }}
+    >
+      <Tab.Navigator
+        detachInactiveScreens
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <TabBar {...props} />}
+      >
+        <Tab.Screen name='Home' component={HomeScreen} />
+        <Tab.Screen name='Shortcuts' component={ShortcutsScreen} />
+        <Tab.Screen name='Words' component={WordsScreen} />
+        <Tab.Screen name='Stickers' component={StickersScreen} />
+        <Tab.Screen name='Settings' component={SettingsStack} />
+      </Tab.Navigator>
+    </NavigationContainer>
+  )
+}

@@ -1,0 +1,15 @@
+export type TabRoutes = {
+  Home: undefined
+  Shortcuts: undefined
+  Words: undefined
+  Stickers: undefined
+  Settings: undefined
+}
+
+export type SettingsRoutes = {
+  Overview: undefined
+  Phrases: undefined
+  Translation: undefined
+  Privacy: undefined
+  Credits: undefined
+}
