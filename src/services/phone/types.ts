@@ -9,6 +9,8 @@ export interface KeyboardStatus {
 /** What the app needs from the phone in order to work with its keyboard. The browser has a stand-in. */
 export interface Phone extends TextFiles {
   readStatus(): Promise<KeyboardStatus>
+  /** Only in the browser, where a switch stands in for the system's. */
+  setFullAccess?(granted: boolean): Promise<void>
   openKeyboardSettings(): Promise<void>
   /** A packed file of `public/data`. */
   loadAsset(name: string): Promise<ArrayBuffer>

@@ -1,0 +1,62 @@
+import { fileOf, KEYBOARD_WRITERS, type TextFiles } from '@/sharing/files'
+import { deletionsOnly } from '@/sharing/learned'
+import type { Snapshot } from '@/sharing/snapshot'
+import { StoredFile } from '@/sharing/StoredFile'
+
+import { type KeyValueStorage, readLongText, writeLongText } from './longText'
+
+/** The app's records in AsyncStorage, their mirror in the shared container, and the keyboards' files. */
+export class AppFiles {
+  private readonly own: StoredFile
+  private readonly mirror: StoredFile
+  private readonly keyboards: StoredFile[]
+
+  constructor(storage: KeyValueStorage, phone: TextFiles, onMirrorWritten: () => void) {
+    const files: TextFiles = {
+      readFile: (area, name) => (area === 'local' ? readLongText(storage, name) : phone.readFile(area, name)),
+      writeFile: (area, name, text) =>
+        area === 'local' ? writeLongText(storage, name, text) : phone.writeFile(area, name, text).then(onMirrorWritten),
+    }
+    this.own = new StoredFile(files, 'local', fileOf('app'))
+    this.mirror = new StoredFile(files, 'shared', fileOf('app'))
+    this.keyboards = KEYBOARD_WRITERS.map((writer) => new StoredFile(files, 'shared', fileOf(writer)))
+  }
+
+  /** True while saved records exist and neither copy of them could be used. */
+  get loadFailed(): boolean {
+    const conditions = [this.own.condition, this.mirror.condition]
+    return !conditions.includes('good') && conditions.some((found) => found === 'unreadable' || found === 'damaged')
+  }
+
+  /** Reads whichever of the app's two copies has not been read yet. Each restores the other. */
+  async readOwn(): Promise<Snapshot[]> {
+    const own = this.own.isRead ? null : await this.own.read()
+    const mirror = this.mirror.isRead ? null : await this.mirror.read(this.own)
+    return [own, mirror].filter((snapshot) => snapshot !== null)
+  }
+
+  async readKeyboards(): Promise<Snapshot[]> {
+    const found = await Promise.all(this.keyboards.map((file) => file.read()))
+    return found.filter((snapshot) => snapshot !== null)
+  }
+
+  /** Resolves to whether both copies were saved. Words are left out, so that a forgotten one cannot linger here. */
+  async write(snapshot: Snapshot): Promise<boolean> {
+    const own = { ...snapshot, learned: deletionsOnly(snapshot.learned) }
+    const results = await Promise.all([
+      this.mirror.write({ ...own, stickers: withoutStrokes(own.stickers) }),
+      this.own.write(own),
+    ])
+    return results.every(Boolean)
+  }
+}
+
+/** The keyboard shows only a sticker's picture, and cannot spare the memory for its drawing. */
+function withoutStrokes(stickers: Snapshot['stickers']): Snapshot['stickers'] {
+  return Object.fromEntries(
+    Object.entries(stickers).map(([id, entry]) => [
+      id,
+      entry?.value ? { ...entry, value: { ...entry.value, strokes: null } } : entry,
+    ]),
+  )
+}
