@@ -1,0 +1,34 @@
+import type { Lang } from '@/engine/language'
+
+export interface Surah {
+  number: number
+  name: Record<Lang, string>
+  verseCount: number
+  /** The position of its first verse among the 6,236. */
+  start: number
+}
+
+export interface QuranVerse {
+  surah: Surah
+  ayah: number
+  /** Tanzil's text, byte for byte. */
+  arabic: string
+  translation: string
+}
+
+/** Consecutive verses of one surah, both ends included. */
+export interface VerseRange {
+  surah: Surah
+  first: number
+  last: number
+}
+
+export type ReferenceFault =
+  { cause: 'unknownSurah' | 'reversed' | 'tooManyVerses' | 'malformed' } | { cause: 'outsideSurah'; surah: Surah }
+
+export type QuranAnswer =
+  | { kind: 'emptyQuery' | 'queryTooLong' | 'noMatch' }
+  | { kind: 'noSuchVerse'; fault: ReferenceFault }
+  | { kind: 'range'; verses: QuranVerse[] }
+  /** `namesake` is a surah whose name is also the word that was found. */
+  | { kind: 'matches'; verses: QuranVerse[]; namesake?: Surah }

@@ -1,0 +1,35 @@
+import { foldArabic } from '@/engine/text/arabic'
+
+export interface Span {
+  start: number
+  /** Exclusive. */
+  end: number
+}
+
+export interface Word extends Span {
+  /** The same for the spellings that a word has in the mushaf, in print and in chats. */
+  key: string
+}
+
+const WORD = /[\p{L}][\p{L}\p{M}]*/gu
+
+export function wordsOf(text: string): Word[] {
+  return Array.from(text.matchAll(WORD), ({ 0: word, index }) => ({
+    start: index,
+    end: index + word.length,
+    key: foldArabic(word).replace(/[اء]/g, '').toLowerCase(),
+  }))
+}
+
+/** The keys of every run of `length` words, by the position of its first word. */
+export function runsOf(words: readonly Word[], length: number): string[] {
+  const keys = words.map((word) => word.key)
+  return keys.slice(length - 1).map((_, first) => keys.slice(first, first + length).join(' '))
+}
+
+/** The places in a text at which a run of `length` words is a known one. */
+export function knownRuns(words: readonly Word[], length: number, isKnown: (run: string) => boolean): Span[] {
+  return runsOf(words, length).flatMap((run, first) =>
+    isKnown(run) ? [{ start: words[first].start, end: words[first + length - 1].end }] : [],
+  )
+}
