@@ -12,7 +12,7 @@ type Color = keyof Palette
 const TONES = {
   tint: { fill: 'chip', edge: 'chip', text: 'onTint' },
   solid: { fill: 'accent', edge: 'accent', text: 'onAccent' },
-  danger: { fill: 'error', edge: 'error', text: 'onError' },
+  danger: { fill: null, edge: 'error', text: 'error' },
   outline: { fill: null, edge: 'rule', text: 'text' },
   selected: { fill: 'chip', edge: 'accent', text: 'onTint' },
 } satisfies Record<string, { fill: Color | null; edge: Color; text: Color }>

@@ -1,4 +1,4 @@
-import { Text, type TextProps, type TextStyle } from 'react-native'
+import { Platform, Text, type TextProps, type TextStyle } from 'react-native'
 
 import { FONTS, type FontWeight } from '@/theme/fonts'
 import type { Palette } from '@/theme/palette'
@@ -18,6 +18,8 @@ const ARABIC_SCRIPT = /[\u0600-\u06FF]/
 
 function typeface({ font, weight = 'regular', children }: LabelProps): TextStyle {
   if (font === 'dua' || font === 'quran') return { fontFamily: FONTS[font] }
+  // A browser has no phone's system font to match, but it has the app's fonts, and can fall from one to the next.
+  if (Platform.OS === 'web') return { fontFamily: `${FONTS.latin[weight]}, ${FONTS.arabic[weight]}, sans-serif` }
   const isSystem = font === 'system' || (typeof children === 'string' && ARABIC_SCRIPT.test(children))
   return isSystem ? { fontWeight: SYSTEM_WEIGHTS[weight] } : { fontFamily: FONTS.latin[weight] }
 }

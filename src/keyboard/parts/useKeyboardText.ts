@@ -5,7 +5,9 @@ import { useText } from './useText'
 
 export type KeyboardText = typeof en
 
+export const KEYBOARD_TEXT = { en, ar }
+
 /** The wording of the keys, the bar and the gear panel. */
 export function useKeyboardText(): KeyboardText {
-  return useText({ en, ar })
+  return useText(KEYBOARD_TEXT)
 }

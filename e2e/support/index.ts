@@ -1,0 +1,2 @@
+export { Fingers } from './Fingers'
+export { Keyboard } from './Keyboard'
