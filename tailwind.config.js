@@ -6,6 +6,7 @@ const GRID_STEPS = [0, 0.5, 1, 2, 3, 4, 5, 6, 7, 8, 10, 11, 12, 13, 14, 16, 20, 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
   content: ['./src/{components,navigation,screens}/**/*.{ts,tsx}'],
+  // @ts-expect-error NativeWind ships an empty type file for its preset.
   presets: [require('nativewind/preset')],
   // No `dark:` class is used: `Surface` gives each colour its value. NativeWind's default, 'media', throws in development.
   darkMode: 'class',

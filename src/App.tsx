@@ -1,30 +1,37 @@
 import './global.css'
 
+import { StatusBar } from 'expo-status-bar'
 import { I18nextProvider } from 'react-i18next'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
+import { Provider as StoreProvider } from 'react-redux'
 
 import { Surface } from '@/components/Surface'
 import { Toasts } from '@/components/Toasts'
-import { useAppFonts } from '@/hooks/useAppFonts'
+import { useStartup } from '@/hooks/useStartup'
 import { i18n } from '@/i18n'
 import { Tabs } from '@/navigation/Tabs'
+import { store } from '@/store'
 
 export function App() {
-  if (!useAppFonts()) return null
+  if (!useStartup()) return null
+
   return (
-    <I18nextProvider i18n={i18n}>
-      <GestureHandlerRootView>
-        <SafeAreaProvider>
-          <KeyboardProvider>
-            <Surface>
-              <Tabs />
-              <Toasts />
-            </Surface>
-          </KeyboardProvider>
-        </SafeAreaProvider>
-      </GestureHandlerRootView>
-    </I18nextProvider>
+    <StoreProvider store={store}>
+      <I18nextProvider i18n={i18n}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider>
+            <KeyboardProvider>
+              <Surface>
+                <StatusBar style='auto' />
+                <Tabs />
+                <Toasts />
+              </Surface>
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </I18nextProvider>
+    </StoreProvider>
   )
 }

@@ -4,8 +4,7 @@ import { Button } from './Button'
 import { Dialog, DialogActions } from './Dialog'
 import { Text } from './Text'
 
-interface ConfirmDialogProps {
-  title: string
+interface ConfirmationProps {
   message: string
   confirmLabel: string
   cancelLabel?: string
@@ -14,15 +13,23 @@ interface ConfirmDialogProps {
 }
 
 /** Asks before data is destroyed, so the safe choice is the solid one. */
-export function ConfirmDialog({ title, message, confirmLabel, cancelLabel, onConfirm, onCancel }: ConfirmDialogProps) {
+export function Confirmation({ message, confirmLabel, cancelLabel, onConfirm, onCancel }: ConfirmationProps) {
   const { t } = useTranslation()
   return (
-    <Dialog title={title} onClose={onCancel}>
+    <>
       <Text>{message}</Text>
       <DialogActions>
         <Button label={cancelLabel ?? t('cancel')} onPress={onCancel} className='grow' />
         <Button label={confirmLabel} variant='danger' onPress={onConfirm} className='grow' />
       </DialogActions>
+    </>
+  )
+}
+
+export function ConfirmDialog({ title, ...confirmation }: ConfirmationProps & { title: string }) {
+  return (
+    <Dialog title={title} onClose={confirmation.onCancel}>
+      <Confirmation {...confirmation} />
     </Dialog>
   )
 }

@@ -1,9 +1,11 @@
 import { vars } from 'nativewind'
 import { type ReactNode, useMemo } from 'react'
-import { Platform, View } from 'react-native'
+import { View } from 'react-native'
 
 import { useInterfaceLang } from '@/hooks/useInterfaceLang'
 import { usePalette } from '@/hooks/usePalette'
+
+import { Directed } from './Directed'
 
 /**
  * Gives the colour classes their values and lays its children out in the interface's direction, with no restart.
@@ -11,15 +13,14 @@ import { usePalette } from '@/hooks/usePalette'
  */
 export function Surface({ children }: { children: ReactNode }) {
   const palette = usePalette()
-  const { lang, direction } = useInterfaceLang()
+  const { direction } = useInterfaceLang()
   const colours = useMemo(() => vars(palette), [palette])
-  const directionProps = Platform.OS === 'web' ? { lang, dir: direction } : { style: { direction } }
 
   return (
     <View className='flex-1' style={colours}>
-      <View className='flex-1' {...directionProps}>
+      <Directed direction={direction} className='flex-1'>
         {children}
-      </View>
+      </Directed>
     </View>
   )
 }

@@ -1,8 +1,23 @@
-import { useTranslation } from 'react-i18next'
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
 
-import { Screen } from '@/components/Screen'
+import { CreditsScreen } from '@/screens/settings/CreditsScreen'
+import { PhrasesScreen } from '@/screens/settings/PhrasesScreen'
+import { PrivacyScreen } from '@/screens/settings/PrivacyScreen'
+import { SettingsScreen } from '@/screens/settings/SettingsScreen'
+import { TranslationScreen } from '@/screens/settings/TranslationScreen'
+
+import type { SettingsRoutes } from './routes'
+
+const Stack = createNativeStackNavigator<SettingsRoutes>()
 
 export function SettingsStack() {
-  const { t } = useTranslation()
-  return <Screen title={t('tabs.Settings')}>{null}</Screen>
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name='Overview' component={SettingsScreen} />
+      <Stack.Screen name='Phrases' component={PhrasesScreen} />
+      <Stack.Screen name='Translation' component={TranslationScreen} />
+      <Stack.Screen name='Privacy' component={PrivacyScreen} />
+      <Stack.Screen name='Credits' component={CreditsScreen} />
+    </Stack.Navigator>
+  )
 }

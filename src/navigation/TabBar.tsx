@@ -1,9 +1,10 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
 import { useTranslation } from 'react-i18next'
-import { Platform, Pressable, useWindowDimensions, View } from 'react-native'
+import { Platform, Pressable, View } from 'react-native'
 
 import { Icon } from '@/components/Icon'
 import { Text } from '@/components/Text'
+import { useIsShortWindow } from '@/hooks/useIsShortWindow'
 import type { IconName } from '@/theme/icons'
 
 import type { TabRoutes } from './routes'
@@ -15,12 +16,11 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
   Stickers: 'sticker',
   Settings: 'settings',
 }
-const SHORT_WINDOW = 500
 
 /** The library's own bar has a fixed height, which cuts off Arabic labels and large text. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation()
-  const isShort = useWindowDimensions().height < SHORT_WINDOW
+  const isShort = useIsShortWindow()
 
   return (
     <View

@@ -1,3 +1,5 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack'
+
 export type TabRoutes = {
   Home: undefined
   Shortcuts: undefined
@@ -13,3 +15,5 @@ export type SettingsRoutes = {
   Privacy: undefined
   Credits: undefined
 }
+
+export type SettingsPageProps = NativeStackScreenProps<SettingsRoutes>

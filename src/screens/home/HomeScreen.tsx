@@ -1,12 +1,43 @@
+import { useIsFocused } from '@react-navigation/native'
+import { StatusBar } from 'expo-status-bar'
 import { ScrollView, View } from 'react-native'
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { Column } from '@/components/Screen'
 import { KeyboardTryout } from '@/components/tryout/KeyboardTryout'
+import { useIsShortWindow } from '@/hooks/useIsShortWindow'
+import { selectKeyboardStatus, useAppSelector } from '@/store'
+
+import { Banner } from './Banner'
+import { DonationCard } from './DonationCard'
+import { SetupSteps } from './SetupSteps'
 
 export function HomeScreen() {
+  const { keyboardAdded } = useAppSelector(selectKeyboardStatus)
+  const { top, left, right } = useSafeAreaInsets()
+  const clearOfNotch = { paddingHorizontal: Math.max(left, right) }
+  const isFocused = useIsFocused()
+  const isShort = useIsShortWindow()
+
   return (
-    <View className='flex-1 bg-page'>
-      <ScrollView />
-      <KeyboardTryout />
-    </View>
+    <KeyboardAvoidingView role='main' behavior='padding' style={{ flex: 1 }}>
+      {isFocused && <StatusBar style='light' />}
+      <View className='bg-banner' style={{ height: top }} />
+      <ScrollView keyboardShouldPersistTaps='handled' className='flex-1'>
+        <Banner isReady={keyboardAdded} />
+        <View style={clearOfNotch}>
+          <Column className='gap-4 py-4'>
+            <SetupSteps />
+            <DonationCard />
+          </Column>
+        </View>
+      </ScrollView>
+      <View style={clearOfNotch}>
+        <View className={`w-full self-center ${isShort ? '' : 'max-w-column'}`}>
+          <KeyboardTryout />
+        </View>
+      </View>
+    </KeyboardAvoidingView>
   )
 }

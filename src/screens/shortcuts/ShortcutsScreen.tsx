@@ -1,8 +1,103 @@
+import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 
-import { Screen } from '@/components/Screen'
+import { Button } from '@/components/Button'
+import { SectionTitle } from '@/components/Card'
+import { ConfirmedButton } from '@/components/ConfirmedButton'
+import { EmptyState } from '@/components/EmptyState'
+import { CardSlice, ListScreen } from '@/components/ListScreen'
+import { ScreenHeader } from '@/components/Screen'
+import { SearchField } from '@/components/SearchField'
+import { useSearch } from '@/hooks/useSearch'
+import type { Shortcut } from '@/sharing/records'
+import { selectShortcuts, useAppSelector } from '@/store'
+
+import { ShortcutDialog } from './ShortcutDialog'
+import { ShortcutRow } from './ShortcutRow'
+import { useShortcutActions } from './useShortcutActions'
+
+const searchableText = ({ trigger, expansion }: Shortcut) => `${trigger} ${expansion}`
+
+/** The user's own come first, newest on top, so that one just added is in sight. */
+function inListOrder(shortcuts: readonly Shortcut[]): Shortcut[] {
+  const own = shortcuts.filter(({ isDefault }) => !isDefault).sort((a, b) => b.createdAt - a.createdAt)
+  return [...own, ...shortcuts.filter(({ isDefault }) => isDefault)]
+}
 
 export function ShortcutsScreen() {
-  const { t } = useTranslation()
-  return <Screen title={t('tabs.Shortcuts')}>{null}</Screen>
+  const { t } = useTranslation(['shortcuts', 'common'])
+  const shortcuts = useAppSelector(selectShortcuts)
+  const ordered = useMemo(() => inListOrder(shortcuts), [shortcuts])
+  const { query, setQuery, matches } = useSearch(ordered, searchableText)
+  const { save, remove, restoreDefaults } = useShortcutActions()
+  const [opened, setOpened] = useState<Shortcut | 'new' | null>(null)
+  const edited = opened === 'new' ? null : opened
+
+  const renderRow = (shortcut: Shortcut, index: number) => {
+    const isFirst = matches[index - 1]?.isDefault !== shortcut.isDefault
+    return (
+      <>
+        {isFirst && (
+          <View className='pt-4'>
+            <SectionTitle>{t(shortcut.isDefault ? 'defaults' : 'own')}</SectionTitle>
+          </View>
+        )}
+        <CardSlice isFirst={isFirst} isLast={matches[index + 1]?.isDefault !== shortcut.isDefault}>
+          <ShortcutRow shortcut={shortcut} onEdit={setOpened} onDelete={remove} />
+        </CardSlice>
+      </>
+    )
+  }
+
+  return (
+    <>
+      <ListScreen
+        data={matches}
+        query={query}
+        keyExtractor={({ id }) => id}
+        renderItem={renderRow}
+        header={
+          <>
+            <ScreenHeader
+              title={t('common:tabs.Shortcuts')}
+              subtitle={t('subtitle')}
+              action={<Button label={t('add')} icon='plus' compact onPress={() => setOpened('new')} />}
+            />
+            {(shortcuts.length > 0 || query !== '') && (
+              <SearchField label={t('search')} query={query} onChange={setQuery} />
+            )}
+          </>
+        }
+        empty={<EmptyState icon='zap' message={t('empty')} />}
+        footer={
+          <ConfirmedButton
+            label={t('restore.action')}
+            variant='outlined'
+            icon='rotate-ccw'
+            question={t('restore.title')}
+            message={t('restore.message')}
+            confirmLabel={t('restore.confirm')}
+            onConfirm={restoreDefaults}
+          />
+        }
+      />
+      {opened && (
+        <ShortcutDialog
+          shortcut={edited}
+          onClose={() => setOpened(null)}
+          onSave={(values) => {
+            if (!save(values, edited)) return
+            // A search left in place could hide the new shortcut.
+            if (!edited) setQuery('')
+            setOpened(null)
+          }}
+          onDelete={(shortcut) => {
+            setOpened(null)
+            remove(shortcut)
+          }}
+        />
+      )}
+    </>
+  )
 }

@@ -1,8 +1,68 @@
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 
-import { Screen } from '@/components/Screen'
+import { SectionTitle } from '@/components/Card'
+import { ConfirmedButton } from '@/components/ConfirmedButton'
+import { EmptyState } from '@/components/EmptyState'
+import { CardSlice, ListScreen } from '@/components/ListScreen'
+import { Notice } from '@/components/Notice'
+import { ScreenHeader } from '@/components/Screen'
+import { SearchField } from '@/components/SearchField'
+import { showToast } from '@/components/Toasts'
+import type { LearnedWord } from '@/engine/learning/types'
+import { useSearch } from '@/hooks/useSearch'
+import { deleteAllWords, selectKeyboardStatus, selectWords, useAppDispatch, useAppSelector } from '@/store'
+
+import { WordRow } from './WordRow'
+
+const wordOf = ({ word }: LearnedWord) => word
 
 export function WordsScreen() {
-  const { t } = useTranslation()
-  return <Screen title={t('tabs.Words')}>{null}</Screen>
+  const { t } = useTranslation(['words', 'common'])
+  const dispatch = useAppDispatch()
+  const words = useAppSelector(selectWords)
+  const { fullAccess } = useAppSelector(selectKeyboardStatus)
+  const { query, setQuery, matches } = useSearch(words, wordOf)
+  const hasWords = words.length > 0
+
+  const deleteAll = (
+    <ConfirmedButton
+      label={t('deleteAll.action')}
+      variant='outlined'
+      compact
+      question={t('deleteAll.title')}
+      message={t('deleteAll.message')}
+      onConfirm={() => {
+        dispatch(deleteAllWords())
+        setQuery('')
+        showToast(t('deleteAll.done'))
+      }}
+    />
+  )
+
+  return (
+    <ListScreen
+      data={matches}
+      query={hasWords ? query : ''}
+      keyExtractor={wordOf}
+      renderItem={(word, index) => (
+        <CardSlice isFirst={index === 0} isLast={index === matches.length - 1}>
+          <WordRow learned={word} />
+        </CardSlice>
+      )}
+      header={
+        <>
+          <ScreenHeader title={t('common:tabs.Words')} subtitle={t('subtitle')} action={hasWords && deleteAll} />
+          {!fullAccess && <Notice icon='lock' title={t('noAccess.title')} detail={t('noAccess.detail')} />}
+          {hasWords && <SearchField label={t('search')} query={query} onChange={setQuery} />}
+          {matches.length > 0 && (
+            <View aria-live='polite'>
+              <SectionTitle>{t('total', { total: matches.length })}</SectionTitle>
+            </View>
+          )}
+        </>
+      }
+      empty={<EmptyState icon='book-a' message={t('empty')} detail={t(fullAccess ? 'emptyDetail' : 'emptyNoAccess')} />}
+    />
+  )
 }

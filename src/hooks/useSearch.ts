@@ -1,0 +1,11 @@
+import { useMemo, useState } from 'react'
+
+import { createSearch } from './createSearch'
+
+/** A search field's text, and the items that match it. `textOf` must keep its identity between renders. */
+export function useSearch<Item>(items: readonly Item[], textOf: (item: Item) => string) {
+  const [query, setQuery] = useState('')
+  const search = useMemo(() => createSearch(items, textOf), [items, textOf])
+  const matches = useMemo(() => search(query), [search, query])
+  return { query, setQuery, matches }
+}

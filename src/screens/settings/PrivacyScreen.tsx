@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next'
+
+import { Notice } from '@/components/Notice'
+import { Screen } from '@/components/Screen'
+import { Text } from '@/components/Text'
+import type { SettingsPageProps } from '@/navigation/routes'
+import { selectSettings, useAppSelector } from '@/store'
+
+import { AiDisclosure } from './AiDisclosure'
+import { Passage } from './Passage'
+
+export function PrivacyScreen({ navigation }: SettingsPageProps) {
+  const { t } = useTranslation('privacy')
+  const ai = useAppSelector(selectSettings).aiCheckEnabled ? 'on' : 'off'
+
+  return (
+    <Screen title={t('title')} onBack={navigation.goBack}>
+      <Notice icon='shield-check' title={t(`now.${ai}.title`)} detail={t(`now.${ai}.detail`)} />
+      <Passage title={t('stays.title')}>
+        <Text>{t('stays.typing')}</Text>
+        <Text>{t('stays.data')}</Text>
+        <Text>{t('stays.clipboard')}</Text>
+        <Text>{t('stays.tracking')}</Text>
+      </Passage>
+      <Passage title={t('ai.title')}>
+        <AiDisclosure />
+      </Passage>
+      <Passage title={t('fullAccess.title')}>
+        <Text>{t('fullAccess.uses')}</Text>
+        <Text>{t('fullAccess.without')}</Text>
+      </Passage>
+    </Screen>
+  )
+}

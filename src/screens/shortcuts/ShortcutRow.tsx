@@ -1,0 +1,44 @@
+import { memo } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { Icon } from '@/components/Icon'
+import { PressableRow } from '@/components/Row'
+import { SwipeToDelete } from '@/components/SwipeToDelete'
+import { Text } from '@/components/Text'
+import { leadingLang } from '@/i18n/direction'
+import type { Shortcut } from '@/sharing/records'
+
+interface ShortcutRowProps {
+  shortcut: Shortcut
+  onEdit: (shortcut: Shortcut) => void
+  onDelete: (shortcut: Shortcut) => void
+}
+
+export const ShortcutRow = memo(function ShortcutRow({ shortcut, onEdit, onDelete }: ShortcutRowProps) {
+  const { t } = useTranslation(['shortcuts', 'common'])
+  const { id, trigger, expansion } = shortcut
+
+  return (
+    <SwipeToDelete itemId={id} onDelete={() => onDelete(shortcut)}>
+      {(isOpen) => (
+        <PressableRow
+          accessibilityHint={t('rowHint')}
+          accessibilityActions={[{ name: 'delete', label: t('common:delete') }]}
+          onAccessibilityAction={() => onDelete(shortcut)}
+          onPress={() => isOpen || onEdit(shortcut)}
+        >
+          <View className='min-w-14 max-w-[50%] rounded bg-tint px-2 py-0.5'>
+            <Text weight='semibold' tone='onTint' align='center' lang={leadingLang(trigger) ?? 'en'}>
+              {trigger}
+            </Text>
+          </View>
+          <Text align='end' numberOfLines={2} lang={leadingLang(expansion)} className='flex-1'>
+            {expansion}
+          </Text>
+          <Icon name='chevron-right' tone='secondaryText' size={18} />
+        </PressableRow>
+      )}
+    </SwipeToDelete>
+  )
+})

@@ -1,0 +1,36 @@
+import { memo } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { IconButton } from '@/components/IconButton'
+import { Text } from '@/components/Text'
+import { showToast } from '@/components/Toasts'
+import type { LearnedWord } from '@/engine/learning/types'
+import { isolate } from '@/i18n/direction'
+import { deleteWord, useAppDispatch } from '@/store'
+
+export const WordRow = memo(function WordRow({ learned: { word, lang, count } }: { learned: LearnedWord }) {
+  const { t } = useTranslation(['words', 'common'])
+  const dispatch = useAppDispatch()
+
+  return (
+    <View className='min-h-14 flex-row items-center gap-3 py-2 pe-2 ps-4'>
+      <View className='flex-1'>
+        <Text weight='medium' lang={lang}>
+          {word}
+        </Text>
+        <Text size='small' tone='secondaryText'>
+          {t('detail', { language: t(`common:languages.${lang}`), uses: count })}
+        </Text>
+      </View>
+      <IconButton
+        icon='trash-2'
+        label={t('deleteWord', { word })}
+        onPress={() => {
+          dispatch(deleteWord(word))
+          showToast(t('deleted', { word: isolate(word) }))
+        }}
+      />
+    </View>
+  )
+})
