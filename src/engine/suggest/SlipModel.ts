@@ -1,0 +1,142 @@
+import { letterKeys, type Point, type RowStyle } from '../layout/letterRows'
+import { COST_PER_NAT } from '../lexicon/format'
+import type { Lexicon } from '../lexicon/Lexicon'
+import { SPELLING_SLIPS } from './spellingSlips'
+import { type Weights, WEIGHTS } from './weights'
+
+/** The spread of touches around a key's centre, in key widths and row heights. */
+export const TOUCH = { x: 0.36, y: 0.3, far: 15, min: 3 }
+/** Keys nearer than this are neighbours. Rows count for more, being taller than keys are wide. */
+const NEIGHBOUR_DISTANCE = 1.45
+const ROW_HEIGHT = 1.2
+const DIAGONAL_EXTRA = 10
+
+/** The last few letters typed, standing for other letters of the word. */
+export interface Rewrite {
+  typedLength: number
+  codes: number[]
+  cost: number
+}
+
+/** What it costs to type one thing when meaning another: the channel of the noisy-channel model. */
+export class SlipModel {
+  readonly weights: Weights
+  /** By the code of the letter that was left out. */
+  readonly missed: Int32Array
+  private readonly size: number
+  private readonly keys: (Point | undefined)[] = []
+  private readonly isVowel: boolean[]
+  private readonly rows: Int32Array[] = []
+  private readonly touched: Int32Array
+  private readonly respellings = new Map<string, Rewrite[]>()
+
+  constructor(
+    private readonly lexicon: Lexicon,
+    rowStyle: RowStyle,
+  ) {
+    const { vowels, respellings } = SPELLING_SLIPS[lexicon.lang]
+    const weights = (this.weights = WEIGHTS[lexicon.lang])
+    const letters = lexicon.alphabet.split('')
+    this.size = letters.length
+    this.touched = new Int32Array(this.size)
+    this.isVowel = letters.map((letter) => vowels.includes(letter))
+    this.missed = Int32Array.from(letters, (letter, code) => {
+      if (letter === "'") return weights.looseSpelling
+      return this.isVowel[code] ? weights.missedVowel : weights.missedLetter
+    })
+    for (const key of letterKeys(lexicon.lang, rowStyle)) this.keys[lexicon.codeOf(key.letter)] = key
+    for (const [typed, meanings] of Object.entries(respellings)) {
+      const rewrite = (meant: string) => ({
+        typedLength: typed.length,
+        codes: lexicon.codesOf(meant),
+        cost: weights.respelling,
+      })
+      this.respellings.set(typed, meanings.map(rewrite))
+    }
+  }
+
+  /** For each letter code, the cost of typing `typed` in its place. The result is valid until the next call. */
+  substitutions(typed: number, touch: Point | null): Int32Array {
+    const row = (this.rows[typed] ??= this.substitutionsFor(typed))
+    const pressed = this.keys[typed]
+    if (!touch || !pressed) return row
+
+    const { touched, keys } = this
+    const pressedCost = touchCost(touch, pressed)
+    for (let code = 0; code < this.size; code++) {
+      const key = keys[code]
+      // A touch far from a neighbouring key is evidence against that key.
+      const spelled = row[code] > this.weights.looseSpelling ? row[code] + TOUCH.far : row[code]
+      const aimed = key ? Math.max(TOUCH.min, touchCost(touch, key) - pressedCost) : spelled
+      touched[code] = aimed < spelled ? aimed : spelled
+    }
+    return touched
+  }
+
+  /** The cost of the last letter in `codes` being there by mistake. */
+  extra(codes: readonly number[]): number {
+    const { weights } = this
+    const code = codes[codes.length - 1]
+    const previous = codes[codes.length - 2]
+    if (code === previous) return weights.extraDouble
+    const cost = this.isVowel[code] ? weights.extraVowel : weights.extraLetter
+    return this.distance(code, previous) < NEIGHBOUR_DISTANCE ? Math.min(cost, weights.extraNextKey) : cost
+  }
+
+  /** The slips of more than one letter that could end at the last letter typed. */
+  rewrites(key: string, codes: readonly number[]): Rewrite[] {
+    const { weights, respellings } = this
+    const rewrites = [...(respellings.get(key.slice(-1)) ?? [])]
+    if (codes.length < 2) return rewrites
+    rewrites.push(...(respellings.get(key.slice(-2)) ?? []))
+
+    const last = codes[codes.length - 1]
+    const second = codes[codes.length - 2]
+    const third = codes[codes.length - 3]
+    if (last !== second) {
+      rewrites.push({ typedLength: 2, codes: [last, second], cost: weights.swap })
+      if (this.distance(last, second) < NEIGHBOUR_DISTANCE) {
+        rewrites.push({ typedLength: 2, codes: [last], cost: weights.extraNextKey })
+      }
+    }
+    if (third !== undefined && third !== last) {
+      rewrites.push({ typedLength: 3, codes: [last, second, third], cost: weights.swap + weights.missedDouble })
+    }
+    return rewrites
+  }
+
+  /** Whether a letter's key lies just above the space bar. */
+  isAboveSpace(letter: string): boolean {
+    const key = this.keys[this.lexicon.codeOf(letter)]
+    return key !== undefined && key.y > 2 && key.x > 3.5 && key.x < 8.5
+  }
+
+  private substitutionsFor(typed: number): Int32Array {
+    const { weights, lexicon } = this
+    const { looseGroups, soundGroups } = SPELLING_SLIPS[lexicon.lang]
+    const matesIn = (groups: string[]) => groups.filter((group) => group.includes(lexicon.alphabet[typed])).join('')
+    const [loose, alike] = [matesIn(looseGroups), matesIn(soundGroups)]
+    return Int32Array.from(lexicon.alphabet, (letter, code) => {
+      if (code === typed) return 0
+      if (loose.includes(letter)) return weights.looseSpelling
+      const distance = this.distance(typed, code)
+      return Math.min(
+        weights.otherLetter,
+        distance < NEIGHBOUR_DISTANCE ? weights.nextKey + (distance > 1 ? DIAGONAL_EXTRA : 0) : Infinity,
+        this.isVowel[typed] && this.isVowel[code] ? weights.vowelForVowel : Infinity,
+        alike.includes(letter) ? weights.soundAlike : Infinity,
+      )
+    })
+  }
+
+  private distance(code: number, other: number): number {
+    const [a, b] = [this.keys[code], this.keys[other]]
+    return a && b ? Math.hypot(a.x - b.x, (a.y - b.y) * ROW_HEIGHT) : Infinity
+  }
+}
+
+function touchCost(touch: Point, key: Point): number {
+  const across = (touch.x - key.x) / TOUCH.x
+  const down = (touch.y - key.y) / TOUCH.y
+  return (COST_PER_NAT / 2) * (across * across + down * down)
+}

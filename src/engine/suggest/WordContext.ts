@@ -1,0 +1,104 @@
+import type { Followers } from '../learning/PairTable'
+import { traceOf } from '../learning/SeenOnce'
+import { ALONE, SENTENCE_MARK, type UserMemory } from '../learning/UserMemory'
+import { mostUsed } from '../learning/WordTable'
+import { Kind, MAX_COST, NO_NODE, SENTENCE_START, toCost, toProbability } from '../lexicon/format'
+import type { Lexicon } from '../lexicon/Lexicon'
+import { hashText } from '../lexicon/lookup'
+import type { History } from '../lexicon/NgramModel'
+import { precedingWords } from '../lexicon/precedingWords'
+import { WEIGHTS } from './weights'
+
+/** The user's counts have half their full weight once they hold this many words, or this many pairs after a word. */
+export const OWN = { words: 300, pairs: 4, once: 0.5, oncePair: 0.3 }
+const OWN_FOLLOWERS = 24
+
+/** How likely each word is at one place in a text, by the packed model and by the user's own habits. */
+export class WordContext {
+  /** The `wordKey`s of the sentence so far. */
+  readonly previous: readonly string[]
+  readonly afterOne: History
+  readonly afterTwo: History
+  /** What a word costs extra here if the model has never seen it here. */
+  readonly backoff: number
+  private readonly followers: Readonly<Followers> | undefined
+  private readonly previousHash: number
+  /** What one use of a word, and one of a pair, adds to a probability, and the share left for the packed model. */
+  private readonly perUse: number
+  private readonly perPair: number
+  private readonly packedShare: number
+  private ownFollowerKeys: string[] | undefined
+
+  constructor(
+    readonly lexicon: Lexicon,
+    readonly memory: UserMemory,
+    before: string,
+  ) {
+    const previous = (this.previous = precedingWords(before))
+    const nodeAt = (back: number) => {
+      if (back <= previous.length) return lexicon.find(previous[previous.length - back])
+      return back === previous.length + 1 ? SENTENCE_START : NO_NODE
+    }
+    const last = nodeAt(1)
+    this.afterOne = lexicon.ngrams.afterOne(last)
+    this.afterTwo = lexicon.ngrams.afterTwo(nodeAt(2), last)
+    this.backoff = this.afterOne.backoff + this.afterTwo.backoff
+
+    const { ownWords, ownPairs } = WEIGHTS[lexicon.lang]
+    const first = previous[previous.length - 1] ?? SENTENCE_MARK
+    this.followers = memory.pairs.after(first)
+    this.previousHash = hashText(first)
+    const uses = memory.words.totals[lexicon.lang]
+    const pairs = this.followers?.total ?? 0
+    this.perUse = ownWords / (uses + OWN.words)
+    this.perPair = ownPairs / (Math.max(pairs, memory.words.get(first)?.count ?? 0) + OWN.pairs)
+    this.packedShare = 1 - this.perUse * uses - this.perPair * pairs
+  }
+
+  get opensSentence(): boolean {
+    return this.previous.length === 0
+  }
+
+  /** A dictionary word's cost here by the packed model alone. It is quick enough for a search's inner loop. */
+  packedCost(word: number): number {
+    const { lexicon, afterOne, afterTwo } = this
+    let cost = lexicon.cost(word)
+    if (afterOne.end > 0) cost = lexicon.ngrams.cost(afterOne, word, cost)
+    return afterTwo.end > 0 ? lexicon.ngrams.cost(afterTwo, word, cost) : cost
+  }
+
+  /** A word's cost here with the user's habits mixed in. `word` is NO_NODE for one that the dictionary lacks. */
+  cost(key: string, word: number): number {
+    const packedCost = word === NO_NODE ? MAX_COST : this.packedCost(word)
+    const { words, seenOnce } = this.memory
+    if (seenOnce.size === 0 && this.packedShare === 1) return packedCost
+    const hash = hashText(key)
+    const uses = words.get(key)?.count ?? (seenOnce.has(traceOf(ALONE, hash)) ? OWN.once : 0)
+    const pairs =
+      uses &&
+      (this.followers?.pairs.get(key)?.count ?? (seenOnce.has(traceOf(this.previousHash, hash)) ? OWN.oncePair : 0))
+    return toCost(this.packedShare * toProbability(packedCost) + this.perUse * uses + this.perPair * pairs)
+  }
+
+  /** The keys of the words that the user most often puts here. */
+  ownFollowers(): readonly string[] {
+    if (!this.followers) return []
+    return (this.ownFollowerKeys ??= mostUsed(
+      Array.from(this.followers.pairs.values(), ({ second, count }) => ({ key: second, count })),
+      OWN_FOLLOWERS,
+    ).map(({ key }) => key))
+  }
+
+  /** Whether a word from the user's memory may be offered: a learned word, or one that the dictionary offers. */
+  mayOffer(key: string, word: number): boolean {
+    const kind = this.lexicon.kind(word)
+    return kind >= Kind.Attested || (kind !== Kind.Blocked && this.memory.words.get(key)?.isNew === true)
+  }
+
+  /** A word as it is written in the middle of a sentence; a learned word as the user writes it. */
+  spelling(key: string, word: number, islamicCapitals: boolean): string {
+    const used = this.memory.words.get(key)
+    if (used?.isNew) return used.word
+    return word === NO_NODE ? key : this.lexicon.spelling(word, islamicCapitals, key)
+  }
+}

@@ -1,0 +1,43 @@
+import { Kind, NO_NODE } from '../lexicon/format'
+import type { Lexicon } from '../lexicon/Lexicon'
+
+/** What each attached particle or pronoun adds to its word's cost. */
+export const AFFIX = { cost: 30 }
+const MIN_STEM = 3
+
+/** Conjunctions, prepositions, the article, and the dialects' marks of tense and negation. */
+const ARABIC_PREFIXES = ['', 'و', 'ف'].flatMap((conjunction) =>
+  ['', 'ب', 'ل', 'ك', 'س', 'ال', 'بال', 'كال', 'لل', 'ع', 'عال', 'هال', 'ه', 'ح', 'م', 'ما', 'يا'].map(
+    (particle) => conjunction + particle,
+  ),
+)
+const ARABIC_SUFFIXES = ['', ...'ي ني ك كي كم كو كن كما ه و ها هم هن هما نا ش لي لك لو له لها لنا لكم لهم'.split(' ')]
+
+/**
+ * The cost of a word that is not in the dictionary as a dictionary word with something attached: an English
+ * possessive, or Arabic particles and pronouns. Infinity if it cannot be read that way.
+ */
+export function affixedCost(key: string, lexicon: Lexicon): number {
+  if (lexicon.lang === 'en')
+    return key.endsWith("'s") ? stemCost(lexicon.find(key.slice(0, -2)), lexicon) + AFFIX.cost : Infinity
+
+  let best = Infinity
+  const suffixes = ARABIC_SUFFIXES.filter((suffix) => key.endsWith(suffix))
+  for (const prefix of ARABIC_PREFIXES) {
+    if (!key.startsWith(prefix)) continue
+    const isDefinite = /ال$|لل$/.test(prefix)
+    for (const suffix of isDefinite ? [''] : suffixes) {
+      const stem = key.slice(prefix.length, key.length - suffix.length)
+      if (stem.length < MIN_STEM || stem === key) continue
+      // Before a pronoun, ة is written ت.
+      const feminine = suffix && stem.endsWith('ت') ? lexicon.find(`${stem.slice(0, -1)}ة`) : NO_NODE
+      const cost = Math.min(stemCost(lexicon.find(stem), lexicon), stemCost(feminine, lexicon))
+      best = Math.min(best, cost + (prefix ? AFFIX.cost : 0) + (suffix ? AFFIX.cost : 0))
+    }
+  }
+  return best
+}
+
+function stemCost(word: number, lexicon: Lexicon): number {
+  return lexicon.kind(word) >= Kind.Attested ? lexicon.cost(word) : Infinity
+}

@@ -1,0 +1,96 @@
+import { MAX_WORD_LENGTH, ROOT } from '../lexicon/format'
+import { FOLLOWER_COST_MASK, FOLLOWER_SHIFT, type History } from '../lexicon/NgramModel'
+import type { Beam } from './BeamSearch'
+import { Shortlist } from './Shortlist'
+import type { SlipModel } from './SlipModel'
+import { WEIGHTS } from './weights'
+import type { WordContext } from './WordContext'
+
+const SHORTLIST = 7
+/** How many of a beam's readings are completed, and how many nodes that may visit in all. */
+const COMPLETED_READINGS = 6
+const MAX_VISITS = 250
+
+/** A word, or two with a space between, that the user may mean. */
+export interface Candidate {
+  key: string
+  /** The dictionary's node for each of its words, or NO_NODE. */
+  words: number[]
+  slipCost: number
+  /** The slips and the cost in context together: lower is likelier. */
+  score: number
+}
+
+export function candidateOf(context: WordContext, key: string, word: number, slipCost: number): Candidate {
+  const score = slipCost + WEIGHTS[context.lexicon.lang].context * context.cost(key, word)
+  return { key, words: [word], slipCost, score }
+}
+
+/** The dictionary words that the typed letters may be, if the word is finished. */
+export function wholeWords(beam: Beam, context: WordContext, slips: SlipModel): Candidate[] {
+  const { lexicon } = context
+  const { missed, weights } = slips
+  const shortlist = new Shortlist(SHORTLIST)
+  const offer = (word: number, slipCost: number) => {
+    if (lexicon.isOffered(word)) shortlist.offer(word, slipCost, slipCost + weights.context * context.packedCost(word))
+  }
+
+  for (let index = 0; index < beam.size; index++) offer(beam.nodes[index], beam.costs[index])
+  // The word's last letter may be the one that was missed.
+  for (let index = 0; index < Math.min(beam.size, 2 * COMPLETED_READINGS); index++) {
+    const node = beam.nodes[index]
+    for (let child = lexicon.firstChild(node), end = lexicon.childrenEnd(node); child < end; child++) {
+      const code = lexicon.letterCode(child)
+      offer(child, beam.costs[index] + (code === lexicon.letterCode(node) ? weights.missedDouble : missed[code]))
+    }
+  }
+  return toCandidates(shortlist, context)
+}
+
+/** The dictionary words that the typed letters may begin; with no letters typed, the likeliest next words. */
+export function completions(beam: Beam, context: WordContext): Candidate[] {
+  const { lexicon, afterOne, afterTwo } = context
+  const { ngrams } = lexicon
+  const weights = WEIGHTS[lexicon.lang]
+  const shortlist = new Shortlist(SHORTLIST)
+  let slipCost = 0
+  let visits = 0
+  /** The cost in context that a word must be under to make the shortlist. */
+  const costLimit = () => Math.ceil((shortlist.limit - slipCost) / weights.context)
+  const offer = (word: number) => shortlist.offer(word, slipCost, slipCost + weights.context * context.packedCost(word))
+
+  const offerFollowers = (history: History, backoff: number, from: number, to: number) => {
+    const { followers } = ngrams
+    const costMask = FOLLOWER_COST_MASK
+    let limit = costLimit() - backoff
+    for (let place = ngrams.seek(history, from), end = ngrams.seek(history, to); place < end; place++) {
+      if ((followers[place] & costMask) >= limit) continue
+      offer(followers[place] >> FOLLOWER_SHIFT)
+      limit = costLimit() - backoff
+    }
+  }
+
+  const offerCommonest = (node: number, depth: number) => {
+    if (++visits > MAX_VISITS || depth > MAX_WORD_LENGTH) return
+    for (let child = lexicon.firstChild(node), end = lexicon.childrenEnd(node); child < end; child++) {
+      if (lexicon.bestCost(child) + context.backoff >= costLimit()) break
+      if (lexicon.isOffered(child) && lexicon.cost(child) + context.backoff < costLimit()) offer(child)
+      offerCommonest(child, depth + 1)
+    }
+  }
+
+  for (let index = 0; index < Math.min(beam.size, COMPLETED_READINGS); index++) {
+    const node = beam.nodes[index]
+    if (node === ROOT && beam.costs[index] > 0) continue
+    slipCost = beam.costs[index] + weights.unfinished + Math.min(beam.costs[index], weights.unfinishedSlip)
+    const [from, to] = [lexicon.firstChild(node), lexicon.descendantsEnd(node)]
+    offerFollowers(afterTwo, 0, from, to)
+    offerFollowers(afterOne, afterTwo.backoff, from, to)
+    offerCommonest(node, 0)
+  }
+  return toCandidates(shortlist, context)
+}
+
+function toCandidates({ words, slipCosts }: Shortlist, context: WordContext): Candidate[] {
+  return words.map((word, index) => candidateOf(context, context.lexicon.keyOf(word), word, slipCosts[index]))
+}

@@ -1,0 +1,46 @@
+import { mostUsed, type UsedWord } from '../learning/WordTable'
+import { type Candidate, candidateOf } from './candidates'
+import { WEIGHTS } from './weights'
+import type { WordContext } from './WordContext'
+
+const OWN_COMPLETIONS = 5
+/** A slip in a learned word is looked for only after this many letters, and in a word at least twice as long. */
+const SURE_LETTERS = 2
+
+/** The user's own words that the typed letters begin. */
+export function ownCompletions(key: string, context: WordContext): Candidate[] {
+  const { lexicon, memory } = context
+  const used =
+    key === '' ? memory.words.favourites(lexicon.lang) : mostUsed(memory.words.startingWith(key), OWN_COMPLETIONS)
+  const followers = context
+    .ownFollowers()
+    .filter((other) => other.startsWith(key) && memory.words.get(other)?.lang === lexicon.lang)
+  const keys = new Set([...followers.slice(0, OWN_COMPLETIONS), ...used.map((word) => word.key)])
+  keys.delete(key)
+  return offerable([...keys], context, WEIGHTS[lexicon.lang].unfinished)
+}
+
+/** The learned words that are one slip from the typed letters. */
+export function ownWholeWords(key: string, context: WordContext): Candidate[] {
+  if (key.length < 2 * SURE_LETTERS) return []
+  const isNear = (word: UsedWord) => word.isNew && isOneSlipApart(key, word.key)
+  const near = context.memory.words.startingWith(key.slice(0, SURE_LETTERS)).filter(isNear)
+  const keys = mostUsed(near, OWN_COMPLETIONS).map((word) => word.key)
+  return offerable(keys, context, WEIGHTS[context.lexicon.lang].extraLetter)
+}
+
+function offerable(keys: string[], context: WordContext, slipCost: number): Candidate[] {
+  return keys.flatMap((key) => {
+    const word = context.lexicon.find(key)
+    return context.mayOffer(key, word) ? [candidateOf(context, key, word, slipCost)] : []
+  })
+}
+
+function isOneSlipApart(typed: string, word: string): boolean {
+  const longer = typed.length - word.length
+  if (longer > 1 || longer < -1 || typed === word) return false
+  let at = SURE_LETTERS
+  while (typed[at] === word[at]) at++
+  if (typed.slice(longer < 0 ? at : at + 1) === word.slice(longer > 0 ? at : at + 1)) return true
+  return typed[at] === word[at + 1] && typed[at + 1] === word[at] && typed.slice(at + 2) === word.slice(at + 2)
+}

@@ -1,0 +1,61 @@
+import type { Lang } from '../language'
+
+/** How people misspell a language, as opposed to missing its keys. Written from the sounds of the letters. */
+export interface SpellingSlips {
+  vowels: string
+  /** Groups of letters that are written for one another without changing the word. */
+  looseGroups: string[]
+  /** Groups of letters that sound alike, to native speakers or to Arabic speakers writing English. */
+  soundGroups: string[]
+  /** What is typed, and the letters that it may stand for. */
+  respellings: Record<string, string[]>
+}
+
+export const SPELLING_SLIPS: Record<Lang, SpellingSlips> = {
+  en: {
+    vowels: 'aeiouy',
+    looseGroups: ['eé'],
+    soundGroups: ['ckq', 'cs', 'sz', 'bp', 'fv', 'gj', 'mn', 'dt', 'uw', 'st'],
+    respellings: {
+      f: ['ph', 'gh'],
+      ph: ['f'],
+      k: ['ch', 'que'],
+      sh: ['ti', 'ci', 'ssi', 'si', 'ch'],
+      ch: ['t', 'ti', 'sh'],
+      t: ['ght', 'ed'],
+      te: ['ght'],
+      s: ['ce'],
+      ss: ['c', 'ce'],
+      c: ['ss'],
+      x: ['ks', 'cc', 'ct'],
+      ks: ['x'],
+      cs: ['x'],
+      kw: ['qu'],
+      j: ['dg', 'ge'],
+      i: ['ee', 'ea'],
+      ee: ['i'],
+      y: ['ie'],
+      u: ['oo', 'ew'],
+      oo: ['u'],
+      o: ['au', 'aw', 'ough'],
+      ow: ['ough'],
+      a: ['ei', 'eigh'],
+      le: ['al'],
+      al: ['le'],
+    },
+  },
+  ar: {
+    vowels: 'اوي',
+    looseGroups: ['اأإآ', 'ةه', 'ىي', 'ءئؤ', 'ؤو', 'ئي', 'ئى'],
+    soundGroups: ['ضظ', 'ذز', 'ذد', 'ذظ', 'ضد', 'ثس', 'ثت', 'سص', 'تط', 'تة', 'اى', 'قك', 'قغ', 'أءئؤ'],
+    respellings: {
+      ن: ['ا'],
+      ء: ['أ'],
+      و: ['وا'],
+      اء: ['أ', 'ى'],
+      ءا: ['آ'],
+      اا: ['آ'],
+      أا: ['آ'],
+    },
+  },
+}
