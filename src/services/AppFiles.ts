@@ -1,5 +1,7 @@
+import { lruMemoize } from '@reduxjs/toolkit'
+
 import { fileOf, KEYBOARD_WRITERS, type TextFiles } from '@/sharing/files'
-import { deletionsOnly } from '@/sharing/learned'
+import { type Learned, NOTHING_LEARNED } from '@/sharing/learned'
 import type { Snapshot } from '@/sharing/snapshot'
 import { StoredFile } from '@/sharing/StoredFile'
 
@@ -10,6 +12,13 @@ export class AppFiles {
   private readonly own: StoredFile
   private readonly mirror: StoredFile
   private readonly keyboards: StoredFile[]
+  // Memoised, because a file skips encoding when it is given the very sections that it last saved.
+  private readonly withoutStrokes = lruMemoize(withoutStrokes)
+  private readonly deletionsOf = lruMemoize((clearedAt: number, deletions: Learned['deletions']): Learned => ({
+    ...NOTHING_LEARNED,
+    clearedAt,
+    deletions,
+  }))
 
   constructor(storage: KeyValueStorage, phone: TextFiles, onMirrorWritten: () => void) {
     const files: TextFiles = {
@@ -42,9 +51,10 @@ export class AppFiles {
 
   /** Resolves to whether both copies were saved. Words are left out, so that a forgotten one cannot linger here. */
   async write(snapshot: Snapshot): Promise<boolean> {
-    const own = { ...snapshot, learned: deletionsOnly(snapshot.learned) }
+    const { clearedAt, deletions } = snapshot.learned
+    const own = { ...snapshot, learned: this.deletionsOf(clearedAt, deletions) }
     const results = await Promise.all([
-      this.mirror.write({ ...own, stickers: withoutStrokes(own.stickers) }),
+      this.mirror.write({ ...own, stickers: this.withoutStrokes(own.stickers) }),
       this.own.write(own),
     ])
     return results.every(Boolean)

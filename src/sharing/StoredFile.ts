@@ -41,11 +41,14 @@ export class StoredFile {
     return contents === 'damaged' ? null : contents
   }
 
-  /** Resolves to whether the file now holds these sections. Writes only if they differ from what it holds. */
-  async write(sections: Partial<Snapshot>): Promise<boolean> {
+  /**
+   * Resolves to whether the file now holds these sections. Writes only if they differ from what it holds, and never
+   * puts mere defaults in place of a file that it could not use. A `twin` that holds them spares encoding them again.
+   */
+  async write(sections: Partial<Snapshot>, twin?: StoredFile): Promise<boolean> {
     if (this.holds(sections)) return true
-    const text = encode(sections)
-    if (text !== this.text && text !== NOTHING_TO_SAVE) {
+    const text = (twin?.holds(sections) && twin.text) || encode(sections)
+    if (text !== this.text && (text !== NOTHING_TO_SAVE || this.condition === 'good')) {
       if (!this.isRead) return false
       try {
         await this.files.writeFile(this.area, this.name, text)
@@ -56,7 +59,7 @@ export class StoredFile {
       }
       this.found('good', text)
     }
-    this.saved = sections
+    if (text === this.text) this.saved = sections
     return true
   }
 

@@ -1,4 +1,6 @@
 import type { LearnedPair, LearnedWord } from '@/engine/learning/types'
+import { hashText } from '@/engine/lexicon/lookup'
+import { wordKey } from '@/engine/lexicon/wordKey'
 
 import { mergeMaps, stampAfter } from './stamped'
 
@@ -20,15 +22,11 @@ export interface Learned {
 
 export const NOTHING_LEARNED: Learned = { words: [], pairs: [], clearedAt: 0, deletions: {} }
 
-export const keyOfWord = ({ word }: LearnedWord): string => word.toLowerCase()
-export const keyOfPair = ({ first, second }: LearnedPair): string => `${first} ${second}`.toLowerCase()
+export const keyOfWord = ({ word }: LearnedWord): string => wordKey(word)
+export const keyOfPair = ({ first, second }: LearnedPair): string => wordKey(`${first} ${second}`)
 
-/** 32-bit FNV-1a. Stored files hold these, so it must never change. */
 function hashOf(word: string): string {
-  const text = word.toLowerCase()
-  let hash = 0x811c9dc5
-  for (let index = 0; index < text.length; index++) hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193)
-  return `#${(hash >>> 0).toString(36)}`
+  return `#${(hashText(wordKey(word)) >>> 0).toString(36)}`
 }
 
 function nextStamp(learned: Learned, now: number): number {

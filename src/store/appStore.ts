@@ -4,6 +4,7 @@ import uuid from 'react-native-uuid'
 
 import { fileEvents } from '@/services/fileEvents'
 import { phone } from '@/services/phone'
+import { removeStickerFiles } from '@/services/stickers/removeStickerFiles'
 
 import { createAppStore } from './createAppStore'
 import { refreshFromKeyboard } from './sync'
@@ -14,7 +15,7 @@ export const store = createAppStore({
   now: () => Date.now(),
   newId: () => uuid.v4(),
   onSharedFileWritten: () => fileEvents.emit('appWrote'),
-  removeStickerFiles: async () => {},
+  removeStickerFiles,
 })
 
 /** Loads the saved state and keeps it up to date. Call it once, before the first screen. */

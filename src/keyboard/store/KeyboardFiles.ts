@@ -26,6 +26,11 @@ export class KeyboardFiles {
     return this.local.isRead
   }
 
+  /** True if this keyboard's words have never left its own file, and that file is sound. */
+  get holdsOnlyCopy(): boolean {
+    return !this.fullAccess && this.shared.condition === 'missing' && ['good', 'missing'].includes(this.local.condition)
+  }
+
   /** Reads those of the keyboard's own files that have not been read yet. */
   async readOwn(): Promise<Snapshot[]> {
     const unread = [this.local, this.synced, this.personal].filter((file) => !file.isRead)
@@ -51,13 +56,13 @@ export class KeyboardFiles {
   /** Resolves to whether everything was saved. */
   async write({ settings, learned, aiChecks, shortcuts, phrases, stickers, personal }: Snapshot): Promise<boolean> {
     const own = { settings, learned, aiChecks }
+    const isLocalSaved = await this.local.write(own)
     const results = await Promise.all([
-      this.local.write(own),
       this.synced.write({ shortcuts, phrases, stickers }),
       this.personal.write({ personal }),
-      !this.fullAccess || this.shared.write(own),
+      !this.fullAccess || this.shared.write(own, this.local),
     ])
-    return results.every(Boolean)
+    return isLocalSaved && results.every(Boolean)
   }
 }
 

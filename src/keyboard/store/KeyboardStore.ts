@@ -1,7 +1,7 @@
 import type { TypingMemory } from '@/engine/learning/types'
 import { Observable } from '@/engine/Observable'
 import type { TextFiles } from '@/sharing/files'
-import { withBoundedDeletions, withoutAnyWords, withoutWord } from '@/sharing/learned'
+import { deletionsOnly, withBoundedDeletions, withoutAnyWords, withoutWord } from '@/sharing/learned'
 import { localDate, quotaOn, withQuota } from '@/sharing/quota'
 import type { AiCheckQuota, Phrase, Settings, Shortcut, Sticker } from '@/sharing/records'
 import { EMPTY_SNAPSHOT, merge, type SettingValues, type Snapshot } from '@/sharing/snapshot'
@@ -79,7 +79,9 @@ export class KeyboardStore extends Observable<KeyboardState> {
     this.memory.forgetAll()
     const { learned, personal } = this.snapshot
     const now = this.now()
-    this.saveNow({ learned: withoutAnyWords(learned, now), personal: withValues(personal, { seenOnce: [] }, now) })
+    // A mark that no copy needs would wipe the other keyboard's words on the day that Full Access is granted.
+    const emptied = this.files.holdsOnlyCopy ? deletionsOnly(learned) : withoutAnyWords(learned, now)
+    this.saveNow({ learned: emptied, personal: withValues(personal, { seenOnce: [] }, now) })
   }
 
   setAiQuota(quota: AiCheckQuota): void {

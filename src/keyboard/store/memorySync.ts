@@ -8,10 +8,12 @@ const USES_TO_LEARN = 2
 /** The snapshot with what the memory now holds. */
 export function withMemory(snapshot: Snapshot, memory: TypingMemory, now: number): Snapshot {
   const { words, pairs, seenOnce } = memory.toData()
+  const storedMarks = seenOnceOf(snapshot)
+  const isSame = seenOnce.length === storedMarks.length && seenOnce.every((mark, index) => mark === storedMarks[index])
   return {
     ...snapshot,
     learned: { ...snapshot.learned, words, pairs },
-    personal: withValues(snapshot.personal, { seenOnce }, now),
+    personal: isSame ? snapshot.personal : withValues(snapshot.personal, { seenOnce }, now),
   }
 }
 

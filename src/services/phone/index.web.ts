@@ -1,5 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 
+import { copyInBrowser } from '@/services/stickers/copyInBrowser'
+import { pictureFiles } from '@/services/stickers/pictureFiles'
+
 import type { Phone } from './types'
 
 const FULL_ACCESS_KEY = 'browser/fullAccess'
@@ -20,5 +23,5 @@ export const phone: Phone = {
     return response.arrayBuffer()
   },
   sharedFolderUri: () => null,
-  copyPicture: () => Promise.reject(new Error('A browser has no shared container to copy a picture from.')),
+  copyPicture: (fileName) => copyInBrowser(pictureFiles.uri(fileName)),
 }
