@@ -28,9 +28,13 @@ export async function loadDua(loadAsset: LoadAsset): Promise<DuaEntry[]> {
   return unpackRecords(await loadAsset(ASSETS.dua))
 }
 
+export function creditedTranslation({ translation, translator }: DuaEntry): string {
+  return translator ? `${translation} ${translatorCredit(translator)}` : translation
+}
+
 /** What a long press inserts. */
-export function duaWithTranslation({ arabic, translation, translator }: DuaEntry): string {
-  return `${arabic}\n${translation}${translator ? ` ${translatorCredit(translator)}` : ''}`
+export function duaWithTranslation(entry: DuaEntry): string {
+  return `${entry.arabic}\n${creditedTranslation(entry)}`
 }
 
 /** The group that is most likely wanted at an hour of the local day. */

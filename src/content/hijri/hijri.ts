@@ -10,6 +10,9 @@ export interface HijriDate {
   day: number
 }
 
+/** How many days the user may move the date, either way. */
+export const MAX_HIJRI_OFFSET = 2
+
 const DAY_MS = 86_400_000
 
 const MONTHS: Record<Lang, string>[] = [
@@ -43,8 +46,12 @@ export function hijriDateOf(now: Date, offset: number): HijriDate | null {
   return null
 }
 
+export function dayAndMonth({ month, day }: HijriDate, lang: Lang): string {
+  return `${day} ${MONTHS[month - 1][lang]}`
+}
+
 /** "28 Rajab 1448 AH", or "٢٨ رجب ١٤٤٨ هـ" with the digits that the Arabic layout is set to type. */
-export function formatHijri({ year, month, day }: HijriDate, lang: Lang, arabicDigits: boolean): string {
-  const text = `${day} ${MONTHS[month - 1][lang]} ${year} ${lang === 'ar' ? 'هـ' : 'AH'}`
+export function formatHijri(date: HijriDate, lang: Lang, arabicDigits: boolean): string {
+  const text = `${dayAndMonth(date, lang)} ${date.year} ${lang === 'ar' ? 'هـ' : 'AH'}`
   return lang === 'ar' && arabicDigits ? toArabicDigits(text) : text
 }

@@ -47,7 +47,7 @@ function tidy(query: string): string {
 }
 
 /** The start of a surah, as much of it as one range holds. */
-export function openingOf(surah: Surah): VerseRange {
+function openingOf(surah: Surah): VerseRange {
   return { surah, first: 1, last: Math.min(surah.verseCount, MAX_RANGE) }
 }
 
@@ -91,7 +91,7 @@ export class ReferenceReader {
     return verses ? rangeIn(surah, verses) : fault('malformed')
   }
 
-  surahNamed(name: string): Surah | undefined {
+  private surahNamed(name: string): Surah | undefined {
     this.names ??= new SurahNames(this.surahs)
     return this.names.find(name)
   }

@@ -26,9 +26,13 @@ export interface VerseRange {
 export type ReferenceFault =
   { cause: 'unknownSurah' | 'reversed' | 'tooManyVerses' | 'malformed' } | { cause: 'outsideSurah'; surah: Surah }
 
+export interface FoundVerses {
+  /** A range is consecutive, and can be inserted whole. */
+  kind: 'range' | 'matches'
+  verses: QuranVerse[]
+  /** A surah whose name is the word that was found. */
+  namesake?: Surah
+}
+
 export type QuranAnswer =
-  | { kind: 'emptyQuery' | 'queryTooLong' | 'noMatch' }
-  | { kind: 'noSuchVerse'; fault: ReferenceFault }
-  | { kind: 'range'; verses: QuranVerse[] }
-  /** `namesake` is a surah whose name is also the word that was found. */
-  | { kind: 'matches'; verses: QuranVerse[]; namesake?: Surah }
+  FoundVerses | { kind: 'emptyQuery' | 'queryTooLong' | 'noMatch' } | { kind: 'noSuchVerse'; fault: ReferenceFault }

@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react'
+import { Pressable, StyleSheet, View } from 'react-native'
+
+import { langOfWord } from '@/engine/language'
+import type { QueryField } from '@/engine/editing/QueryField'
+
+import { useObserved } from '../../context'
+import { CORNER, Icon, IconButton, Label, useLang, usePalette } from '../../parts'
+import { GUTTER } from './Card'
+import { LEFT_TO_RIGHT, RIGHT_TO_LEFT, useFlow } from './flow'
+import { useIslamicText } from './useIslamicText'
+
+interface Props {
+  field: QueryField
+  isTyping: boolean
+  onStartTyping(): void
+  /** Drawn after the box. */
+  children?: ReactNode
+}
+
+/** Looks like a text field, which a keyboard cannot have. Our own keys fill it. */
+export function QueryBox({ field, isTyping, onStartTyping, children }: Props) {
+  const query = useObserved(field, (typed) => typed)
+  const text = useIslamicText().quran
+  const palette = usePalette()
+  const flow = useFlow()
+  const lang = useLang()
+  const queryFlow = (langOfWord(query) ?? lang) === 'ar' ? RIGHT_TO_LEFT : LEFT_TO_RIGHT
+  const caret = isTyping && <View style={[styles.caret, { backgroundColor: palette.accent }]} />
+  const clear = () => {
+    field.clear()
+    onStartTyping()
+  }
+  return (
+    <View style={[styles.row, flow.row]}>
+      <View
+        style={[
+          styles.box,
+          flow.row,
+          { backgroundColor: palette.card, borderColor: palette[isTyping ? 'accent' : 'outline'] },
+        ]}
+      >
+        <Pressable
+          role='button'
+          aria-label={query ? `${text.field}: ${query}` : text.field}
+          testID='quran-query'
+          style={[styles.input, flow.row]}
+          onPress={onStartTyping}
+        >
+          <Icon name='search' size={18} color='secondaryText' />
+          <View style={[styles.typed, queryFlow.row]}>
+            {query === '' && caret}
+            <Label
+              color={query ? 'text' : 'secondaryText'}
+              numberOfLines={1}
+              ellipsizeMode='head'
+              style={[styles.words, queryFlow.text]}
+            >
+              {query || text.placeholder}
+            </Label>
+            {query !== '' && caret}
+          </View>
+        </Pressable>
+        {query !== '' && <IconButton icon='x' size={18} color='secondaryText' label={text.clear} onPress={clear} />}
+      </View>
+      {children}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { gap: GUTTER, paddingHorizontal: GUTTER, paddingBottom: 4, alignItems: 'center' },
+  box: { flex: 1, height: 38, borderWidth: 1, borderRadius: CORNER },
+  input: { flex: 1, alignItems: 'center', gap: 8, paddingHorizontal: 10 },
+  typed: { flexShrink: 1, alignItems: 'center' },
+  words: { flexShrink: 1 },
+  caret: { width: 2, height: 20 },
+})

@@ -1,0 +1,98 @@
+import { type ReactNode, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import type { Surah } from '@/content/quran/types'
+import { QueryField } from '@/engine/editing/QueryField'
+
+import { KeyArea } from '../../keys/KeyArea'
+import { Chip, fillIn, useLang } from '../../parts'
+import { QueryBox } from './QueryBox'
+import { QuranNotice, QuranResults } from './QuranResults'
+import { useIslamicText } from './useIslamicText'
+import { useQuranSearch } from './useQuranSearch'
+import { VersePreview } from './VerseCards'
+
+/** The room over the keys: the best result with the query under it, or beside it in landscape. */
+const OVER_KEYS = { stacked: 120, sideBySide: 74 }
+
+interface Props {
+  height: number
+  isShort: boolean
+  /** The panel's header, whose place the best result takes while the query is being typed. */
+  header: ReactNode
+}
+
+export function QuranSegment({ height, isShort, header }: Props) {
+  const lang = useLang()
+  const text = useIslamicText().quran
+  const [field] = useState(() => new QueryField(lang))
+  const [isTyping, setTyping] = useState(true)
+  const answer = useQuranSearch(field)
+  const found = answer.status === 'ready' && 'verses' in answer.value ? answer.value : undefined
+  const putKeysAway = () => setTyping(false)
+  const openSurah = (surah: Surah) => {
+    field.clear()
+    field.session.insertSymbol(fillIn(text.surah, { name: surah.name[lang] }))
+  }
+
+  const queryBox = (
+    <QueryBox field={field} isTyping={isTyping} onStartTyping={() => setTyping(true)}>
+      {isTyping && found && (
+        <Chip
+          icon='chevron-down'
+          label={found.verses.length > 1 ? fillIn(text.all, { count: found.verses.length }) : text.read}
+          testID='quran-show-results'
+          style={styles.showResults}
+          onPress={putKeysAway}
+        />
+      )}
+    </QueryBox>
+  )
+
+  if (!isTyping) {
+    return (
+      <>
+        {header}
+        {queryBox}
+        {found ? (
+          <QuranResults found={found} isShort={isShort} onOpenSurah={openSurah} />
+        ) : (
+          <QuranNotice answer={answer} />
+        )}
+      </>
+    )
+  }
+
+  return (
+    <>
+      <View style={[styles.fill, isShort && styles.sideBySide]}>
+        <View style={styles.fill}>
+          {found ? (
+            <VersePreview
+              verses={found.kind === 'range' ? found.verses : found.verses.slice(0, 1)}
+              onInserted={putKeysAway}
+            />
+          ) : (
+            <>
+              {header}
+              <QuranNotice answer={answer} />
+            </>
+          )}
+        </View>
+        <View style={isShort && styles.besideResult}>{queryBox}</View>
+      </View>
+      <KeyArea
+        session={field.session}
+        height={height - OVER_KEYS[isShort ? 'sideBySide' : 'stacked']}
+        onEnter={putKeysAway}
+      />
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  sideBySide: { flexDirection: 'row' },
+  besideResult: { width: '40%', justifyContent: 'center' },
+  showResults: { height: 38 },
+})

@@ -1,0 +1,19 @@
+import { StyleSheet } from 'react-native'
+
+import { useLang } from '../../parts'
+
+// The keyboard is always laid out left to right, so each row and text states its own direction.
+export const LEFT_TO_RIGHT = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  text: { textAlign: 'left', writingDirection: 'ltr' },
+})
+
+export const RIGHT_TO_LEFT = StyleSheet.create({
+  row: { flexDirection: 'row-reverse' },
+  text: { textAlign: 'right', writingDirection: 'rtl' },
+})
+
+/** The direction of the current layout's language. */
+export function useFlow() {
+  return useLang() === 'ar' ? RIGHT_TO_LEFT : LEFT_TO_RIGHT
+}
