@@ -1,0 +1,37 @@
+import type { AiIssue } from '@/engine/check/protocol'
+import { overlaps, type Span, splitsWord } from '@/engine/check/spans'
+
+import type { QuotedMistake } from './provider'
+
+function placesOf(text: string, quote: string): Span[] {
+  const places: Span[] = []
+  for (let start = text.indexOf(quote); start >= 0; start = text.indexOf(quote, start + 1)) {
+    const end = start + quote.length
+    if (!splitsWord(text, start) && !splitsWord(text, end)) places.push({ start, end })
+  }
+  return places
+}
+
+function follows(text: string, { start }: Span, before: string): boolean {
+  const preceding = text.slice(0, start).trim()
+  return before === '' ? preceding === '' : preceding.endsWith(before)
+}
+
+/**
+ * Turns quotes into offsets. A quote that is not in the text is dropped, and so is a repeated one that its
+ * preceding words do not single out: "their" may be right in one place and wrong in the next.
+ */
+export function locateMistakes(text: string, mistakes: readonly QuotedMistake[]): AiIssue[] {
+  const issues: AiIssue[] = []
+  for (const { quote, before, replacement, message } of mistakes) {
+    if (quote === replacement) continue
+    const places = placesOf(text, quote)
+    const place = places.find(
+      (span) =>
+        (places.length === 1 || follows(text, span, before?.trim() ?? '')) &&
+        !issues.some((issue) => overlaps(issue, span)),
+    )
+    if (place) issues.push({ ...place, message, replacement })
+  }
+  return issues.sort((a, b) => a.start - b.start)
+}
