@@ -2,10 +2,11 @@ import { fileEvents } from './fileEvents'
 import { phone } from './phone'
 import { previewFiles } from './previewFiles'
 
-jest.mock('./phone', () => require('./phone/index.web'))
+jest.mock('./phone', () => jest.requireActual('./phone/index.web'))
 jest.mock('./stickers/copyInBrowser', () => ({}))
+jest.mock('./stickers/pictureFiles', () => ({}))
 jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 )
 
 test("the browser's Full Access switch decides whether the in-app keyboard can share", async () => {

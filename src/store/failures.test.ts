@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 
 import { Device, settle } from '../../scripts/storage/Device'
 import { selectSettings, updateSettings } from './slices/settings'
