@@ -1,27 +1,16 @@
 import type { Point } from '../layout/letterRows'
 import * as format from '../lexicon/format'
 import type { Lexicon } from '../lexicon/Lexicon'
+import { BEAM, type Beam, Reached } from './Reached'
 import type { Rewrite, SlipModel } from './SlipModel'
 
 // Without a JIT, reading an imported name costs a look-up each time, so the inner loops use local copies.
 const { ALPHABET_LIMIT, BEST_SHIFT, CHILD_SHIFT, HAS_CHILDREN, LAST_SIBLING, LETTER_MASK, MAX_COST, NO_NODE, ROOT } =
   format
 
-/** The most readings of the typed letters that are carried to the next key, and how far behind the best they may be. */
-export const BEAM = { width: 48, spread: 130, look: 0.6 }
-/** Bounds the work for one key, together with the width. */
-const MAX_REACHED = 512
-const MAX_VISITS = 400
+/** Bounds the work on missed letters for one key. */
+const MAX_VISITS = 300
 const MAX_MISSED_IN_A_ROW = 2
-const INDEX_BITS = 9
-const SLOT_MASK = 4095
-
-/** The beginnings of words that some typed letters may stand for, most promising first, each with its slips' cost. */
-export interface Beam {
-  nodes: Int32Array
-  costs: Int32Array
-  size: number
-}
 
 interface Step extends Beam {
   letter: string
@@ -37,15 +26,8 @@ export class BeamSearch {
   private depth = 0
   /** By a subtree's best cost: the least that its words can add to a reading's score. */
   private readonly promise: Int32Array
-
-  // The step being made.
-  private readonly reachedNodes = new Int32Array(MAX_REACHED)
-  private readonly reachedCosts = new Int32Array(MAX_REACHED)
-  private readonly order = new Int32Array(MAX_REACHED)
-  private readonly slots = new Int16Array(SLOT_MASK + 1)
-  private reached = 0
+  private readonly reached = new Reached()
   private visits = 0
-  private limit = 0
 
   constructor(
     private readonly lexicon: Lexicon,
@@ -71,99 +53,89 @@ export class BeamSearch {
   }
 
   private advance(key: string, touch: Point | null): void {
-    const { slips, promise } = this
+    const { slips, promise, reached } = this
     const { edges } = this.lexicon
     const codes = this.lexicon.codesOf(key)
     const substitutions = slips.substitutions(codes[codes.length - 1], touch)
     const extra = slips.extra(codes) + (key.length === 1 ? slips.weights.firstLetter : 0)
     const { nodes, costs, size } = this.steps[key.length - 1]
-    this.reached = 0
+    reached.reset(costs[0] + promise[edges[nodes[0]] >> BEST_SHIFT] + extra)
     this.visits = 0
-    this.limit = 1e5
 
+    // The cheap readings go first, so that the limit is tight by the time of the many costly ones.
     for (let index = 0; index < size; index++) {
       const node = nodes[index]
-      const cost = costs[index]
-      const score = cost + promise[edges[node] >> BEST_SHIFT]
-      if (score > this.limit) break
-      this.extend(node, cost, substitutions, MAX_MISSED_IN_A_ROW)
-      if (score + extra <= this.limit) this.reach(node, cost + extra, score + extra)
+      const score = costs[index] + promise[edges[node] >> BEST_SHIFT]
+      if (score > reached.limit) break
+      this.extend(node, costs[index], substitutions)
+      if (score + extra <= reached.limit) reached.add(node, costs[index] + extra, score + extra)
     }
     for (const rewrite of slips.rewrites(key, codes))
       this.rewrite(this.steps[key.length - rewrite.typedLength], rewrite)
+    for (let index = 0; index < size; index++) {
+      if (costs[index] + promise[edges[nodes[index]] >> BEST_SHIFT] + slips.leastMissed > reached.limit) break
+      this.miss(nodes[index], costs[index], substitutions, MAX_MISSED_IN_A_ROW)
+    }
 
     const step = (this.steps[key.length] ??= newStep())
     step.letter = key[key.length - 1]
     step.touch = touch && { x: touch.x, y: touch.y }
-    this.keepBest(step)
+    reached.copyBest(step)
   }
 
-  /** Reads the typed letter as each child of a node, and as a later letter with that child missed. */
-  private extend(node: number, cost: number, substitutions: Int32Array, missesLeft: number): void {
+  /** Reads the typed letter as each child of a node. */
+  private extend(node: number, cost: number, substitutions: Int32Array): void {
     const { edges, nodes } = this.lexicon
-    if ((edges[node] & HAS_CHILDREN) === 0 || ++this.visits > MAX_VISITS) return
-    const { promise } = this
-    const { missed, weights } = this.slips
-    const parentCode = edges[node] & LETTER_MASK
-    const slipExtra = node === ROOT ? weights.firstLetter : 0
-
+    if ((edges[node] & HAS_CHILDREN) === 0) return
+    const { promise, reached } = this
+    let { limit } = reached
     for (let child = nodes[node] >>> CHILD_SHIFT, end = child + ALPHABET_LIMIT; child < end; child++) {
       const edge = edges[child]
       const score = cost + promise[edge >> BEST_SHIFT]
-      if (score > this.limit) break
+      if (score > limit) break
+      let slip = substitutions[edge & LETTER_MASK]
+      if (score + slip <= limit) {
+        if (node === ROOT && slip >= this.slips.weights.soundAlike) slip += this.slips.weights.firstLetter
+        reached.add(child, cost + slip, score + slip)
+        limit = reached.limit
+      }
+      if (edge & LAST_SIBLING) break
+    }
+  }
+
+  /** Takes each child of a node as missed, and reads the typed letter as one after it. */
+  private miss(node: number, cost: number, substitutions: Int32Array, missesLeft: number): void {
+    const { edges, nodes } = this.lexicon
+    if ((edges[node] & HAS_CHILDREN) === 0) return
+    const { promise, reached } = this
+    const { missed, leastMissed, weights } = this.slips
+    const parentCode = edges[node] & LETTER_MASK
+    if (node === ROOT) cost += weights.firstLetter
+    for (let child = nodes[node] >>> CHILD_SHIFT, end = child + ALPHABET_LIMIT; child < end; child++) {
+      const edge = edges[child]
+      const room = reached.limit - cost - promise[edge >> BEST_SHIFT]
+      if (room < leastMissed) break
       const code = edge & LETTER_MASK
-      let slip = substitutions[code]
-      if (slipExtra !== 0 && slip >= weights.soundAlike) slip += slipExtra
-      if (score + slip <= this.limit) this.reach(child, cost + slip, score + slip)
-      if (missesLeft > 0) {
-        const miss = code === parentCode ? weights.missedDouble : missed[code] + slipExtra
-        if (score + miss <= this.limit) this.extend(child, cost + miss, substitutions, missesLeft - 1)
+      const slip = code === parentCode ? weights.missedDouble : missed[code]
+      if (slip <= room && ++this.visits <= MAX_VISITS) {
+        this.extend(child, cost + slip, substitutions)
+        if (missesLeft > 1 && slip + leastMissed <= room) this.miss(child, cost + slip, substitutions, missesLeft - 1)
       }
       if (edge & LAST_SIBLING) break
     }
   }
 
   private rewrite({ nodes, costs, size }: Beam, rewrite: Rewrite): void {
-    const { lexicon, promise } = this
+    const { lexicon, promise, reached } = this
     const { edges } = lexicon
     const { codes } = rewrite
     for (let index = 0; index < size; index++) {
       let node = nodes[index]
       const cost = costs[index] + rewrite.cost
-      if (cost + promise[edges[node] >> BEST_SHIFT] > this.limit) break
+      if (cost + promise[edges[node] >> BEST_SHIFT] > reached.limit) break
       for (let at = 0; at < codes.length && node !== NO_NODE; at++) node = lexicon.child(node, codes[at])
-      if (node === NO_NODE) continue
-      const score = cost + promise[edges[node] >> BEST_SHIFT]
-      if (score <= this.limit) this.reach(node, cost, score)
+      if (node !== NO_NODE) reached.add(node, cost, cost + promise[edges[node] >> BEST_SHIFT])
     }
-  }
-
-  private reach(node: number, cost: number, score: number): void {
-    // A slot left over from an earlier step is harmless: it is checked against this step's nodes.
-    let index = this.slots[node & SLOT_MASK]
-    if (index < this.reached && this.reachedNodes[index] === node) {
-      if (cost >= this.reachedCosts[index]) return
-    } else {
-      if (this.reached === MAX_REACHED) return
-      index = this.slots[node & SLOT_MASK] = this.reached++
-      this.reachedNodes[index] = node
-    }
-    this.reachedCosts[index] = cost
-    this.order[index] = (score << INDEX_BITS) | index
-    if (score + BEAM.spread < this.limit) this.limit = score + BEAM.spread
-  }
-
-  private keepBest(step: Step): void {
-    const { reachedNodes, reachedCosts, limit } = this
-    const order = this.order.subarray(0, this.reached).sort()
-    const most = Math.min(BEAM.width, order.length)
-    let size = 0
-    for (; size < most && order[size] >> INDEX_BITS <= limit; size++) {
-      const index = order[size] & (MAX_REACHED - 1)
-      step.nodes[size] = reachedNodes[index]
-      step.costs[size] = reachedCosts[index]
-    }
-    step.size = size
   }
 }
 

@@ -23,6 +23,7 @@ export class SlipModel {
   readonly weights: Weights
   /** By the code of the letter that was left out. */
   readonly missed: Int32Array
+  readonly leastMissed: number
   private readonly size: number
   private readonly keys: (Point | undefined)[] = []
   private readonly isVowel: boolean[]
@@ -44,6 +45,7 @@ export class SlipModel {
       if (letter === "'") return weights.looseSpelling
       return this.isVowel[code] ? weights.missedVowel : weights.missedLetter
     })
+    this.leastMissed = Math.min(weights.missedDouble, ...this.missed)
     for (const key of letterKeys(lexicon.lang, rowStyle)) this.keys[lexicon.codeOf(key.letter)] = key
     for (const [typed, meanings] of Object.entries(respellings)) {
       const rewrite = (meant: string) => ({

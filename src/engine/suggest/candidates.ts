@@ -1,6 +1,6 @@
 import { MAX_WORD_LENGTH, ROOT } from '../lexicon/format'
 import { FOLLOWER_COST_MASK, FOLLOWER_SHIFT, type History } from '../lexicon/NgramModel'
-import type { Beam } from './BeamSearch'
+import type { Beam } from './Reached'
 import { Shortlist } from './Shortlist'
 import type { SlipModel } from './SlipModel'
 import { WEIGHTS } from './weights'

@@ -1,0 +1,85 @@
+import type { Lang } from '@/engine/language'
+
+import type { EvalData } from './data'
+import {
+  asAttempts,
+  isOffered,
+  isReplaced,
+  isRight,
+  isWrongWord,
+  keystrokesSaved,
+  type Outcome,
+  typeEach,
+} from './measures'
+import type { Typist } from './Typist'
+
+export interface Target {
+  atLeast?: number
+  atMost?: number
+}
+
+/** One percentage, with the words that count against it. */
+export interface Figure extends Target {
+  label: string
+  value: number
+  misses: Outcome[]
+}
+
+type Measure = (typist: Typist, data: EvalData) => Figure[]
+
+function share(label: string, outcomes: Outcome[], counts: (outcome: Outcome) => boolean, target: Target): Figure {
+  const misses = outcomes.filter((outcome) => counts(outcome) === (target.atLeast === undefined))
+  return { label, value: (100 * outcomes.filter(counts).length) / outcomes.length, misses, ...target }
+}
+
+function typos(name: string, lang: Lang, [fixed, wrong, offered]: number[]): Measure {
+  return (typist, data) => {
+    const outcomes = typeEach(typist, lang, data.typos(name))
+    return [
+      share('fixed', outcomes, isRight, { atLeast: fixed }),
+      share('wrong word', outcomes, isWrongWord, { atMost: wrong }),
+      share('offered', outcomes, isOffered, { atLeast: offered }),
+    ]
+  }
+}
+
+function taps(name: string, atMost: number): Measure {
+  return (typist, data) => [
+    share('word errors', typeEach(typist, 'en', data.taps(name)), (outcome) => !isRight(outcome), { atMost }),
+  ]
+}
+
+function cleanText(name: string, lang: Lang, changed: number, replaced?: number): Measure {
+  return (typist, data) => {
+    const outcomes = typeEach(typist, lang, asAttempts(data.words(name)))
+    return [
+      share('false corrections', outcomes, (outcome) => !isRight(outcome), { atMost: changed }),
+      ...(replaced === undefined ? [] : [share('replaced', outcomes, isReplaced, { atMost: replaced })]),
+    ]
+  }
+}
+
+function savings(name: string, lang: Lang, learns: boolean, atLeast?: number): Measure {
+  return (typist, data) => {
+    const value = keystrokesSaved(typist, lang, data.words(name), learns)
+    return [{ label: learns ? 'keystrokes saved, learning' : 'keystrokes saved', value, misses: [], atLeast }]
+  }
+}
+
+/** Each file, and a way of measuring on it with its targets. */
+export const MEASURES: [string, Measure][] = [
+  ['en-typos', typos('en-typos', 'en', [88, 6, 97])],
+  ['en-misspellings', typos('en-misspellings', 'en', [87, 6, 95])],
+  ['en-taps', taps('en-taps', 2.4)],
+  ['en-taps-first-pass', taps('en-taps-first-pass', 4.6)],
+  ['en-sentences', cleanText('en', 'en', 0.05)],
+  ['en-sentences', savings('en', 'en', false, 51)],
+  ['en-sentences', savings('en', 'en', true)],
+  ['ar-typos', typos('ar-typos', 'ar', [70, 4, 90])],
+  ['ar-msa-sentences', cleanText('ar-msa', 'ar', 1.2, 0.15)],
+  ['ar-msa-sentences', savings('ar-msa', 'ar', false, 29)],
+  ['ar-msa-sentences', savings('ar-msa', 'ar', true)],
+  ['ar-dialect-sentences', cleanText('ar-dialect', 'ar', 6, 1)],
+  ['ar-dialect-sentences', savings('ar-dialect', 'ar', false, 18)],
+  ['ar-dialect-sentences', savings('ar-dialect', 'ar', true, 26)],
+]
