@@ -19,6 +19,7 @@ const OTHER_NAMES: Record<number, string[]> = {
   55: ['Rehman', 'الرحمان'],
   58: ['Mujadalah'],
   60: ['Mumtahinah'],
+  62: ['Juma'],
   67: ['Tabarak', 'تبارك'],
   71: ['Noah'],
   76: ['Dahr', 'الدهر'],
@@ -36,12 +37,9 @@ const ARABIC_ARTICLE = /^ال/
 /** Makes the usual romanisations of one sound equal: Yaseen and Ya-Sin, Kausar and Kawthar, Zuha and Duha. */
 const LATIN_SOUNDS: [RegExp, string][] = [
   [/[^a-z]/g, ''],
-  [/ee|ea/g, 'i'],
-  [/oo|ou/g, 'u'],
-  [/aw(?![aiu])/g, 'au'],
-  [/[ae]y(?![aiuy])|ei/g, 'ai'],
-  [/e/g, 'i'],
-  [/o/g, 'u'],
+  [/ei|ey/g, 'ai'],
+  [/ea|[ey]/g, 'i'],
+  [/aw(?![aiu])|au|o/g, 'u'],
   [/q/g, 'k'],
   [/th/g, 's'],
   [/dh|z/g, 'd'],

@@ -85,9 +85,11 @@ export interface ArabicIndexes {
 }
 
 export function searchArabic({ everyday, uthmani, skeleton }: ArabicIndexes, query: string): WordHits {
-  const whole = [everyday, uthmani].map((index) => index.withPhrase(query, WHOLE_ARABIC_WORDS))
-  const spelled = collect(whole, [everyday.withPhrase(query, ANYWHERE), uthmani.withPhrase(query, ANYWHERE)])
-  if (spelled.verses.length > 0) return spelled
+  // The mushaf's spelling is only a fallback, since without its marks مالك reads as ملك.
+  for (const index of [everyday, uthmani]) {
+    const hits = collect([index.withPhrase(query, WHOLE_ARABIC_WORDS)], [index.withPhrase(query, ANYWHERE)])
+    if (hits.verses.length > 0) return hits
+  }
   const isLongEnough = foldText(query, foldToSkeleton).length >= MIN_SKELETON_LETTERS
   const loose = isLongEnough ? skeleton.withPhrase(query, ANYWHERE) : []
   return collect([], [loose, everyday.withAllWords(query, ARABIC_WORD_STARTS)])

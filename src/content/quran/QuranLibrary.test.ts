@@ -1,0 +1,220 @@
+import { readFileSync } from 'node:fs'
+
+import fc from 'fast-check'
+
+import { searchAndTapFirst } from '../../../scripts/data/quranStep'
+import { readSurahs, readUthmani } from '../../../scripts/data/sources'
+import { readAsset } from '../../../scripts/support/assets'
+import { QuranLibrary } from './QuranLibrary'
+import { quote, quoteWithTranslation, verseNumbers } from './quotation'
+import { TRANSLATIONS } from './translations'
+
+const library = new QuranLibrary(async (name) => readAsset(name))
+const step = (query, translationLang = 'en', lang = 'en') =>
+  searchAndTapFirst(library, query, { lang, translationLang })
+const found = async (query, translationLang = 'en') => (await step(query, translationLang)).verses
+const surahs = readSurahs()
+
+describe('the search cases', () => {
+  const cases = readFileSync(`${__dirname}/search-cases.tsv`, 'utf8')
+    .split('\n')
+    .filter((line) => line && !line.startsWith('#'))
+    .slice(1)
+    .map((line) => line.split('\t').slice(0, 3))
+
+  test.each(cases)('%s: %s %s', async (query, expectation, value) => {
+    const { verses, notice } = await step(query)
+    if (expectation === 'includes') expect(verses).toEqual(expect.arrayContaining(value.split(' ')))
+    else expect(verses).toEqual(expectation === 'exactly' ? value.split(' ') : [])
+    if (expectation === 'error') expect(notice).toBe(value)
+    expect(verses.length).toBeLessThanOrEqual(20)
+  })
+})
+
+describe('references', () => {
+  test.each([
+    ...['2：255', '２:２５５', ' 2:255 ', '2/255', '2,255', '٢،٢٥٥', '2-255', '002:0255', '2:255-', '2:255-255'],
+    ...['\u200f2:255', '(Al-Baqarah 2:255)', '(البقرة 2:255)', 'Quran 2:255', 'Q2:255', 'surah 2 verse 255'],
+    ...['Baqarah:255', 'baqara255', 'albaqarah ayah 255', 'Suratul Baqarah, 255', 'سورة البقرة آية ٢٥٥'],
+    ...['Ayat ul Kursi', 'ayatal kursi', 'اية الكرسي'],
+  ])('%s is 2:255', async (query) => expect(await found(query)).toEqual(['2:255']))
+
+  test.each(['2:255—256', '2:255-2:256', '2:255 to 256', '٢:٢٥٥ـ٢٥٦', 'البقرة 255 إلى 256', '(Al-Baqarah 2:255-256)'])(
+    '%s is a range',
+    async (query) => expect(await found(query)).toEqual(['2:255', '2:256']),
+  )
+
+  test.each([
+    ['0:0', 'unknownSurah'],
+    ['115', 'unknownSurah'],
+    [`${'9'.repeat(40)}:1`, 'unknownSurah'],
+    ['surah nothing 3', 'unknownSurah'],
+    ['2:287', 'outsideSurah'],
+    ['2:257-255', 'reversed'],
+    ['18:1-11', 'tooManyVerses'],
+    ['-2:255', 'malformed'],
+    ['2:-1', 'malformed'],
+    ['2:255:3', 'malformed'],
+    ['2:255,257', 'malformed'],
+    ['2:286-3:1', 'malformed'],
+    ['Al-Kahf 2:255', 'malformed'],
+  ])('%s is refused as %s', async (query, cause) => {
+    expect(await library.search(query, 'en')).toMatchObject({ kind: 'noSuchVerse', fault: { cause } })
+  })
+
+  test('every surah is found by each of its names', async () => {
+    for (const { number, name } of surahs) {
+      for (const spelling of [name.en, name.en.toUpperCase().replace(/['-]/g, ''), name.ar]) {
+        expect([spelling, await found(`${spelling} 2`)]).toEqual([spelling, [`${number}:2`]])
+      }
+    }
+  })
+
+  test.each(
+    Object.entries({
+      fateha: 1,
+      'al imran': 3,
+      'aal e imran': 3,
+      nisaa: 4,
+      maida: 5,
+      taubah: 9,
+      toba: 9,
+      yousuf: 12,
+      mariam: 19,
+      'ta ha': 20,
+      noor: 24,
+      'ya seen': 36,
+      rahmaan: 55,
+      waqia: 56,
+      juma: 62,
+      muzammil: 73,
+      mudassir: 74,
+      zuha: 93,
+      kausar: 108,
+      kafiroon: 109,
+      'al nas': 114,
+      'Al-Ikhlāṣ': 112,
+      ياسين: 36,
+      الاسرا: 17,
+      كهف: 18,
+    }),
+  )('%s is surah %d', async (name, number) => expect(await found(`${name} 1`)).toEqual([`${number}:1`]))
+
+  test.each(['112', '112:', 'ikhlas', 'Surah Ikhlas', 'الإخلاص'])('%s opens the surah', async (query) => {
+    expect(await found(query)).toEqual(['112:1', '112:2', '112:3', '112:4'])
+  })
+
+  test('a name that is also a word finds the word and offers the surah', async () => {
+    expect(await library.search('إبراهيم', 'en')).toMatchObject({ kind: 'matches', namesake: { number: 14 } })
+    expect((await found('سورة إبراهيم'))[0]).toBe('14:1')
+  })
+})
+
+describe('word search', () => {
+  test('puts whole words first, and never starts inside an English word', async () => {
+    const { verses } = await library.search('ease', 'en')
+    expect(verses[0].translation).toMatch(/\bease\b/)
+    expect(verses.filter((verse) => !/\bease/i.test(verse.translation))).toEqual([])
+  })
+
+  test.each([
+    ['fr', 'MISERICORDIEUX', '1:1'],
+    ['fr', 'mosquito', '2:26'],
+    ['es', 'ramadán', '2:185'],
+    ['ru', 'рамадан', '2:185'],
+    ['bn', 'রমযান', '2:185'],
+    ['ur', 'تعريف الله', '1:2'],
+    ['en', 'musa staff', '2:60'],
+    ['en', 'الصبر الصلاة', '2:45'],
+    ['unknown', 'mosquito', '2:26'],
+  ])('with the %s translation, %s finds %s', async (lang, query, verse) => {
+    expect(await found(query, lang)).toContain(verse)
+  })
+
+  test('does not take مالك, which the mushaf writes without its alef, for ملك', async () => {
+    expect(await found('ملك')).not.toContain('1:4')
+  })
+
+  test('a pasted verse finds itself', async () => {
+    const verses = readUthmani()
+    for (const { number, start } of surahs) {
+      if (verses[start + 2].length < 300) expect(await found(verses[start + 2])).toContain(`${number}:3`)
+    }
+  })
+
+  test.each([
+    ['', 'emptyQuery'],
+    ['  ', 'emptyQuery'],
+    ['a'.repeat(1000), 'queryTooLong'],
+    ['.*+?^${}()|[]\\', 'noMatch'],
+    ['constructor', 'noMatch'],
+    ['🙂', 'noMatch'],
+    ['َ', 'noMatch'],
+  ])('answers awkward query %#', async (query, kind) => expect(await library.search(query, 'en')).toEqual({ kind }))
+
+  test('any query gives a notice or up to 20 distinct verses', () => {
+    const piece = fc.oneof(
+      fc.constantFrom(...'0129٢:-. ', 'surah', 'الله', 'the', 'nas'),
+      fc.string({ unit: 'binary', maxLength: 2 }),
+    )
+    return fc.assert(
+      fc.asyncProperty(fc.array(piece, { maxLength: 8 }), async (pieces) => {
+        const { verses, notice } = await step(pieces.join(''))
+        expect(notice === undefined).toBe(verses.length > 0)
+        expect(new Set(verses.slice(0, 20)).size).toBe(verses.length)
+      }),
+      { seed: 5, numRuns: 400 },
+    )
+  })
+})
+
+describe('inserted text', () => {
+  test('all 6,236 verses are quoted unchanged', async () => {
+    const source = readUthmani()
+    expect(source).toHaveLength(6236)
+    for (const { number, name, start, verseCount } of surahs) {
+      for (let ayah = 1; ayah <= verseCount; ayah++) {
+        const { insertion } = await step(`${number}:${ayah}`)
+        expect(insertion).toBe(`${source[start + ayah - 1]} (${name.en} ${number}:${ayah})`)
+      }
+    }
+  })
+
+  test('the Arabic layout names the surah in Arabic and keeps the digits 0–9', async () => {
+    expect((await step('١١٢:١', 'en', 'ar')).insertion).toBe(`${readUthmani()[6221]} (الإخلاص 112:1)`)
+  })
+
+  test('a range has one reference, and a translation has its translator', async () => {
+    const { verses } = await library.search('94:5-6', 'en')
+    expect(verseNumbers(verses)).toBe('94:5-6')
+    expect(quote(verses, 'en')).toBe(`${verses[0].arabic} ۝ ${verses[1].arabic} (Ash-Sharh 94:5-6)`)
+    expect(quoteWithTranslation(verses.slice(1), 'en', 'Saheeh International')).toBe(
+      `${verses[1].arabic} (Ash-Sharh 94:6)\nIndeed, with hardship [will be] ease. (Saheeh International)`,
+    )
+  })
+
+  test.each(TRANSLATIONS.map(({ lang }) => lang))('the %s translation reaches the last verse', async (lang) => {
+    expect((await library.search('114:6', lang)).verses[0].translation).toMatch(/\p{L}{3}/u)
+  })
+})
+
+describe('loading', () => {
+  test('reads each file once, and only when a query needs it', async () => {
+    const load = jest.fn(async (name) => readAsset(name))
+    const fresh = new QuranLibrary(load)
+    await fresh.search('', 'en')
+    expect(load).not.toHaveBeenCalled()
+    await Promise.all([fresh.search('2:255', 'fr'), fresh.search('1:1', 'fr')])
+    expect(load.mock.calls.flat().sort()).toEqual(['quran-fr.bin', 'quran-surahs.bin', 'quran-text.bin'])
+  })
+
+  test('rejects a file that is cut short, and then tries again', async () => {
+    let isDamaged = true
+    const fresh = new QuranLibrary(async (name) =>
+      readAsset(name).slice(0, isDamaged && name === 'quran-text.bin' ? -1 : undefined),
+    )
+    await expect(fresh.search('114:6', 'en')).rejects.toThrow('incomplete')
+    isDamaged = false
+    expect((await fresh.search('114:6', 'en')).kind).toBe('range')
+  })
+})
