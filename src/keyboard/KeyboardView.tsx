@@ -1,0 +1,45 @@
+import { useEffect, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { type Frame, keyboardFrame } from '@/engine/layout/frame'
+import type { PanelName } from '@/engine/layout/keys'
+import { PALETTES } from '@/theme/palette'
+
+import { KeyboardContext, useObserved } from './context'
+import type { KeyboardRuntime } from './KeyboardRuntime'
+import { Panel } from './panels/Panel'
+import { TypingView } from './TypingView'
+
+/** The whole keyboard, as the app and both phones host it. */
+export function KeyboardView({ runtime }: { runtime: KeyboardRuntime }) {
+  const { visible, scheme, screenHeight } = useObserved(runtime, (environment) => environment)
+  const [width, setWidth] = useState(0)
+  const frame = keyboardFrame(width, screenHeight)
+
+  useEffect(() => runtime.host.setHeight(frame.height), [runtime, frame.height])
+
+  return (
+    <KeyboardContext value={runtime}>
+      <View
+        testID='keyboard'
+        style={[styles.keyboard, { height: frame.height, backgroundColor: PALETTES[scheme].tray }]}
+        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
+      >
+        {width > 0 && <KeysOrPanel width={width} frame={frame} visible={visible} />}
+      </View>
+    </KeyboardContext>
+  )
+}
+
+function KeysOrPanel({ width, frame, visible }: { width: number; frame: Frame; visible: boolean }) {
+  const [panel, setPanel] = useState<PanelName | null>(null)
+  // A hidden keyboard lets go of its panel, and of all the data that the panel holds.
+  if (panel && !visible) setPanel(null)
+  if (panel) return <Panel name={panel} height={frame.height} onClose={() => setPanel(null)} />
+  return <TypingView width={width} frame={frame} onOpenPanel={setPanel} />
+}
+
+const styles = StyleSheet.create({
+  // Keys are never mirrored, whatever the phone's language.
+  keyboard: { direction: 'ltr', overflow: 'hidden', userSelect: 'none' },
+})

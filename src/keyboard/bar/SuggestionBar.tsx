@@ -1,0 +1,48 @@
+import { StyleSheet, View } from 'react-native'
+
+import { useKeyboard, useObserved } from '../context'
+import { IconButton, useLang, usePalette } from '../parts'
+import { useKeyboardText } from '../parts/useKeyboardText'
+import { SuggestionSlot } from './SuggestionSlot'
+
+/** Which suggestion each slot holds, from the left: the best in the middle, and the second where reading starts. */
+const RANKS = { en: [1, 0, 2], ar: [2, 0, 1] }
+
+interface Props {
+  height: number
+  /** Absent in a field that holds no message. */
+  onCheck?(): void
+}
+
+export function SuggestionBar({ height, onCheck }: Props) {
+  const ranks = RANKS[useLang()]
+  const text = useKeyboardText()
+  const palette = usePalette()
+  const isEmpty = useObserved(useKeyboard().session, (state) => state.bar.length === 0)
+  const divider = <View style={[styles.divider, !isEmpty && { backgroundColor: palette.rule }]} />
+  return (
+    <View testID='suggestion-bar' style={[styles.bar, { height }]}>
+      <SuggestionSlot rank={ranks[0]} />
+      {divider}
+      <SuggestionSlot rank={ranks[1]} />
+      {divider}
+      <SuggestionSlot rank={ranks[2]} />
+      {onCheck && divider}
+      {onCheck && (
+        <IconButton
+          icon='spell-check'
+          label={text.bar.check}
+          testID='check-button'
+          size={20}
+          color='onTint'
+          onPress={onCheck}
+        />
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row' },
+  divider: { width: 1, height: 18, alignSelf: 'center' },
+})

@@ -1,0 +1,102 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import type { ShiftState } from '@/engine/editing/state'
+import type { Box } from '@/engine/layout/box'
+import type { KeyLayout } from '@/engine/layout/geometry'
+import { type AlternativesMenu, previewBox } from '@/engine/layout/popups'
+import type { TouchTracker } from '@/engine/touch/TouchTracker'
+
+import { useObserved } from '../context'
+import { CORNER, Label, usePalette } from '../parts'
+import { characterSize, shownAs } from './appearance'
+import { Trail } from './Trail'
+
+interface Props {
+  tracker: TouchTracker
+  layout: KeyLayout
+  shift: ShiftState
+}
+
+/** All that a finger changes on the keys: the pressed key, its preview, its alternatives or a swipe's trail. */
+export function Feedback({ tracker, layout, shift }: Props) {
+  const feedback = useObserved(tracker, (state) => state)
+  const palette = usePalette()
+  if (feedback.kind === 'none') return null
+  if (feedback.kind === 'trail') return <Trail points={feedback.points} bounds={layout.size} />
+
+  const { key, face } = feedback.placed
+  const size = characterSize(layout)
+  // A preview would show a password to anyone looking on, and a number pad's keys are large already.
+  const hasPreview =
+    feedback.kind === 'pressed' && key.kind === 'text' && !['password', 'number'].includes(layout.choice.fieldKind)
+  return (
+    <>
+      <View style={[styles.pressed, face, { backgroundColor: palette.text }]} />
+      {hasPreview && (
+        <Bubble testID='key-preview' box={previewBox(layout, feedback.placed)}>
+          <Label font='system' size={size + 8}>
+            {key.label ?? shownAs(key.text, shift)}
+          </Label>
+        </Bubble>
+      )}
+      {feedback.kind === 'alternatives' && (
+        <Menu menu={feedback.menu} chosen={feedback.chosen} size={size} shift={shift} />
+      )}
+    </>
+  )
+}
+
+function Bubble({ box, testID, children }: { box: Box; testID: string; children: ReactNode }) {
+  const palette = usePalette()
+  return (
+    <View
+      aria-hidden
+      testID={testID}
+      style={[styles.bubble, box, { backgroundColor: palette.letterKey, outlineColor: palette.keyEdge }]}
+    >
+      {children}
+    </View>
+  )
+}
+
+function Menu({
+  menu,
+  chosen,
+  size,
+  shift,
+}: {
+  menu: AlternativesMenu
+  chosen: string | null
+  size: number
+  shift: ShiftState
+}) {
+  const palette = usePalette()
+  return (
+    <Bubble testID='key-alternatives' box={menu.box}>
+      {menu.cells.map(({ text, box }) => (
+        <View
+          key={text}
+          testID={`alternative-${text}`}
+          style={[
+            styles.cell,
+            { ...box, left: box.left - menu.box.left, top: box.top - menu.box.top },
+            text === chosen && { backgroundColor: palette.accent },
+          ]}
+        >
+          <Label font='system' size={text.length > 2 ? 16 : size + 3} color={text === chosen ? 'onAccent' : 'text'}>
+            {shownAs(text, shift)}
+          </Label>
+        </View>
+      ))}
+    </Bubble>
+  )
+}
+
+const centred = { position: 'absolute', alignItems: 'center', justifyContent: 'center' } as const
+
+const styles = StyleSheet.create({
+  pressed: { position: 'absolute', borderRadius: CORNER, opacity: 0.16, pointerEvents: 'none' },
+  bubble: { ...centred, borderRadius: CORNER + 3, outlineWidth: 1, outlineStyle: 'solid', pointerEvents: 'none' },
+  cell: { ...centred, borderRadius: CORNER },
+})

@@ -1,0 +1,51 @@
+import { useCallback, useLayoutEffect, useState, useSyncExternalStore } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import type { TypingSession } from '@/engine/editing/TypingSession'
+import type { KeyAreaSize } from '@/engine/layout/geometry'
+import type { Key } from '@/engine/layout/keys'
+
+import { useKeyboard, useObserved } from '../context'
+import { KEYBOARD_TEXT } from '../parts/useKeyboardText'
+import { keyLook } from './appearance'
+import { Feedback } from './Feedback'
+import { KeyCap } from './KeyCap'
+import { KeyController, type KeyHandlers } from './KeyController'
+import { TouchSurface } from './TouchSurface'
+import { useTouches } from './useTouches'
+
+interface Props extends KeyHandlers {
+  /** The same one for as long as the keys are mounted. */
+  session: TypingSession
+  size: KeyAreaSize
+}
+
+/** The keys of a session, at a known size. */
+export function KeyGrid({ session, size, ...handlers }: Props) {
+  const runtime = useKeyboard()
+  const [controller] = useState(() => new KeyController(runtime, session, size, handlers))
+  useLayoutEffect(() => controller.setHandlers(handlers))
+
+  const layout = useSyncExternalStore(controller.subscribe, () => controller.layout(size))
+  const shift = useObserved(session, (state) => state.shift)
+  const { tracker, listener } = useTouches(controller)
+  const activate = useCallback((key: Key) => controller.press(key, performance.now()), [controller])
+  const text = KEYBOARD_TEXT[layout.choice.lang]
+
+  return (
+    <View style={[styles.keys, { height: size.height }]}>
+      <TouchSurface listener={listener}>
+        {layout.keys.map((placed, index) => (
+          // By position, so that a change of page or language reuses the views.
+          <KeyCap key={index} placed={placed} onActivate={activate} {...keyLook(placed.key, layout, shift, text)} />
+        ))}
+      </TouchSurface>
+      <Feedback tracker={tracker} layout={layout} shift={shift} />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  // Above its neighbours, which previews overlap.
+  keys: { zIndex: 1 },
+})

@@ -1,0 +1,42 @@
+import { ScrollView, StyleSheet, View } from 'react-native'
+
+import { Chip, CORNER, Label, TOUCH_SIZE, useLang, usePalette } from '../../parts'
+import { useKeyboardText } from '../../parts/useKeyboardText'
+
+interface Props {
+  explanation: string
+  acceptLabel: string
+  /** Makes cancelling the solid button. */
+  destroys?: boolean
+  onAccept(): void
+  onCancel(): void
+}
+
+/** Asks before a step, inside the panel: a keyboard cannot open a dialog. */
+export function Question({ explanation, acceptLabel, destroys = false, onAccept, onCancel }: Props) {
+  const palette = usePalette()
+  const { cancel } = useKeyboardText().settings
+  const isArabic = useLang() === 'ar'
+  return (
+    <View role='alert' style={[styles.card, { backgroundColor: palette.card }]}>
+      <ScrollView>
+        <Label size={15} style={[styles.explanation, isArabic && styles.arabic]}>
+          {explanation}
+        </Label>
+      </ScrollView>
+      <View style={[styles.buttons, isArabic && styles.mirrored]}>
+        <Chip label={cancel} tone={destroys ? 'solid' : 'outline'} style={styles.button} onPress={onCancel} />
+        <Chip label={acceptLabel} tone={destroys ? 'danger' : 'solid'} style={styles.button} onPress={onAccept} />
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { flexShrink: 1, marginHorizontal: 8, marginBottom: 8, padding: 12, gap: 12, borderRadius: CORNER },
+  explanation: { lineHeight: 23 },
+  arabic: { textAlign: 'right', writingDirection: 'rtl' },
+  buttons: { flexDirection: 'row', gap: 8 },
+  mirrored: { flexDirection: 'row-reverse' },
+  button: { flex: 1, height: TOUCH_SIZE },
+})
