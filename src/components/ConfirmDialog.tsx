@@ -19,8 +19,8 @@ export function Confirmation({ message, confirmLabel, cancelLabel, onConfirm, on
     <>
       <Text>{message}</Text>
       <DialogActions>
-        <Button label={cancelLabel ?? t('cancel')} onPress={onCancel} className='grow' />
-        <Button label={confirmLabel} variant='danger' onPress={onConfirm} className='grow' />
+        <Button label={cancelLabel ?? t('cancel')} onPress={onCancel} />
+        <Button label={confirmLabel} variant='danger' onPress={onConfirm} />
       </DialogActions>
     </>
   )

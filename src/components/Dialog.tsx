@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { Children, type ReactNode } from 'react'
 import { Modal, Pressable, ScrollView, View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { SafeAreaView } from 'react-native-safe-area-context'
@@ -44,7 +44,13 @@ export function Dialog({ title, onClose, children }: DialogProps) {
   )
 }
 
-/** A dialog's buttons, side by side while their labels fit. Give each the class `grow`. */
+/** A dialog's buttons, side by side while their labels fit. */
 export function DialogActions({ children }: { children: ReactNode }) {
-  return <View className='flex-row flex-wrap gap-3'>{children}</View>
+  return (
+    <View className='flex-row flex-wrap gap-3'>
+      {Children.map(children, (button) => (
+        <View className='min-w-[45%] max-w-full grow'>{button}</View>
+      ))}
+    </View>
+  )
 }

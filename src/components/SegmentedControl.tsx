@@ -4,6 +4,9 @@ import type { Lang } from '@/engine/language'
 
 import { Text } from './Text'
 
+/** The percentage of the width that the segments share evenly. The rest is slack for a long label. */
+const EVEN_SHARE = 90
+
 export interface Choice<Value> {
   value: Value
   label: string
@@ -34,7 +37,8 @@ export function SegmentedControl<Value>({ label, choices, value, onChange }: Seg
             role='radio'
             aria-checked={isChosen}
             onPress={() => onChange(choice.value)}
-            className={`min-h-11 min-w-11 grow justify-center rounded px-2 active:opacity-70 ${isChosen ? 'bg-accent' : 'bg-transparent'}`}
+            style={{ minWidth: `${EVEN_SHARE / choices.length}%` }}
+            className={`min-h-11 grow justify-center rounded px-2 active:opacity-70 ${isChosen ? 'bg-accent' : 'bg-transparent'}`}
           >
             <Text
               size='small'

@@ -44,7 +44,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                 navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true })
                 if (!isSelected) navigation.navigate(name)
               }}
-              className={`min-h-11 grow items-center justify-center py-1 active:opacity-70 web:-outline-offset-2 ${isShort ? 'flex-row gap-1' : 'gap-0.5'}`}
+              className={`min-h-11 min-w-[17%] grow items-center justify-center py-1 active:opacity-70 web:-outline-offset-2 ${isShort ? 'flex-row gap-1' : 'gap-0.5'}`}
             >
               <View
                 className={`h-8 w-12 items-center justify-center rounded ${isSelected ? 'bg-tint' : 'bg-transparent'}`}

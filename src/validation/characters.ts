@@ -11,7 +11,7 @@ export function withoutInvisible(text: string): string {
 }
 
 /** Up to `most` characters as people see them: an emoji is one, and so is a letter with its marks. */
-function firstCharacters(text: string, most: number): string[] {
+export function firstCharacters(text: string, most: number): string[] {
   const characters: string[] = []
   for (let rest = text; rest !== '' && characters.length < most;) {
     const size = stepForward(rest)

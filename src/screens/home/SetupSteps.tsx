@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next'
-import { Platform, View } from 'react-native'
+import { Platform, Pressable, View } from 'react-native'
 
 import { Button } from '@/components/Button'
 import { RowGroup } from '@/components/Card'
-import { SwitchRow } from '@/components/Row'
+import { SwitchMark } from '@/components/SwitchMark'
 import { showToast } from '@/components/Toasts'
 import { phone } from '@/services/phone'
 import { selectKeyboardStatus, setFullAccess, useAppDispatch, useAppSelector } from '@/store'
@@ -15,7 +15,6 @@ export function SetupSteps() {
   const dispatch = useAppDispatch()
   const { keyboardAdded, fullAccess } = useAppSelector(selectKeyboardStatus)
   const platform = Platform.select({ ios: 'ios', android: 'android', default: 'web' } as const)
-  const asksForFullAccess = platform !== 'android'
 
   return (
     <RowGroup>
@@ -26,25 +25,34 @@ export function SetupSteps() {
         status={t(keyboardAdded ? 'status.added' : 'status.notAdded')}
         isDone={keyboardAdded}
       />
-      {asksForFullAccess && (
+      {platform === 'ios' && (
         <Step
           number={2}
           title={t('fullAccess.title')}
-          detail={platform === 'ios' ? `${t('fullAccess.detail')} ${t('fullAccess.ios')}` : t('fullAccess.detail')}
+          detail={`${t('fullAccess.detail')} ${t('fullAccess.ios')}`}
           status={t(fullAccess ? 'status.on' : 'status.off')}
           isDone={fullAccess}
         />
       )}
       {platform === 'web' && (
-        <SwitchRow
-          title={t('fullAccess.switch')}
-          detail={t('fullAccess.switchDetail')}
-          value={fullAccess}
-          onChange={(granted) => void dispatch(setFullAccess(granted))}
-        />
+        <Pressable
+          role='switch'
+          aria-checked={fullAccess}
+          aria-label={t('fullAccess.switch')}
+          className='active:opacity-70 web:-outline-offset-2'
+          onPress={() => void dispatch(setFullAccess(!fullAccess))}
+        >
+          <Step
+            number={2}
+            title={t('fullAccess.switch')}
+            detail={t('fullAccess.switchDetail')}
+            isDone={fullAccess}
+            control={<SwitchMark isOn={fullAccess} />}
+          />
+        </Pressable>
       )}
       <View>
-        <Step number={asksForFullAccess ? 3 : 2} title={t('switchTo.title')} detail={t(`switchTo.${platform}`)} />
+        <Step number={platform === 'android' ? 2 : 3} title={t('switchTo.title')} detail={t(`switchTo.${platform}`)} />
         {platform !== 'web' && (
           <Button
             label={t('openSettings')}

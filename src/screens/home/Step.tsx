@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -9,13 +10,15 @@ interface StepProps {
   title: string
   detail: string
   status?: string
+  /** At the end of the title's line, in place of a status. */
+  control?: ReactNode
   isDone?: boolean
 }
 
-export function Step({ number, title, detail, status, isDone = false }: StepProps) {
+export function Step({ number, title, detail, status, control, isDone = false }: StepProps) {
   const { t } = useTranslation()
   return (
-    <View className='flex-row gap-3 p-4'>
+    <View className='flex-row gap-3 px-4 py-3'>
       <View
         aria-hidden
         className={`min-h-7 min-w-7 items-center justify-center self-start rounded-full border ${isDone ? 'border-accent bg-accent' : 'border-outline bg-transparent'}`}
@@ -33,6 +36,7 @@ export function Step({ number, title, detail, status, isDone = false }: StepProp
           <Text role='heading' aria-level={2} weight='semibold' className='shrink'>
             {title}
           </Text>
+          {control}
           {status && (
             <View className={`rounded px-2 py-0.5 ${isDone ? 'bg-tint' : 'bg-page'}`}>
               <Text size='caption' weight='semibold' tone={isDone ? 'onTint' : 'secondaryText'} aria-live='polite'>

@@ -1,9 +1,11 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 
 import { Button } from '@/components/Button'
 import { Dialog, DialogActions } from '@/components/Dialog'
 import { SwitchRow } from '@/components/Row'
+import { Text } from '@/components/Text'
 import { useToday } from '@/hooks/useToday'
 import { DAILY_AI_CHECKS } from '@/sharing/quota'
 import {
@@ -30,23 +32,31 @@ export function AiCheckRow() {
     setAsking(false)
     dispatch(updateSettings({ aiCheckEnabled: isEnabled }))
   }
-  const lines = [t('ai.detail'), t('ai.remaining', { left, limit: DAILY_AI_CHECKS })]
-  if (aiCheckEnabled && !fullAccess) lines.push(t('ai.needsAccess'))
 
   return (
     <>
       <SwitchRow
         title={t('ai.title')}
-        detail={lines.join('\n')}
+        detail={t('ai.detail')}
         value={aiCheckEnabled}
         onChange={(isEnabled) => (isEnabled ? setAsking(true) : decide(false))}
       />
+      <View className='px-4 pb-3'>
+        <Text size='small' weight='medium' tone='onTint'>
+          {t('ai.remaining', { left, limit: DAILY_AI_CHECKS })}
+        </Text>
+        {aiCheckEnabled && !fullAccess && (
+          <Text size='small' weight='medium' tone='amber'>
+            {t('ai.needsAccess')}
+          </Text>
+        )}
+      </View>
       {isAsking && (
         <Dialog title={t('ai.disclosureTitle')} onClose={() => setAsking(false)}>
           <AiDisclosure />
           <DialogActions>
-            <Button label={t('ai.keepOff')} variant='outlined' className='grow' onPress={() => setAsking(false)} />
-            <Button label={t('ai.turnOn')} className='grow' onPress={() => decide(true)} />
+            <Button label={t('ai.keepOff')} variant='outlined' onPress={() => setAsking(false)} />
+            <Button label={t('ai.turnOn')} onPress={() => decide(true)} />
           </DialogActions>
         </Dialog>
       )}

@@ -92,8 +92,8 @@ export function ShortcutDialog({ shortcut, onSave, onDelete, onClose }: Shortcut
         multiline
       />
       <DialogActions>
-        <Button label={common('cancel')} variant='outlined' className='grow' onPress={leave} />
-        <Button label={common('save')} className='grow' onPress={() => void submitForm()} />
+        <Button label={common('cancel')} variant='outlined' onPress={leave} />
+        <Button label={common('save')} onPress={() => void submitForm()} />
       </DialogActions>
       {shortcut && (
         <Button label={t('form.delete')} variant='danger' icon='trash-2' onPress={() => onDelete(shortcut)} />

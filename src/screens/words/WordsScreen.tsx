@@ -5,7 +5,6 @@ import { SectionTitle } from '@/components/Card'
 import { ConfirmedButton } from '@/components/ConfirmedButton'
 import { EmptyState } from '@/components/EmptyState'
 import { CardSlice, ListScreen } from '@/components/ListScreen'
-import { Notice } from '@/components/Notice'
 import { ScreenHeader } from '@/components/Screen'
 import { SearchField } from '@/components/SearchField'
 import { showToast } from '@/components/Toasts'
@@ -53,7 +52,6 @@ export function WordsScreen() {
       header={
         <>
           <ScreenHeader title={t('common:tabs.Words')} subtitle={t('subtitle')} action={hasWords && deleteAll} />
-          {!fullAccess && <Notice icon='lock' title={t('noAccess.title')} detail={t('noAccess.detail')} />}
           {hasWords && <SearchField label={t('search')} query={query} onChange={setQuery} />}
           {matches.length > 0 && (
             <View aria-live='polite'>
@@ -62,7 +60,13 @@ export function WordsScreen() {
           )}
         </>
       }
-      empty={<EmptyState icon='book-a' message={t('empty')} detail={t(fullAccess ? 'emptyDetail' : 'emptyNoAccess')} />}
+      empty={
+        fullAccess ? (
+          <EmptyState icon='book-a' message={t('empty')} detail={t('emptyDetail')} />
+        ) : (
+          <EmptyState icon='lock' message={t('noAccess.title')} detail={t('noAccess.detail')} />
+        )
+      }
     />
   )
 }
