@@ -1,9 +1,11 @@
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { FIELD_PIECES } from '@/engine/layout/characters'
 import type { Frame } from '@/engine/layout/frame'
 import type { PanelName } from '@/engine/layout/keys'
 
+import { FieldChips } from './bar/FieldChips'
 import { PasswordNote } from './bar/PasswordNote'
 import { SuggestionBar } from './bar/SuggestionBar'
 import { Boundary } from './Boundary'
@@ -67,19 +69,21 @@ export function TypingView({ width, frame, onOpenPanel }: Props) {
     </View>
   )
 
+  function top() {
+    if (fieldKind === 'password') return <PasswordNote />
+    const pieces = FIELD_PIECES[fieldKind]
+    if (pieces) return <FieldChips pieces={pieces} />
+    if (!strip) return bar
+    return (
+      <Boundary key={strip} fallback={bar}>
+        <Strip name={strip} height={stripHeight} onClose={closeStrip} />
+      </Boundary>
+    )
+  }
+
   return (
     <>
-      <View style={{ height: topHeight }}>
-        {strip ? (
-          <Boundary key={strip} fallback={bar}>
-            <Strip name={strip} height={stripHeight} onClose={closeStrip} />
-          </Boundary>
-        ) : fieldKind === 'password' ? (
-          <PasswordNote />
-        ) : (
-          bar
-        )}
-      </View>
+      <View style={{ height: topHeight }}>{top()}</View>
       <KeyGrid
         session={runtime.session}
         size={{ width, height: frame.height - topHeight, slimRowHeight, headroom: topHeight }}

@@ -1,3 +1,4 @@
+import type { FieldKind } from '../field/protocol'
 import { toArabicDigits } from '../text/arabic'
 import { type LayoutChoice, type TextKey, textKey } from './keys'
 
@@ -6,6 +7,13 @@ export const DIGITS = '1234567890'
 /** The eight vowel marks, commonest first, then dagger alef and tatweel. */
 const VOWEL_MARKS = [...'\u064E\u064F\u0650\u0651\u0652\u064B\u064C\u064D\u0670\u0640']
 const DOMAINS = ['.com', '.org', '.net', '.edu']
+
+/** What stands above the keys, in place of words, in a field for an address or a number. */
+export const FIELD_PIECES: Partial<Record<FieldKind, readonly string[]>> = {
+  email: ['@gmail.com', '@outlook.com', '.com', '.org'],
+  url: ['https://', 'www.', '.com', '.org', '.net'],
+  number: ['(', ')', '/', ':', '*', '%'],
+}
 
 /** Long presses, separated by spaces. The dotted letters are those of romanised Arabic. Lam-alef is two letters. */
 const ALTERNATIVES: Record<string, string> = {

@@ -24,7 +24,7 @@ const only = (isWanted: boolean, ...slots: Slot[]): Slot[] => (isWanted ? slots 
 
 function pageKey(page: KeyPage, choice: LayoutChoice): PageKey {
   const labels = {
-    letters: choice.lang === 'ar' ? 'أ ب ج' : 'ABC',
+    letters: choice.lang === 'ar' ? 'أ\u200Cب\u200Cج' : 'ABC',
     symbols: localDigits('123', choice),
     moreSymbols: '#+=',
   }

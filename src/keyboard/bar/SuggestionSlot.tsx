@@ -18,6 +18,7 @@ export function SuggestionSlot({ rank }: { rank: number }) {
   const text = useKeyboardText()
   const isEmpty = useObserved(runtime.session, (state) => !state.bar[rank])
   const isLearned = useObserved(runtime.session, (state) => state.bar[rank]?.isLearned ?? false)
+  const isShortcut = useObserved(runtime.session, (state) => state.bar[rank]?.kind === 'shortcut')
   const [hasForgotten, setForgotten] = useState(false)
 
   useEffect(() => {
@@ -47,7 +48,11 @@ export function SuggestionSlot({ rank }: { rank: number }) {
       accessibilityHint={isLearned ? text.bar.holdToForget : undefined}
       onPress={pick}
       onLongPress={isLearned ? forget : undefined}
-      style={({ pressed }) => [styles.slot, pressed && { backgroundColor: palette.functionKey }]}
+      style={({ pressed }) => [
+        styles.slot,
+        isShortcut && styles.wide,
+        pressed && { backgroundColor: palette.functionKey },
+      ]}
     >
       {hasForgotten ? (
         <Label size={14} color='secondaryText' aria-live='polite' numberOfLines={1}>
@@ -97,6 +102,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     overflow: 'hidden',
   },
+  wide: { flex: 4 },
   shortcut: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 4 },
   words: { flexShrink: 1 },
 })

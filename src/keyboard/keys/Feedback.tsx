@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import type { ShiftState } from '@/engine/editing/state'
 import type { Box } from '@/engine/layout/box'
+import { standalone } from '@/engine/layout/characters'
 import type { KeyLayout } from '@/engine/layout/geometry'
 import { type AlternativesMenu, previewBox } from '@/engine/layout/popups'
 import type { TouchTracker } from '@/engine/touch/TouchTracker'
@@ -72,6 +73,8 @@ function Menu({
   shift: ShiftState
 }) {
   const palette = usePalette()
+  // Vowel marks are tiny beside their dotted circle, and ".com" is wide.
+  const sizeOf = (text: string) => (standalone(text) !== text ? size + 12 : text.length > 2 ? 16 : size + 3)
   return (
     <Bubble testID='key-alternatives' box={menu.box}>
       {menu.cells.map(({ text, box }) => (
@@ -84,7 +87,7 @@ function Menu({
             text === chosen && { backgroundColor: palette.accent },
           ]}
         >
-          <Label font='system' size={text.length > 2 ? 16 : size + 3} color={text === chosen ? 'onAccent' : 'text'}>
+          <Label font='system' size={sizeOf(text)} color={text === chosen ? 'onAccent' : 'text'}>
             {shownAs(text, shift)}
           </Label>
         </View>

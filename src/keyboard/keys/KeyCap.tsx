@@ -39,7 +39,7 @@ export const KeyCap = memo(function KeyCap({ placed: { key, face }, onActivate, 
           size={look.size}
           weight={look.isBold ? 'medium' : 'regular'}
           color={look.ink}
-          style={styles.caption}
+          style={[styles.caption, { bottom: look.rise }]}
         >
           {look.caption}
         </Label>
@@ -50,5 +50,5 @@ export const KeyCap = memo(function KeyCap({ placed: { key, face }, onActivate, 
 
 const styles = StyleSheet.create({
   key: { position: 'absolute', borderRadius: CORNER, alignItems: 'center', justifyContent: 'center' },
-  caption: { includeFontPadding: false, marginTop: -2 },
+  caption: { includeFontPadding: false },
 })

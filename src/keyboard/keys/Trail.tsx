@@ -16,7 +16,7 @@ export function Trail({ points, bounds }: Props) {
   const { accent } = usePalette()
   const inside = points.map(({ x, y }) => ({ x: clamp(x, 0, bounds.width), y: clamp(y, 0, bounds.height) }))
   return (
-    <View testID='swipe-trail' style={[StyleSheet.absoluteFill, styles.trail]}>
+    <View testID='swipe-trail' needsOffscreenAlphaCompositing style={[StyleSheet.absoluteFill, styles.trail]}>
       {inside.slice(1).map((to, index) => {
         const from = inside[index]
         const height = 1 + ((THICKEST - 1) * (index + 1)) / (inside.length - 1)
@@ -33,6 +33,6 @@ export function Trail({ points, bounds }: Props) {
 }
 
 const styles = StyleSheet.create({
-  trail: { pointerEvents: 'none' },
+  trail: { opacity: 0.6, pointerEvents: 'none' },
   stroke: { position: 'absolute', borderRadius: THICKEST },
 })

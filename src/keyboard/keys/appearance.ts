@@ -15,6 +15,8 @@ export interface KeyLook {
   icon?: KeyboardIconName
   size: number
   isBold?: boolean
+  /** Points by which a caption is lifted to look centred. */
+  rise?: number
   ink: keyof Palette
   /** Null for a key that is only its icon. */
   fill: keyof Palette | null
@@ -99,6 +101,7 @@ export function keyLook(key: Key, layout: KeyLayout, shift: ShiftState, text: Ke
     caption: key.label ?? shownAs(key.text, shift),
     size: characterSize(layout),
     isBold: name !== undefined,
+    rise: name ? 5 : 1,
     ink: 'text',
     fill: 'letterKey',
   }

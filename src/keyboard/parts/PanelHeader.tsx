@@ -6,6 +6,7 @@ import { IconButton } from './IconButton'
 import { Label } from './Label'
 import { PANEL_HEADER_HEIGHT } from './metrics'
 import { useKeyboardText } from './useKeyboardText'
+import { useLang } from './useText'
 
 interface Props {
   onBack(): void
@@ -19,6 +20,7 @@ interface Props {
 export function PanelHeader({ onBack, title, children, hasBackspace = false }: Props) {
   const runtime = useKeyboard()
   const text = useKeyboardText()
+  const isArabic = useLang() === 'ar'
   const backspace = () => {
     runtime.vibrate()
     runtime.session.backspace()
@@ -28,7 +30,12 @@ export function PanelHeader({ onBack, title, children, hasBackspace = false }: P
       <IconButton icon='arrow-left' label={text.panel.back} testID='panel-back' onPress={onBack} />
       <View style={[styles.middle, !hasBackspace && styles.lastInRow]}>
         {children ?? (
-          <Label role='heading' weight='semibold' numberOfLines={1} style={styles.title}>
+          <Label
+            role='heading'
+            weight='semibold'
+            numberOfLines={1}
+            style={isArabic ? styles.arabicTitle : styles.title}
+          >
             {title}
           </Label>
         )}
@@ -45,4 +52,5 @@ const styles = StyleSheet.create({
   middle: { flex: 1, justifyContent: 'center', paddingHorizontal: 2 },
   lastInRow: { paddingRight: 6 },
   title: { alignSelf: 'flex-start' },
+  arabicTitle: { alignSelf: 'flex-end', marginRight: 12 },
 })
