@@ -6,7 +6,10 @@ const shared = {
 }
 const [packagesLeftAlone, ...otherIgnores] = expoPreset.transformIgnorePatterns
 const transformIgnorePatterns = [
-  packagesLeftAlone.replace('(?!(', '(?!(immer|@reduxjs|react-redux|nativewind|@shopify/flash-list|'),
+  packagesLeftAlone.replace(
+    '(?!(',
+    '(?!(fontkit|unicode-trie|unicode-properties|immer|@reduxjs|react-redux|nativewind|@shopify/flash-list|',
+  ),
   ...otherIgnores,
 ]
 

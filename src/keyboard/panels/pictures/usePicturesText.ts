@@ -1,0 +1,7 @@
+import ar from '@/i18n/locales/ar/pictures.json'
+import en from '@/i18n/locales/en/pictures.json'
+import { useText } from '@/keyboard/parts'
+
+export function usePicturesText(): typeof en {
+  return useText({ en, ar })
+}
