@@ -1,24 +1,25 @@
 import { useEffect, useState } from 'react'
-import { Pressable, StyleSheet, View } from 'react-native'
+import { Pressable, StyleSheet } from 'react-native'
 
 import type { Suggestion } from '@/engine/editing/state'
 
 import { useKeyboard, useObserved } from '../context'
 import { CORNER, Label, usePalette } from '../parts'
+import { hasArabic } from '../parts/Label'
 import { useKeyboardText } from '../parts/useKeyboardText'
 
 const FORGOTTEN_NOTICE_MS = 1200
 /** More than any slot can show. Laying out a whole pasted page or expansion would stall the key. */
 const MOST_SHOWN = 60
 
-/** One of the bar's three places. Only its words are redrawn at each key; the button around them stays. */
+/** One of the bar's three places. */
 export function SuggestionSlot({ rank }: { rank: number }) {
   const runtime = useKeyboard()
   const palette = usePalette()
   const text = useKeyboardText()
-  const isEmpty = useObserved(runtime.session, (state) => !state.bar[rank])
-  const isLearned = useObserved(runtime.session, (state) => state.bar[rank]?.isLearned ?? false)
-  const isShortcut = useObserved(runtime.session, (state) => state.bar[rank]?.kind === 'shortcut')
+  const isEmpty = useSuggestion(rank, (suggestion) => !suggestion)
+  const isLearned = useSuggestion(rank, (suggestion) => suggestion?.isLearned === true)
+  const isShortcut = useSuggestion(rank, (suggestion) => suggestion?.kind === 'shortcut')
   const [hasForgotten, setForgotten] = useState(false)
 
   useEffect(() => {
@@ -66,35 +67,47 @@ export function SuggestionSlot({ rank }: { rank: number }) {
 }
 
 function Words({ rank }: { rank: number }) {
-  const suggestion: Suggestion | undefined = useObserved(useKeyboard().session, (state) => state.bar[rank])
-  if (!suggestion) return null
-  const { kind, trigger, isPending } = suggestion
-  const shown = suggestion.text.slice(0, MOST_SHOWN)
-  const words = (
-    <Label
-      weight={rank === 0 ? 'semibold' : 'regular'}
-      color={isPending ? 'onTint' : 'text'}
-      numberOfLines={1}
-      style={styles.words}
-    >
-      {kind === 'typed' ? `“${shown}”` : shown}
-    </Label>
-  )
-  if (!trigger) return words
-  // A text of its own keeps the trigger's semicolon at its start, whichever way the expansion runs.
+  const isPending = useSuggestion(rank, (suggestion) => suggestion?.isPending)
+  const isArabic = useSuggestion(rank, (suggestion) => suggestion && hasArabic(suggestion.text))
+  const trigger = useSuggestion(rank, (suggestion) => suggestion?.trigger)
   return (
-    <View style={styles.shortcut}>
-      <Label size={11} color='secondaryText' numberOfLines={1}>
-        {trigger}
+    <>
+      {/* A text of its own keeps the trigger's semicolon at its start, whichever way the expansion runs. */}
+      {trigger && (
+        <Label size={12} color='secondaryText' numberOfLines={1}>
+          {trigger}
+        </Label>
+      )}
+      <Label
+        font={isArabic ? 'system' : undefined}
+        weight={rank === 0 ? 'semibold' : 'regular'}
+        color={isPending ? 'onTint' : 'text'}
+        numberOfLines={1}
+        style={styles.words}
+      >
+        <Characters rank={rank} />
       </Label>
-      {words}
-    </View>
+    </>
   )
+}
+
+/** For most keys, this string is all that React has to redraw. */
+function Characters({ rank }: { rank: number }) {
+  return useSuggestion(rank, (suggestion) => {
+    const shown = suggestion?.text.slice(0, MOST_SHOWN) ?? ''
+    return suggestion?.kind === 'typed' ? `“${shown}”` : shown
+  })
+}
+
+function useSuggestion<Detail>(rank: number, select: (suggestion: Suggestion | undefined) => Detail): Detail {
+  return useObserved(useKeyboard().session, (state) => select(state.bar[rank]))
 }
 
 const styles = StyleSheet.create({
   slot: {
     flex: 1,
+    flexDirection: 'row',
+    gap: 6,
     margin: 2,
     paddingHorizontal: 2,
     borderRadius: CORNER,
@@ -103,6 +116,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   wide: { flex: 4 },
-  shortcut: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 4 },
   words: { flexShrink: 1 },
 })

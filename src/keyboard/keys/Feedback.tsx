@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { memo, type ReactNode, useState } from 'react'
+import { Platform, StyleSheet, View } from 'react-native'
 
 import type { ShiftState } from '@/engine/editing/state'
 import type { Box } from '@/engine/layout/box'
@@ -7,21 +7,36 @@ import { standalone } from '@/engine/layout/characters'
 import type { KeyLayout } from '@/engine/layout/geometry'
 import { type AlternativesMenu, previewBox } from '@/engine/layout/popups'
 import type { TouchTracker } from '@/engine/touch/TouchTracker'
+import type { TouchFeedback } from '@/engine/touch/types'
 
 import { useObserved } from '../context'
 import { CORNER, Label, usePalette } from '../parts'
 import { characterSize, shownAs } from './appearance'
 import { Trail } from './Trail'
 
-interface Props {
-  tracker: TouchTracker
+interface Look {
   layout: KeyLayout
   shift: ShiftState
 }
 
-/** All that a finger changes on the keys: the pressed key, its preview, its alternatives or a swipe's trail. */
-export function Feedback({ tracker, layout, shift }: Props) {
+/**
+ * All that a finger changes on the keys. A lifted finger's marks are only made clear, and the next finger reuses
+ * their views, so that the frame which shows the letter has nothing else to lay out or paint.
+ */
+export function Feedback({ tracker, layout, shift }: Look & { tracker: TouchTracker }) {
   const feedback = useObserved(tracker, (state) => state)
+  const [last, setLast] = useState({ feedback, layout, shift })
+  const isDown = feedback.kind !== 'none'
+  if (isDown && feedback !== last.feedback) setLast({ feedback, layout, shift })
+  return (
+    <View aria-hidden testID='touch-feedback' style={[StyleSheet.absoluteFill, styles.layer, !isDown && styles.clear]}>
+      <Marks {...last} />
+    </View>
+  )
+}
+
+/** The pressed key with its preview or its alternatives, or a swipe's trail. */
+const Marks = memo(function Marks({ feedback, layout, shift }: Look & { feedback: TouchFeedback }) {
   const palette = usePalette()
   if (feedback.kind === 'none') return null
   if (feedback.kind === 'trail') return <Trail points={feedback.points} bounds={layout.size} />
@@ -46,13 +61,12 @@ export function Feedback({ tracker, layout, shift }: Props) {
       )}
     </>
   )
-}
+})
 
 function Bubble({ box, testID, children }: { box: Box; testID: string; children: ReactNode }) {
   const palette = usePalette()
   return (
     <View
-      aria-hidden
       testID={testID}
       style={[styles.bubble, box, { backgroundColor: palette.letterKey, outlineColor: palette.keyEdge }]}
     >
@@ -74,7 +88,7 @@ function Menu({
 }) {
   const palette = usePalette()
   // Vowel marks are tiny beside their dotted circle, and ".com" is wide.
-  const sizeOf = (text: string) => (standalone(text) !== text ? size + 12 : text.length > 2 ? 16 : size + 3)
+  const sizeOf = (text: string) => (standalone(text) !== text ? size + 7 : text.length > 2 ? 16 : size + 3)
   return (
     <Bubble testID='key-alternatives' box={menu.box}>
       {menu.cells.map(({ text, box }) => (
@@ -99,7 +113,9 @@ function Menu({
 const centred = { position: 'absolute', alignItems: 'center', justifyContent: 'center' } as const
 
 const styles = StyleSheet.create({
-  pressed: { position: 'absolute', borderRadius: CORNER, opacity: 0.16, pointerEvents: 'none' },
-  bubble: { ...centred, borderRadius: CORNER + 3, outlineWidth: 1, outlineStyle: 'solid', pointerEvents: 'none' },
+  layer: { pointerEvents: 'none', ...(Platform.OS === 'web' && { willChange: 'opacity', contain: 'layout size' }) },
+  clear: { opacity: 0 },
+  pressed: { position: 'absolute', borderRadius: CORNER, opacity: 0.16 },
+  bubble: { ...centred, borderRadius: CORNER + 3, outlineWidth: 1, outlineStyle: 'solid' },
   cell: { ...centred, borderRadius: CORNER },
 })

@@ -1,4 +1,4 @@
-import { useCallback, useLayoutEffect, useState, useSyncExternalStore } from 'react'
+import { useCallback, useDeferredValue, useLayoutEffect, useState, useSyncExternalStore } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import type { TypingSession } from '@/engine/editing/TypingSession'
@@ -28,6 +28,8 @@ export function KeyGrid({ session, size, ...handlers }: Props) {
 
   const layout = useSyncExternalStore(controller.subscribe, () => controller.layout(size))
   const shift = useObserved(session, (state) => state.shift)
+  // The first letter of a sentence changes the case of every key. That can wait until the letter has been shown.
+  const letterShift = useDeferredValue(shift)
   const { tracker, listener } = useTouches(controller)
   const activate = useCallback((key: Key) => controller.press(key, performance.now()), [controller])
   const text = KEYBOARD_TEXT[layout.choice.lang]
@@ -37,7 +39,12 @@ export function KeyGrid({ session, size, ...handlers }: Props) {
       <TouchSurface listener={listener}>
         {layout.keys.map((placed, index) => (
           // By position, so that a change of page or language reuses the views.
-          <KeyCap key={index} placed={placed} onActivate={activate} {...keyLook(placed.key, layout, shift, text)} />
+          <KeyCap
+            key={index}
+            placed={placed}
+            onActivate={activate}
+            {...keyLook(placed.key, layout, placed.key.kind === 'text' ? letterShift : shift, text)}
+          />
         ))}
       </TouchSurface>
       <Feedback tracker={tracker} layout={layout} shift={shift} />

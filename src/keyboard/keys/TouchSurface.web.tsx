@@ -5,6 +5,9 @@ import type { TouchSurfaceProps } from './TouchSurface'
 const SURFACE: CSSProperties = {
   position: 'absolute',
   inset: 0,
+  // The keys at rest are never laid out or painted again for the sake of something else.
+  contain: 'strict',
+  willChange: 'transform',
   touchAction: 'none',
   userSelect: 'none',
   WebkitUserSelect: 'none',
@@ -24,7 +27,8 @@ export function TouchSurface({ listener, children }: TouchSurfaceProps) {
   const land = (event: PointerEvent) => {
     if (event.button !== 0) return
     origin.current = event.currentTarget.getBoundingClientRect()
-    event.currentTarget.setPointerCapture(event.pointerId)
+    // A finger is captured already, and moving its capture would cost the key four more events.
+    if (event.pointerType !== 'touch') event.currentTarget.setPointerCapture(event.pointerId)
     report('down', event)
   }
 

@@ -33,6 +33,6 @@ export function Trail({ points, bounds }: Props) {
 }
 
 const styles = StyleSheet.create({
-  trail: { opacity: 0.6, pointerEvents: 'none' },
+  trail: { opacity: 0.6 },
   stroke: { position: 'absolute', borderRadius: THICKEST },
 })

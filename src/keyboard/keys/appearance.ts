@@ -87,7 +87,7 @@ export function keyLook(key: Key, layout: KeyLayout, shift: ShiftState, text: Ke
     return {
       spoken: text.keys[key.id],
       caption: key.label,
-      size: WORD_SIZE,
+      size: layout.size.width < 360 ? WORD_SIZE - 2 : WORD_SIZE,
       isBold: true,
       ink: 'text',
       fill: 'functionKey',
@@ -101,7 +101,7 @@ export function keyLook(key: Key, layout: KeyLayout, shift: ShiftState, text: Ke
     caption: key.label ?? shownAs(key.text, shift),
     size: characterSize(layout),
     isBold: name !== undefined,
-    rise: name ? 5 : 1,
+    rise: key.text === ',' || key.text === '.' ? 5 : 1,
     ink: 'text',
     fill: 'letterKey',
   }

@@ -14,13 +14,16 @@ export interface LabelProps extends TextProps {
 }
 
 const SYSTEM_WEIGHTS = { regular: '400', medium: '500', semibold: '600' } as const
-const ARABIC_SCRIPT = /[\u0600-\u06FF]/
+
+export function hasArabic(text: string): boolean {
+  return /[\u0600-\u06FF]/.test(text)
+}
 
 function typeface({ font, weight = 'regular', children }: LabelProps): TextStyle {
   if (font === 'dua' || font === 'quran') return { fontFamily: FONTS[font] }
   // A browser has no phone's system font to match, but it has the app's fonts, and can fall from one to the next.
   if (Platform.OS === 'web') return { fontFamily: `${FONTS.latin[weight]}, ${FONTS.arabic[weight]}, sans-serif` }
-  const isSystem = font === 'system' || (typeof children === 'string' && ARABIC_SCRIPT.test(children))
+  const isSystem = font === 'system' || (typeof children === 'string' && hasArabic(children))
   return isSystem ? { fontWeight: SYSTEM_WEIGHTS[weight] } : { fontFamily: FONTS.latin[weight] }
 }
 
