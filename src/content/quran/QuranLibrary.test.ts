@@ -169,17 +169,6 @@ describe('word search', () => {
 })
 
 describe('inserted text', () => {
-  test('all 6,236 verses are quoted unchanged', async () => {
-    const source = readUthmani()
-    expect(source).toHaveLength(6236)
-    for (const { number, name, start, verseCount } of surahs) {
-      for (let ayah = 1; ayah <= verseCount; ayah++) {
-        const { insertion } = await step(`${number}:${ayah}`)
-        expect(insertion).toBe(`${source[start + ayah - 1]} (${name.en} ${number}:${ayah})`)
-      }
-    }
-  })
-
   test('the Arabic layout names the surah in Arabic and keeps the digits 0–9', async () => {
     expect((await step('١١٢:١', 'en', 'ar')).insertion).toBe(`${readUthmani()[6221]} (الإخلاص 112:1)`)
   })

@@ -1,17 +1,18 @@
 import { ScrollView, StyleSheet, View } from 'react-native'
 
-import { dayAndMonth, formatHijri, hijriDateOf, MAX_HIJRI_OFFSET } from '@/content/hijri/hijri'
+import { dayAndMonth, formatHijri, hijriDateOf } from '@/content/hijri/hijri'
 import { otherLang } from '@/engine/language'
-import { toArabicDigits } from '@/engine/text/arabic'
 
 import { useKeyboard, useObserved } from '../../context'
-import { CORNER, fillIn, IconButton, Label, Lattice, useLang, usePalette } from '../../parts'
+import { CORNER, fillIn, Label, Lattice, useLang, usePalette } from '../../parts'
 import { Card, GUTTER } from './Card'
 import { SmallPrint } from './CardList'
 import { LEFT_TO_RIGHT, RIGHT_TO_LEFT, useFlow } from './flow'
+import { HijriStep } from './HijriStep'
 import { Notice } from './Notice'
 import { useInsertPassage } from './useInsertPassage'
 import { useIslamicText } from './useIslamicText'
+import { useLocalDigits } from './useLocalDigits'
 import { useToday } from './useToday'
 
 export function HijriSegment() {
@@ -22,28 +23,19 @@ export function HijriSegment() {
   const palette = usePalette()
   const text = useIslamicText().hijri
   const insert = useInsertPassage()
+  const inLocalDigits = useLocalDigits()
   const today = useToday()
   const date = hijriDateOf(today, hijriOffset)
   if (!date) return <Notice message={text.outOfRange} />
 
-  const inLocalDigits = (words: string) => (lang === 'ar' && arabicDigits ? toArabicDigits(words) : words)
   const gregorian = `${text.weekdays[today.getDay()]} ${today.getDate()} ${text.months[today.getMonth()]} ${today.getFullYear()}`
   const days = `${hijriOffset > 0 ? '+' : '−'}${Math.abs(hijriOffset)}`
-  const step = (by: 1 | -1) => (
-    <IconButton
-      icon={by > 0 ? 'plus' : 'minus'}
-      color='onBanner'
-      label={by > 0 ? text.later : text.earlier}
-      disabled={hijriOffset * by >= MAX_HIJRI_OFFSET}
-      onPress={() => store.updateSettings({ hijriOffset: hijriOffset + by })}
-    />
-  )
 
   return (
     <ScrollView contentContainerStyle={styles.page}>
       <View style={[styles.banner, flow.row, { backgroundColor: palette.banner }]}>
         <Lattice />
-        {step(-1)}
+        <HijriStep days={-1} color='onBanner' />
         <View aria-live='polite' style={styles.dates}>
           <Label size={13} weight='medium' color='bannerAmber' style={flow.text}>
             {inLocalDigits(gregorian)}
@@ -55,7 +47,7 @@ export function HijriSegment() {
             {hijriOffset === 0 ? text.calendar : inLocalDigits(fillIn(text.adjusted, { days }))}
           </Label>
         </View>
-        {step(1)}
+        <HijriStep days={1} color='onBanner' />
       </View>
       {[lang, otherLang(lang)].map((dateLang) => {
         const written = formatHijri(date, dateLang, arabicDigits)
