@@ -111,6 +111,8 @@ for (const [lang, { text, digits, word, ...names }] of Object.entries(LAYOUTS)) 
 test('a range is listed verse by verse and can be inserted whole', async ({ page }) => {
   const { keyboard, view, field, results } = await start(page, 'quran')
   await keyboard.type('2:1-3')
+  await expect(view.getByTestId('panel-backspace')).toHaveCount(0)
+  await expect(view.getByTestId('panel-back')).toBeVisible()
   await keyboard.tap(view.getByRole('button', { name: 'All 3' }))
   await expect(results.first()).toContainText('Al-Baqarah 2:1')
   await keyboard.tap(view.getByRole('button', { name: 'Insert all of Al-Baqarah 2:1-3' }))

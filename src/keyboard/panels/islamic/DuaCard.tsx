@@ -33,7 +33,7 @@ export function DuaCard({ entry }: { entry: DuaEntry }) {
         onLongPress={() => insert(duaWithTranslation(entry))}
       >
         <View style={[styles.heading, flow.row]}>
-          <Label size={12} weight='semibold' color='onTint' style={LEFT_TO_RIGHT.text}>
+          <Label size={12} weight='semibold' color='onTint' style={flow.text}>
             {count}
           </Label>
           <Label size={12} weight='medium' color='amber' numberOfLines={lines(1)} style={[styles.source, flow.text]}>
@@ -76,9 +76,9 @@ export function DuaCard({ entry }: { entry: DuaEntry }) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: 10, paddingBottom: 8, gap: 2 },
-  heading: { gap: 8 },
-  source: { flex: 1 },
+  card: { paddingTop: 7, paddingBottom: 8, gap: 2 },
+  heading: { gap: 8, alignItems: 'baseline' },
+  source: { flex: 1, lineHeight: 20 },
   underFoldButton: { width: 20 },
   arabic: { lineHeight: 38 },
   latin: { lineHeight: 19 },

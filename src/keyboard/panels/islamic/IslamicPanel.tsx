@@ -1,5 +1,5 @@
 import { useState } from 'react'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { PanelHeader, Segments } from '../../parts'
 import { DuaSegment } from './DuaSegment'
@@ -19,21 +19,29 @@ export function IslamicPanel({ height, onClose }: { height: number; onClose(): v
   const flow = useFlow()
   const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('dua')
   const isShort = height < SHORT_BELOW
-  const header = (
-    <PanelHeader onBack={onClose} hasBackspace>
+  const header = (hasBackspace: boolean) => (
+    <PanelHeader onBack={onClose} hasBackspace={hasBackspace}>
       <Segments
         options={SEGMENTS.map((value) => ({ value, label: text.segments[value] }))}
         value={segment}
         onChange={setSegment}
-        style={flow.row}
+        style={[flow.row, !hasBackspace && styles.sameWidth]}
       />
     </PanelHeader>
   )
   return (
     <View testID='islamic-panel' style={{ height }}>
-      {segment === 'quran' ? <QuranSegment height={height} isShort={isShort} header={header} /> : header}
+      {segment === 'quran' ? (
+        <QuranSegment height={height} isShort={isShort} header={header} onClose={onClose} />
+      ) : (
+        header(true)
+      )}
       {segment === 'dua' && <DuaSegment isShort={isShort} />}
       {segment === 'hijri' && <HijriSegment />}
     </View>
   )
 }
+
+const styles = StyleSheet.create({
+  sameWidth: { marginRight: 40 },
+})

@@ -73,6 +73,6 @@ const styles = StyleSheet.create({
   box: { flex: 1, height: 38, borderWidth: 1, borderRadius: CORNER },
   input: { flex: 1, alignItems: 'center', gap: 8, paddingHorizontal: 10 },
   typed: { flexShrink: 1, alignItems: 'center' },
-  words: { flexShrink: 1 },
+  words: { flexShrink: 1, lineHeight: 30 },
   caret: { width: 2, height: 20 },
 })

@@ -5,7 +5,8 @@ import type { Surah } from '@/content/quran/types'
 import { QueryField } from '@/engine/editing/QueryField'
 
 import { KeyArea } from '../../keys/KeyArea'
-import { Chip, fillIn, useLang } from '../../parts'
+import { Chip, fillIn, IconButton, PANEL_HEADER_HEIGHT, useLang } from '../../parts'
+import { useKeyboardText } from '../../parts/useKeyboardText'
 import { QueryBox } from './QueryBox'
 import { QuranNotice, QuranResults } from './QuranResults'
 import { useIslamicText } from './useIslamicText'
@@ -18,13 +19,15 @@ const OVER_KEYS = { stacked: 120, sideBySide: 74 }
 interface Props {
   height: number
   isShort: boolean
-  /** The panel's header, whose place the best result takes while the query is being typed. */
-  header: ReactNode
+  /** The panel's header. Its backspace deletes from the chat, so it is left out while a query is being typed. */
+  header(hasBackspace: boolean): ReactNode
+  onClose(): void
 }
 
-export function QuranSegment({ height, isShort, header }: Props) {
+export function QuranSegment({ height, isShort, header, onClose }: Props) {
   const lang = useLang()
   const text = useIslamicText().quran
+  const backLabel = useKeyboardText().panel.back
   const [field] = useState(() => new QueryField(lang))
   const [isTyping, setTyping] = useState(true)
   const answer = useQuranSearch(field)
@@ -52,7 +55,7 @@ export function QuranSegment({ height, isShort, header }: Props) {
   if (!isTyping) {
     return (
       <>
-        {header}
+        {header(true)}
         {queryBox}
         {found ? (
           <QuranResults found={found} isShort={isShort} onOpenSurah={openSurah} />
@@ -68,13 +71,22 @@ export function QuranSegment({ height, isShort, header }: Props) {
       <View style={[styles.fill, isShort && styles.sideBySide]}>
         <View style={styles.fill}>
           {found ? (
-            <VersePreview
-              verses={found.kind === 'range' ? found.verses : found.verses.slice(0, 1)}
-              onInserted={putKeysAway}
-            />
+            <View style={[styles.fill, styles.sideBySide]}>
+              <IconButton
+                icon='arrow-left'
+                label={backLabel}
+                testID='panel-back'
+                style={styles.back}
+                onPress={onClose}
+              />
+              <VersePreview
+                verses={found.kind === 'range' ? found.verses : found.verses.slice(0, 1)}
+                onInserted={putKeysAway}
+              />
+            </View>
           ) : (
             <>
-              {header}
+              {header(false)}
               <QuranNotice answer={answer} />
             </>
           )}
@@ -93,6 +105,7 @@ export function QuranSegment({ height, isShort, header }: Props) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   sideBySide: { flexDirection: 'row' },
+  back: { height: PANEL_HEADER_HEIGHT, marginLeft: 2 },
   besideResult: { width: '40%', justifyContent: 'center' },
   showResults: { height: 38 },
 })

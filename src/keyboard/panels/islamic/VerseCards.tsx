@@ -32,7 +32,7 @@ export function useQuoting(verses: readonly QuranVerse[], onInserted?: () => voi
 function Heading({ verses, isStacked }: { verses: readonly QuranVerse[]; isStacked?: boolean }) {
   const flow = useFlow()
   return (
-    <View style={!isStacked && [styles.heading, flow.row]}>
+    <View style={isStacked ? styles.stacked : [styles.heading, flow.row]}>
       <Label size={12} weight='semibold' color='amber' style={flow.text}>
         {citation(verses, useLang())}
       </Label>
@@ -89,9 +89,18 @@ export function VersePreview({ verses, onInserted }: PreviewProps) {
 const styles = StyleSheet.create({
   card: { paddingVertical: 10 },
   heading: { justifyContent: 'space-between', columnGap: 8 },
+  stacked: { alignItems: 'flex-start' },
   translator: { flexShrink: 1 },
-  arabic: { lineHeight: 51 },
-  preview: { flex: 1, margin: GUTTER, marginBottom: 4, justifyContent: 'center', paddingBottom: 4 },
-  previewLine: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  arabic: { lineHeight: 51, marginVertical: 2 },
+  preview: {
+    flex: 1,
+    margin: GUTTER,
+    marginLeft: 0,
+    marginBottom: 4,
+    paddingHorizontal: 8,
+    justifyContent: 'center',
+    paddingBottom: 4,
+  },
+  previewLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   previewArabic: { flex: 1, lineHeight: 42 },
 })
