@@ -77,7 +77,14 @@ function Tile({ sticker, moves, onDelete }: TileProps) {
       <View className='items-center rounded bg-card'>
         <View className='aspect-square w-full justify-center p-2'>
           {uri && (
-            <Image source={{ uri }} accessible alt={name} contentFit='contain' onError={onError} style={{ flex: 1 }} />
+            <Image
+              source={{ uri }}
+              accessible
+              accessibilityLabel={name}
+              contentFit='contain'
+              onError={onError}
+              style={{ flex: 1 }}
+            />
           )}
           {isMissing && (
             <Text size='caption' tone='secondaryText' align='center'>

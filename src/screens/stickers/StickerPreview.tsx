@@ -40,7 +40,7 @@ export function StickerPreview({ art, ...look }: Look & { art: Art | null }) {
       accessible
       role='img'
       aria-label={t('preview')}
-      className='h-32 w-32 items-center justify-center rounded bg-tray'
+      className='h-32 w-32 items-center justify-center rounded bg-divider'
     >
       {art && isFocused ? <MovingArt art={art} {...look} /> : <Icon name='sticker' tone='secondaryText' size={28} />}
     </View>

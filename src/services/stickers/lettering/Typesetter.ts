@@ -17,7 +17,7 @@ const bidi = createBidi()
 const CURVE_PIECES = 6
 /** They steer the joining of letters, and need no glyph. */
 const JOINERS = /[\u200C\u200D]/g
-const LETTER_WITH_MARKS = /[^][\p{M}\u200C\u200D]*/gu
+const LETTER_WITH_MARKS = /\u200D*[^][\p{M}\u200C\u200D]*/gu
 
 export type Direction = 'ltr' | 'rtl'
 
