@@ -194,3 +194,25 @@ test.describe('the Hijri date', () => {
     await expect(view.getByTestId('hijri-en')).toHaveCount(0)
   })
 })
+
+test('hiding the keyboard lets go of the Quran', async ({ page }) => {
+  await page.addInitScript(() => {
+    const read = Response.prototype.arrayBuffer
+    window.quranFiles = []
+    Response.prototype.arrayBuffer = async function () {
+      const buffer = await read.call(this)
+      if (this.url.includes('/quran-')) window.quranFiles.push(new WeakRef(buffer))
+      return buffer
+    }
+  })
+  const filesHeld = async () => {
+    await page.requestGC()
+    return page.evaluate(() => window.quranFiles.filter((file) => file.deref()).length)
+  }
+  const { keyboard, results } = await start(page, 'quran')
+  await keyboard.type('honey')
+  await expect(results).toContainText('47:15')
+  expect(await filesHeld()).toBeGreaterThan(0)
+  await page.getByRole('tab', { name: 'Shortcuts' }).tap()
+  await expect.poll(filesHeld).toBe(0)
+})

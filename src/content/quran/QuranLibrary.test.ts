@@ -104,6 +104,15 @@ describe('references', () => {
     expect(await found(query)).toEqual(['112:1', '112:2', '112:3', '112:4'])
   })
 
+  test.each([
+    ['يس', 36],
+    ['ص', 38],
+    ['ق', 50],
+    ['طه', 20],
+  ])('%s is a surah, not a word', async (name, number) => {
+    expect((await found(name)).slice(0, 2)).toEqual([`${number}:1`, `${number}:2`])
+  })
+
   test('a name that is also a word finds the word and offers the surah', async () => {
     expect(await library.search('إبراهيم', 'en')).toMatchObject({ kind: 'matches', namesake: { number: 14 } })
     expect((await found('سورة إبراهيم'))[0]).toBe('14:1')
@@ -124,6 +133,9 @@ describe('word search', () => {
     ['ru', 'рамадан', '2:185'],
     ['bn', 'রমযান', '2:185'],
     ['ur', 'تعريف الله', '1:2'],
+    ['en', "Allah's mercy", '2:64'],
+    ['en', 'ربي زدني علما', '20:114'],
+    ['en', 'بسم ﷲ', '1:1'],
     ['en', 'musa staff', '2:60'],
     ['en', 'الصبر الصلاة', '2:45'],
     ['unknown', 'mosquito', '2:26'],

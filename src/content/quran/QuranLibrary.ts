@@ -12,6 +12,9 @@ import { searchArabic, searchTranslations, type ArabicIndexes, type WordHits } f
 
 export const MAX_QUERY_LENGTH = 300
 
+/** Ligatures and joined forms, such as ﷲ. */
+const SHAPED_ARABIC = /[\uFB50-\uFDFF\uFE70-\uFEFC]+/g
+
 /** Holds the outcome of `load` for the latest key only. A failure is not held, so that it can be tried again. */
 function latestOf<Key, Value>(load: (key: Key) => Promise<Value>): (key: Key) => Promise<Value> {
   let held: { key: Key; value: Promise<Value> } | undefined
@@ -41,7 +44,10 @@ export class QuranLibrary {
     const mushaf = await this.mushaf(translation)
     if (reference.kind === 'range') return { kind: 'range', verses: mushaf.versesIn(reference.range) }
 
-    const hits = await this.findWords(query, translation)
+    const hits = await this.findWords(
+      query.replace(SHAPED_ARABIC, (shaped) => shaped.normalize('NFKC')),
+      translation,
+    )
     const named = reference.kind === 'bareName' ? reference.range : undefined
     if (named && !hits.hasWholeWords) return { kind: 'range', verses: mushaf.versesIn(named) }
     if (hits.verses.length === 0) return { kind: 'noMatch' }

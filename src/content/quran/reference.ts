@@ -98,7 +98,10 @@ export class ReferenceReader {
 
   private readName(name: string, saysSurah: boolean): Reference {
     const surah = this.surahNamed(name)
-    return surah ? { kind: saysSurah ? 'range' : 'bareName', range: openingOf(surah) } : { kind: 'words' }
+    if (!surah) return { kind: 'words' }
+    // Nobody who types ص, ق, طه or يس is looking for a word.
+    const isOnlyAName = saysSurah || name.length <= 2
+    return { kind: isOnlyAName ? 'range' : 'bareName', range: openingOf(surah) }
   }
 
   private readNumbers(text: string): Reference {

@@ -1,4 +1,4 @@
-import { foldEnglish, foldText, foldToSkeleton } from './folding'
+import { foldEnglish, foldSpelling, foldText, foldToSkeleton } from './folding'
 import type { Edges, SearchIndex } from './SearchIndex'
 
 export const MAX_RESULTS = 20
@@ -16,6 +16,10 @@ const ANYWHERE: Edges = {}
 
 /** A shorter skeleton turns up by chance, across the ends of unrelated words. */
 const MIN_SKELETON_LETTERS = 4
+
+/** "My Lord" is commonly typed ربي where the Quran has رب, as in رب زدني علما. */
+const MY_LORD = /(^| )ربي(?= )/g
+const POSSESSIVE = /['’]s\b/gi
 
 /** How people spell it, and how Saheeh International does. */
 const ENGLISH_SPELLINGS = new Map(
@@ -92,11 +96,15 @@ export function searchArabic({ everyday, uthmani, skeleton }: ArabicIndexes, que
   }
   const isLongEnough = foldText(query, foldToSkeleton).length >= MIN_SKELETON_LETTERS
   const loose = isLongEnough ? skeleton.withPhrase(query, ANYWHERE) : []
-  return collect([], [loose, everyday.withAllWords(query, ARABIC_WORD_STARTS)])
+  const respelled = everyday.withPhrase(foldText(query, foldSpelling).replace(MY_LORD, '$1رب'), ANYWHERE)
+  return collect([], [loose, respelled, everyday.withAllWords(query, ARABIC_WORD_STARTS)])
 }
 
 export function searchTranslations(indexes: readonly SearchIndex[], query: string): WordHits {
-  const respelled = foldText(query, foldEnglish).replace(/\S+/g, (word) => ENGLISH_SPELLINGS.get(word) ?? word)
+  const respelled = foldText(query.replace(POSSESSIVE, ''), foldEnglish).replace(
+    /\S+/g,
+    (word) => ENGLISH_SPELLINGS.get(word) ?? word,
+  )
   const spellings = respelled === foldText(query, foldEnglish) ? [query] : [query, respelled]
   const tier = (search: (index: SearchIndex, words: string) => Iterable<number>) =>
     indexes.flatMap((index) => spellings.map((words) => search(index, words)))

@@ -32,6 +32,7 @@ export function QuranSegment({ height, isShort, header, onClose }: Props) {
   const [isTyping, setTyping] = useState(true)
   const answer = useQuranSearch(field)
   const found = answer.status === 'ready' && 'verses' in answer.value ? answer.value : undefined
+  const namesake = found?.namesake
   const putKeysAway = () => setTyping(false)
   const openSurah = (surah: Surah) => {
     field.clear()
@@ -40,12 +41,20 @@ export function QuranSegment({ height, isShort, header, onClose }: Props) {
 
   const queryBox = (
     <QueryBox field={field} isTyping={isTyping} onStartTyping={() => setTyping(true)}>
+      {isTyping && namesake && (
+        <Chip
+          label={text.toSurah}
+          aria-label={fillIn(text.openSurah, { name: namesake.name[lang] })}
+          style={styles.besideQuery}
+          onPress={() => openSurah(namesake)}
+        />
+      )}
       {isTyping && found && (
         <Chip
           icon='chevron-down'
           label={found.verses.length > 1 ? fillIn(text.all, { count: found.verses.length }) : text.read}
           testID='quran-show-results'
-          style={styles.showResults}
+          style={styles.besideQuery}
           onPress={putKeysAway}
         />
       )}
@@ -107,5 +116,5 @@ const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row' },
   back: { height: PANEL_HEADER_HEIGHT, marginLeft: 2 },
   besideResult: { width: '40%', justifyContent: 'center' },
-  showResults: { height: 38 },
+  besideQuery: { height: 38 },
 })
