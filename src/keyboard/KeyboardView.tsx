@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, View } from 'react-native'
 
 import { type Frame, keyboardFrame } from '@/engine/layout/frame'
 import type { PanelName } from '@/engine/layout/keys'
@@ -9,6 +9,9 @@ import { KeyboardContext, useObserved } from './context'
 import type { KeyboardRuntime } from './KeyboardRuntime'
 import { Panel } from './panels/Panel'
 import { TypingView } from './TypingView'
+
+// Keys are never mirrored, whatever the phone's language. A phone is told so by a style, a browser by an attribute.
+const IS_WEB = Platform.OS === 'web'
 
 /** The whole keyboard, as the app and both phones host it. */
 export function KeyboardView({ runtime }: { runtime: KeyboardRuntime }) {
@@ -22,6 +25,7 @@ export function KeyboardView({ runtime }: { runtime: KeyboardRuntime }) {
     <KeyboardContext value={runtime}>
       <View
         testID='keyboard'
+        {...(IS_WEB && { dir: 'ltr' })}
         style={[styles.keyboard, { height: frame.height, backgroundColor: PALETTES[scheme].tray }]}
         onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
       >
@@ -40,6 +44,5 @@ function KeysOrPanel({ width, frame, visible }: { width: number; frame: Frame; v
 }
 
 const styles = StyleSheet.create({
-  // Keys are never mirrored, whatever the phone's language.
-  keyboard: { direction: 'ltr', overflow: 'hidden', userSelect: 'none' },
+  keyboard: { overflow: 'hidden', userSelect: 'none', ...(!IS_WEB && { direction: 'ltr' }) },
 })

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 
 import { useKeyboard, useObserved } from '../context'
-import { IconButton, useLang, usePalette } from '../parts'
+import { IconButton, SELF_CONTAINED, useLang, usePalette } from '../parts'
 import { useKeyboardText } from '../parts/useKeyboardText'
 import { SuggestionSlot } from './SuggestionSlot'
 
@@ -21,28 +21,30 @@ export function SuggestionBar({ height, onCheck }: Props) {
   const isEmpty = useObserved(useKeyboard().session, (state) => state.bar.length === 0)
   const divider = <View style={[styles.divider, !isEmpty && { backgroundColor: palette.rule }]} />
   return (
-    <View testID='suggestion-bar' style={[styles.bar, { height }]}>
-      <SuggestionSlot rank={ranks[0]} />
-      {divider}
-      <SuggestionSlot rank={ranks[1]} />
-      {divider}
-      <SuggestionSlot rank={ranks[2]} />
-      {onCheck && divider}
-      {onCheck && (
-        <IconButton
-          icon='spell-check'
-          label={text.bar.check}
-          testID='check-button'
-          size={20}
-          color='onTint'
-          onPress={onCheck}
-        />
-      )}
+    <View style={{ height }}>
+      <View testID='suggestion-bar' style={[StyleSheet.absoluteFill, styles.bar]}>
+        <SuggestionSlot rank={ranks[0]} />
+        {divider}
+        <SuggestionSlot rank={ranks[1]} />
+        {divider}
+        <SuggestionSlot rank={ranks[2]} />
+        {onCheck && divider}
+        {onCheck && (
+          <IconButton
+            icon='spell-check'
+            label={text.bar.check}
+            testID='check-button'
+            size={20}
+            color='onTint'
+            onPress={onCheck}
+          />
+        )}
+      </View>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row' },
+  bar: { flexDirection: 'row', overflow: 'hidden', ...SELF_CONTAINED },
   divider: { width: 1, height: 18, alignSelf: 'center' },
 })

@@ -37,6 +37,7 @@ export function SuggestionSlot({ rank }: { rank: number }) {
   const pick = withSuggestion((suggestion) => runtime.session.pick(suggestion))
   const forget = withSuggestion((suggestion) => {
     runtime.store.forgetWord(suggestion.text)
+    runtime.session.refresh()
     setForgotten(true)
   })
 
@@ -116,5 +117,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   wide: { flex: 4 },
-  words: { flexShrink: 1 },
+  words: { flexShrink: 1, lineHeight: 28 },
 })

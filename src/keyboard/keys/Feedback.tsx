@@ -1,5 +1,5 @@
 import { memo, type ReactNode, useState } from 'react'
-import { Platform, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import type { ShiftState } from '@/engine/editing/state'
 import type { Box } from '@/engine/layout/box'
@@ -10,7 +10,7 @@ import type { TouchTracker } from '@/engine/touch/TouchTracker'
 import type { TouchFeedback } from '@/engine/touch/types'
 
 import { useObserved } from '../context'
-import { CORNER, Label, usePalette } from '../parts'
+import { CORNER, Label, SELF_CONTAINED, usePalette } from '../parts'
 import { characterSize, shownAs } from './appearance'
 import { Trail } from './Trail'
 
@@ -113,7 +113,7 @@ function Menu({
 const centred = { position: 'absolute', alignItems: 'center', justifyContent: 'center' } as const
 
 const styles = StyleSheet.create({
-  layer: { pointerEvents: 'none', ...(Platform.OS === 'web' && { willChange: 'opacity', contain: 'layout size' }) },
+  layer: { pointerEvents: 'none', ...SELF_CONTAINED },
   clear: { opacity: 0 },
   pressed: { position: 'absolute', borderRadius: CORNER, opacity: 0.16 },
   bubble: { ...centred, borderRadius: CORNER + 3, outlineWidth: 1, outlineStyle: 'solid' },

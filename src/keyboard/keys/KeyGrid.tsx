@@ -30,7 +30,8 @@ export function KeyGrid({ session, size, ...handlers }: Props) {
   const shift = useObserved(session, (state) => state.shift)
   // The first letter of a sentence changes the case of every key. That can wait until the letter has been shown.
   const letterShift = useDeferredValue(shift)
-  const { tracker, listener } = useTouches(controller)
+  const visible = useObserved(runtime, (environment) => environment.visible)
+  const { tracker, listener } = useTouches(controller, visible)
   const activate = useCallback((key: Key) => controller.press(key, performance.now()), [controller])
   const text = KEYBOARD_TEXT[layout.choice.lang]
 

@@ -36,9 +36,9 @@ function driveTracker(tracker: TouchTracker) {
   return { tracker, listener }
 }
 
-export function useTouches(target: KeyTarget): { tracker: TouchTracker; listener: FingerListener } {
+export function useTouches(target: KeyTarget, visible: boolean): { tracker: TouchTracker; listener: FingerListener } {
   const touches = useMemo(() => driveTracker(new TouchTracker(target)), [target])
-  // A held backspace must not go on deleting after its key has gone.
-  useEffect(() => () => touches.tracker.cancel(), [touches])
+  // A held backspace must not go on deleting after its key has gone, when no lift may ever be reported.
+  useEffect(() => () => touches.tracker.cancel(), [touches, visible])
   return touches
 }

@@ -19,11 +19,14 @@ export function hasArabic(text: string): boolean {
   return /[\u0600-\u06FF]/.test(text)
 }
 
-function typeface({ font, weight = 'regular', children }: LabelProps): TextStyle {
+/** Arabic dots and marks reach past the usual line, where a label of limited lines would clip them. */
+const ARABIC_LINE = 1.7
+
+function typeface({ font, weight = 'regular' }: LabelProps, isArabic: boolean): TextStyle {
   if (font === 'dua' || font === 'quran') return { fontFamily: FONTS[font] }
   // A browser has no phone's system font to match, but it has the app's fonts, and can fall from one to the next.
   if (Platform.OS === 'web') return { fontFamily: `${FONTS.latin[weight]}, ${FONTS.arabic[weight]}, sans-serif` }
-  const isSystem = font === 'system' || (typeof children === 'string' && hasArabic(children))
+  const isSystem = font === 'system' || isArabic
   return isSystem ? { fontWeight: SYSTEM_WEIGHTS[weight] } : { fontFamily: FONTS.latin[weight] }
 }
 
@@ -31,11 +34,17 @@ function typeface({ font, weight = 'regular', children }: LabelProps): TextStyle
 export function Label(props: LabelProps) {
   const { size = 16, color = 'text', weight, font, style, ...rest } = props
   const palette = usePalette()
+  const isArabic = typeof props.children === 'string' && hasArabic(props.children)
   return (
     <Text
       {...rest}
       allowFontScaling={false}
-      style={[{ fontSize: size, color: palette[color] }, typeface(props), style]}
+      style={[
+        { fontSize: size, color: palette[color] },
+        typeface(props, isArabic),
+        isArabic && !font && { lineHeight: Math.round(size * ARABIC_LINE) },
+        style,
+      ]}
     />
   )
 }

@@ -3,12 +3,13 @@ import { StyleSheet, View } from 'react-native'
 
 import { translationFor, TRANSLATIONS } from '@/content/quran/translations'
 import { LANGS } from '@/engine/language'
-import { toArabicDigits } from '@/engine/text/arabic'
 import { remainingAiChecks } from '@/sharing/quota'
 
 import { useKeyboard, useObserved } from '../../context'
-import { Chip, fillIn, IconButton, Label, Segments, useLang } from '../../parts'
+import { Chip, fillIn, Label, Segments, useLang } from '../../parts'
 import { KEYBOARD_TEXT, useKeyboardText } from '../../parts/useKeyboardText'
+import { HijriStep } from '../islamic/HijriStep'
+import { useLocalDigits } from '../islamic/useLocalDigits'
 import { Row, SwitchRow } from './rows'
 
 const TYPING_SWITCHES = ['autocorrect', 'capitaliseIslamic', 'swipe', 'phraseRowEnabled'] as const
@@ -17,7 +18,6 @@ const DIGIT_OPTIONS = [
   { value: true, label: '١٢٣' },
   { value: false, label: '123' },
 ]
-const MOST_HIJRI_DAYS = 2
 
 interface Props {
   hasForgotten: boolean
@@ -34,7 +34,7 @@ export function SettingsList({ hasForgotten, onAskAi, onAskForget }: Props) {
   const lang = useLang()
   const [openedAt] = useState(Date.now)
 
-  const inLocalDigits = (words: string) => (lang === 'ar' && settings.arabicDigits ? toArabicDigits(words) : words)
+  const inLocalDigits = useLocalDigits()
   const switchFor = (name: (typeof TYPING_SWITCHES)[number] | 'haptics') => (
     <SwitchRow
       key={name}
@@ -44,16 +44,6 @@ export function SettingsList({ hasForgotten, onAskAi, onAskForget }: Props) {
     />
   )
   const { hijriOffset } = settings
-  const hijriStep = (days: 1 | -1) => (
-    <IconButton
-      icon={days > 0 ? 'plus' : 'minus'}
-      label={days > 0 ? text.later : text.earlier}
-      size={18}
-      color='onTint'
-      disabled={hijriOffset * days >= MOST_HIJRI_DAYS}
-      onPress={() => store.updateSettings({ hijriOffset: hijriOffset + days })}
-    />
-  )
   const translation = translationFor(settings.translationLang)
 
   return (
@@ -92,11 +82,11 @@ export function SettingsList({ hasForgotten, onAskAi, onAskForget }: Props) {
       )}
       <Row label={text.hijriOffset}>
         <View style={styles.stepper}>
-          {hijriStep(-1)}
+          <HijriStep days={-1} size={18} color='onTint' />
           <Label testID='hijri-offset' weight='semibold' aria-live='polite' style={styles.offset}>
             {inLocalDigits(['−', '', '+'][Math.sign(hijriOffset) + 1] + Math.abs(hijriOffset))}
           </Label>
-          {hijriStep(1)}
+          <HijriStep days={1} size={18} color='onTint' />
         </View>
       </Row>
       <Row label={text.translationLang}>

@@ -9,7 +9,7 @@ import { SettingsList } from './SettingsList'
 
 /** The gear's panel: the app's settings in compact form. */
 export function SettingsPanel({ height, onClose }: { height: number; onClose(): void }) {
-  const { store } = useKeyboard()
+  const { store, session } = useKeyboard()
   const text = useKeyboardText().settings
   const palette = usePalette()
   const [asking, setAsking] = useState<'ai' | 'forget' | null>(null)
@@ -29,6 +29,7 @@ export function SettingsPanel({ height, onClose }: { height: number; onClose(): 
       acceptLabel: text.forgetAllAccept,
       act: () => {
         store.forgetAllWords()
+        session.refresh()
         setForgotten(true)
       },
     },

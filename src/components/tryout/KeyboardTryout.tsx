@@ -1,0 +1,3 @@
+export function KeyboardTryout() {
+  return null
+}

@@ -1,0 +1,95 @@
+import { type CSSProperties, useLayoutEffect, useRef, useSyncExternalStore } from 'react'
+
+import { usePalette } from '@/hooks/usePalette'
+import { DIRECTIONS, leadingLang } from '@/i18n/direction'
+import { FONTS } from '@/theme/fonts'
+
+import type { TryoutInputProps } from './TryoutInput'
+
+type TextBox = HTMLInputElement & HTMLTextAreaElement
+
+const MOST_HEIGHT = 88
+
+const FRAME: CSSProperties = { position: 'relative', flex: 1, minHeight: '2.5rem', maxHeight: '15vh' }
+
+const TEXT_BOX: CSSProperties = {
+  // Out of the page's flow, so that a key lays out the box alone. Its frame follows when a line is added.
+  position: 'absolute',
+  inset: 0,
+  width: '100%',
+  height: '100%',
+  contain: 'strict',
+  boxSizing: 'border-box',
+  padding: '8px 12px',
+  border: 0,
+  outline: 0,
+  resize: 'none',
+  background: 'none',
+  font: `1rem/1.5rem ${FONTS.latin.regular}, ${FONTS.arabic.regular}, sans-serif`,
+}
+
+/** Makes the frame as high as the lines of text, within its limits. Only a collapsed box reveals that it needs less. */
+function fitFrame(box: TextBox, mayShrink: boolean): void {
+  const { style } = box.parentElement as HTMLElement
+  if (mayShrink) style.height = '0'
+  if (box.scrollHeight > box.clientHeight && box.clientHeight < MOST_HEIGHT)
+    style.height = `${Math.min(box.scrollHeight, MOST_HEIGHT)}px`
+}
+
+/** The browser's own text box, written to directly: a key has no time to spare for rendering it. */
+export function TryoutInput({ field, label, placeholder, emptyLang, keyboard }: TryoutInputProps) {
+  const kind = useSyncExternalStore(field.subscribe, () => field.getState().kind)
+  const palette = usePalette()
+  const boxRef = useRef<TextBox>(null)
+
+  useLayoutEffect(() => {
+    const box = boxRef.current
+    if (!box) return
+    let fittedLength = 0
+    const fit = () => {
+      const { text, end } = field.getState()
+      fitFrame(box, text.length < fittedLength)
+      fittedLength = text.length
+      if (end === text.length) box.scrollTop = box.scrollHeight
+    }
+    const show = () => {
+      const { text, start, end, isFromKeys } = field.getState()
+      const direction = DIRECTIONS[leadingLang(text) ?? emptyLang]
+      if (box.dir !== direction) box.dir = direction
+      if (box.value !== text) box.value = text
+      if (box.selectionStart !== start || box.selectionEnd !== end) box.setSelectionRange(start, end)
+      // The caret shows only in a box with the focus, which a tap on the bar or a panel takes away.
+      if (isFromKeys && document.activeElement !== box) box.focus({ preventScroll: true })
+      requestAnimationFrame(fit)
+    }
+    show()
+    return field.subscribe(show)
+  }, [field, kind, emptyLang, keyboard])
+
+  const takeChange = () => {
+    const box = boxRef.current
+    if (box) field.changeDirectly(box.value, box.selectionStart ?? 0, box.selectionEnd ?? 0)
+  }
+
+  const Box = kind === 'password' ? 'input' : 'textarea'
+  return (
+    <div style={FRAME}>
+      <Box
+        key={keyboard}
+        ref={boxRef}
+        {...(kind === 'password' ? { type: 'password' } : { rows: 1 })}
+        data-testid='tryout-field'
+        aria-label={label}
+        placeholder={placeholder}
+        autoFocus={keyboard !== 'none'}
+        autoComplete='off'
+        spellCheck={false}
+        inputMode={keyboard === 'ours' ? 'none' : 'text'}
+        className='placeholder:text-secondaryText'
+        style={{ ...TEXT_BOX, color: palette.text, caretColor: palette.accent }}
+        onInput={takeChange}
+        onSelect={takeChange}
+      />
+    </div>
+  )
+}
