@@ -10,6 +10,8 @@ module.exports = {
   presets: [require('nativewind/preset')],
   // No `dark:` class is used: `Surface` gives each colour its value. NativeWind's default, 'media', throws in development.
   darkMode: 'class',
+  // React Native for Web has its own reset, and this one would turn placeholders a grey too faint to read.
+  corePlugins: { preflight: false },
   theme: {
     colors: {
       transparent: 'transparent',

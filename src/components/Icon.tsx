@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { View } from 'react-native'
 import { SvgXml } from 'react-native-svg'
 
@@ -16,7 +17,7 @@ interface IconProps {
 }
 
 /** Decoration only: the control around it carries the label. */
-export function Icon({ name, tone = 'text', size = 20 }: IconProps) {
+export const Icon = memo(function Icon({ name, tone = 'text', size = 20 }: IconProps) {
   const color = usePalette()[tone]
   const isMirrored = useInterfaceLang().direction === 'rtl' && POINTS_ALONG_THE_LINE.includes(name)
   return (
@@ -24,4 +25,4 @@ export function Icon({ name, tone = 'text', size = 20 }: IconProps) {
       <SvgXml xml={iconSvg(name)} width={size} height={size} color={color} />
     </View>
   )
-}
+})

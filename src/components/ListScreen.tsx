@@ -21,6 +21,8 @@ interface ListScreenProps<Item> extends Pick<FlashListProps<Item>, 'data' | 'key
   renderItem: (item: Item, index: number) => ReactNode
 }
 
+/** Two rows. Each row drawn beyond the screen makes a search slower to answer. */
+const DRAW_AHEAD = 120
 const KEEP_SCROLL_OFFSET = { disabled: true }
 
 /** A page that is one long, searchable list. */
@@ -41,6 +43,7 @@ export function ListScreen<Item>({ header, footer, empty, query, renderItem, ...
     <ScreenFrame>
       <FlashList
         {...list}
+        drawDistance={DRAW_AHEAD}
         keyboardShouldPersistTaps='handled'
         keyboardDismissMode='interactive'
         automaticallyAdjustKeyboardInsets

@@ -1,26 +1,33 @@
 import { vars } from 'nativewind'
 import { type ReactNode, useMemo } from 'react'
-import { View } from 'react-native'
+import { useTranslation } from 'react-i18next'
+import { useColorScheme, View } from 'react-native'
 
-import { useInterfaceLang } from '@/hooks/useInterfaceLang'
-import { usePalette } from '@/hooks/usePalette'
+import { InterfaceLangContext } from '@/hooks/useInterfaceLang'
+import { PaletteContext } from '@/hooks/usePalette'
+import { DIRECTIONS } from '@/i18n/direction'
+import { PALETTES } from '@/theme/palette'
 
 import { Directed } from './Directed'
 
 /**
- * Gives the colour classes their values and lays its children out in the interface's direction, with no restart.
+ * Gives its children the system's colours and the interface's direction, with no restart when either changes.
  * The app has one, and so has each dialog, since a dialog is drawn outside the app's own views.
  */
 export function Surface({ children }: { children: ReactNode }) {
-  const palette = usePalette()
-  const { direction } = useInterfaceLang()
+  const palette = PALETTES[useColorScheme() === 'dark' ? 'dark' : 'light']
+  const lang = useTranslation().i18n.language === 'ar' ? 'ar' : 'en'
   const colours = useMemo(() => vars(palette), [palette])
 
   return (
-    <View className='flex-1' style={colours}>
-      <Directed direction={direction} className='flex-1'>
-        {children}
-      </Directed>
-    </View>
+    <PaletteContext value={palette}>
+      <InterfaceLangContext value={lang}>
+        <View className='flex-1' style={colours}>
+          <Directed direction={DIRECTIONS[lang]} className='flex-1'>
+            {children}
+          </Directed>
+        </View>
+      </InterfaceLangContext>
+    </PaletteContext>
   )
 }

@@ -1,61 +1,94 @@
-import { type ReactNode, useEffect, useRef, useState } from 'react'
+import { useRecyclingState } from '@shopify/flash-list'
+import { type ReactNode, useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
-import { I18nManager, Pressable } from 'react-native'
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable'
+import { Pressable, View } from 'react-native'
+import { Gesture, GestureDetector } from 'react-native-gesture-handler'
+import Animated, {
+  clamp,
+  type SharedValue,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated'
+import { scheduleOnRN } from 'react-native-worklets'
 
 import { useInterfaceLang } from '@/hooks/useInterfaceLang'
 
-import { Directed } from './Directed'
 import { Text } from './Text'
+
+const BUTTON_WIDTH = 96
+const SLOP = 10
+/** A flick counts as the distance that it would cover in this many seconds. */
+const FLICK_SECONDS = 0.1
+
+function DeleteButton({ width, onPress }: { width: SharedValue<number>; onPress: () => void }) {
+  const { t } = useTranslation()
+  const style = useAnimatedStyle(() => ({ width: width.get(), overflow: 'hidden' }))
+  return (
+    <Animated.View style={style}>
+      <Pressable
+        role='button'
+        onPress={onPress}
+        className='grow justify-center bg-error active:opacity-70'
+        style={{ width: BUTTON_WIDTH }}
+      >
+        <Text size='small' weight='semibold' tone='onError' align='center' maxFontSizeMultiplier={1.8}>
+          {t('delete')}
+        </Text>
+      </Pressable>
+    </Animated.View>
+  )
+}
 
 interface SwipeToDeleteProps {
   /** A list reuses its rows, and a row that shows another item starts closed. */
   itemId: string
   onDelete: () => void
-  /** An open row should ignore presses, since the drag that opens it and the tap that closes it both end in one. */
+  /** An open row should ignore presses, since a mouse ends its drag with one. */
   children: (isOpen: boolean) => ReactNode
 }
 
-/** Slides a row towards its start to uncover Delete. */
+/**
+ * A swipe towards a row's start uncovers Delete. Gesture Handler's own `Swipeable` follows the system's direction
+ * rather than the app's, and mounts its animations in every row, which makes a list slow to open.
+ */
 export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps) {
-  const { t } = useTranslation()
-  const { direction } = useInterfaceLang()
-  const swipeable = useRef<SwipeableMethods>(null)
-  const [openId, setOpenId] = useState<string | null>(null)
-  const isOpen = openId === itemId
+  const towardsStart = useInterfaceLang().direction === 'rtl' ? 1 : -1
+  const [isOpen, setOpen] = useRecyclingState(false, [itemId])
+  const width = useSharedValue(0)
 
-  useEffect(() => {
-    if (openId !== null && !isOpen) swipeable.current?.close()
-  }, [openId, isOpen])
-
-  const renderDelete = () => (
-    <Pressable
-      role='button'
-      aria-hidden={!isOpen}
-      disabled={!isOpen}
-      onPress={onDelete}
-      className='min-w-20 justify-center bg-error px-4 active:opacity-70'
-    >
-      <Text size='small' weight='semibold' tone='onError' align='center'>
-        {t('delete')}
-      </Text>
-    </Pressable>
+  const pan = useMemo(
+    () =>
+      Gesture.Pan()
+        .activeOffsetX([-SLOP, SLOP])
+        .failOffsetY([-SLOP, SLOP])
+        .onStart(() => {
+          if (!isOpen) width.set(0)
+          scheduleOnRN(setOpen, true)
+        })
+        .onChange(({ changeX }) => width.set(clamp(width.get() + changeX * towardsStart, 0, BUTTON_WIDTH)))
+        .onEnd(({ velocityX }) => {
+          const staysOpen = width.get() + velocityX * towardsStart * FLICK_SECONDS > BUTTON_WIDTH / 2
+          width.set(
+            withTiming(staysOpen ? BUTTON_WIDTH : 0, { duration: 150 }, (isFinished) => {
+              if (isFinished) scheduleOnRN(setOpen, staysOpen)
+            }),
+          )
+        }),
+    [isOpen, setOpen, towardsStart, width],
   )
 
   return (
-    // The library measures its sides by the system's direction, which the app's language may not share.
-    <Directed direction={I18nManager.isRTL ? 'rtl' : 'ltr'}>
-      <Swipeable
-        ref={swipeable}
-        overshootLeft={false}
-        overshootRight={false}
-        renderLeftActions={direction === 'rtl' ? renderDelete : undefined}
-        renderRightActions={direction === 'ltr' ? renderDelete : undefined}
-        onSwipeableOpenStartDrag={() => setOpenId(itemId)}
-        onSwipeableClose={() => setOpenId(null)}
-      >
-        <Directed direction={direction}>{children(isOpen)}</Directed>
-      </Swipeable>
-    </Directed>
+    <GestureDetector gesture={pan} touchAction='pan-y'>
+      <View className='flex-row' collapsable={false}>
+        <View className='flex-1'>
+          {children(isOpen)}
+          {isOpen && (
+            <Pressable aria-hidden tabIndex={-1} className='absolute inset-0' onPress={() => setOpen(false)} />
+          )}
+        </View>
+        {isOpen && <DeleteButton width={width} onPress={onDelete} />}
+      </View>
+    </GestureDetector>
   )
 }

@@ -2,7 +2,6 @@ import { AccessibilityInfo, Pressable, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message'
 
-import { Column } from './Screen'
 import { Text } from './Text'
 
 interface ToastAction {
@@ -24,7 +23,7 @@ function Note({ text1, isVisible, hide, props: { action } }: ToastConfigParams<{
   // The library only moves a finished toast off the screen, where its action could still be reached by keyboard.
   if (!isVisible) return null
   return (
-    <Column>
+    <View pointerEvents={action ? 'auto' : 'none'} className='w-full max-w-column px-4'>
       <View role='status' className='min-h-12 flex-row items-center rounded-lg border border-accent bg-banner'>
         <Text size='small' tone='onBanner' className='flex-1 px-4 py-3'>
           {text1}
@@ -44,7 +43,7 @@ function Note({ text1, isVisible, hide, props: { action } }: ToastConfigParams<{
           </Pressable>
         )}
       </View>
-    </Column>
+    </View>
   )
 }
 

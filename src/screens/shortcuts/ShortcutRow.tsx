@@ -23,6 +23,7 @@ export const ShortcutRow = memo(function ShortcutRow({ shortcut, onEdit, onDelet
     <SwipeToDelete itemId={id} onDelete={() => onDelete(shortcut)}>
       {(isOpen) => (
         <PressableRow
+          testID='shortcut-row'
           accessibilityHint={t('rowHint')}
           accessibilityActions={[{ name: 'delete', label: t('common:delete') }]}
           onAccessibilityAction={() => onDelete(shortcut)}

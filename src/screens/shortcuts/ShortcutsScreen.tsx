@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -19,17 +19,10 @@ import { useShortcutActions } from './useShortcutActions'
 
 const searchableText = ({ trigger, expansion }: Shortcut) => `${trigger} ${expansion}`
 
-/** The user's own come first, newest on top, so that one just added is in sight. */
-function inListOrder(shortcuts: readonly Shortcut[]): Shortcut[] {
-  const own = shortcuts.filter(({ isDefault }) => !isDefault).sort((a, b) => b.createdAt - a.createdAt)
-  return [...own, ...shortcuts.filter(({ isDefault }) => isDefault)]
-}
-
 export function ShortcutsScreen() {
   const { t } = useTranslation(['shortcuts', 'common'])
   const shortcuts = useAppSelector(selectShortcuts)
-  const ordered = useMemo(() => inListOrder(shortcuts), [shortcuts])
-  const { query, setQuery, matches } = useSearch(ordered, searchableText)
+  const { query, setQuery, matches } = useSearch(shortcuts, searchableText)
   const { save, remove, restoreDefaults } = useShortcutActions()
   const [opened, setOpened] = useState<Shortcut | 'new' | null>(null)
   const edited = opened === 'new' ? null : opened
@@ -94,7 +87,8 @@ export function ShortcutsScreen() {
           }}
           onDelete={(shortcut) => {
             setOpened(null)
-            remove(shortcut)
+            // Focus must return to the row first: once the list has reused that row, focusing it scrolls away.
+            requestAnimationFrame(() => remove(shortcut))
           }}
         />
       )}
