@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright'
+import { AxeBuilder } from '@axe-core/playwright'
 import { expect, type Page, test } from '@playwright/test'
 
 import { tour } from './app/tour'
@@ -20,10 +20,11 @@ function layoutFaults(page: Page) {
     const clipped = shown('div[lang], h1, h2')
       .filter((text) => {
         const { left, right } = text.getBoundingClientRect()
-        return left < 0 || right > innerWidth || text.scrollWidth > text.clientWidth + 1
+        return left < 0 || right > document.documentElement.clientWidth || text.scrollWidth > text.clientWidth + 1
       })
       .map((text) => `Clipped: ${text.textContent}`)
-    return [...small, ...clipped]
+    const { scrollWidth, clientWidth } = document.documentElement
+    return [...small, ...clipped, ...(scrollWidth > clientWidth ? ['The page scrolls sideways'] : [])]
   }, THUMB)
 }
 

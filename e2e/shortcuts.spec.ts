@@ -17,6 +17,8 @@ async function swipe(page: Page, target: Locator, distance: number) {
   const from = { x: box.x + box.width / 2, y: box.y + box.height / 2 }
   const fingers = await Fingers.on(page)
   await fingers.trace([from, { ...from, x: from.x + distance }], 10)
+  // The finger comes to rest, since Chromium swallows a tap that follows a flick at once.
+  await page.waitForTimeout(200)
   await fingers.up()
 }
 

@@ -18,9 +18,9 @@ export function StorageAlert() {
 
   return (
     <View role='alert' aria-live='assertive' className='border-t-2 border-error bg-card'>
-      <Column className='flex-row items-center gap-3 py-2'>
+      <Column className='flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1 py-2'>
         <Icon name='circle-alert' tone='error' />
-        <Text size='small' className='flex-1'>
+        <Text size='small' className='min-w-[50%] flex-1'>
           {t(loadFailed ? 'loadFailed' : 'saveFailed')}
         </Text>
         <Button label={t('retry')} variant='outlined' compact onPress={() => void dispatch(retrySave())} />

@@ -17,7 +17,7 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
   Settings: 'settings',
 }
 
-/** The library's own bar has a fixed height, which cuts off Arabic labels and large text. */
+/** The library's own bar has a fixed height, which cuts off Arabic. As in the system's, labels barely scale. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation()
   const isShort = useIsShortWindow()
@@ -29,7 +29,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       className='border-t border-divider bg-card'
       style={{ paddingBottom: insets.bottom, paddingHorizontal: Math.max(insets.left, insets.right) }}
     >
-      <View role='tablist' className='w-full max-w-column flex-row flex-wrap self-center'>
+      <View role='tablist' className='w-full max-w-column flex-row self-center'>
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabRoutes
           const isSelected = index === state.index
@@ -51,7 +51,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               >
                 <Icon name={ICONS[name]} tone={tone} size={22} />
               </View>
-              <Text size='caption' weight={isSelected ? 'semibold' : 'medium'} tone={tone} maxFontSizeMultiplier={1.2}>
+              <Text
+                size='caption'
+                weight={isSelected ? 'semibold' : 'medium'}
+                tone={tone}
+                maxFontSizeMultiplier={1.1}
+                className='web:!text-[12px]/[18px]'
+              >
                 {t(`tabs.${name}`)}
               </Text>
             </Pressable>

@@ -14,7 +14,7 @@ export function SetupSteps() {
   const { t } = useTranslation('home')
   const dispatch = useAppDispatch()
   const { keyboardAdded, fullAccess } = useAppSelector(selectKeyboardStatus)
-  const platform = Platform.select({ ios: 'ios', android: 'android', default: 'web' } as const)
+  const platform = Platform.OS === 'ios' || Platform.OS === 'android' ? Platform.OS : 'web'
 
   return (
     <RowGroup>
