@@ -267,6 +267,7 @@ for (const [locale, colorScheme] of [
       const keyboard = await Keyboard.open(page, { fullAccess: true })
       await keyboard.tap('pictures')
       await audit()
+      await page.getByTestId('panel-back').tap()
 
       await openTab(page, tabs.Stickers)
       await draw(page, TICK)
@@ -279,7 +280,7 @@ for (const [locale, colorScheme] of [
 
       await openTab(page, tabs.Home)
       await keyboard.tap('pictures')
-      await expect(keyboard.view.locator('img').first()).toBeAttached()
+      await expect(button(keyboard.view, /^(Drawn sticker|ملصق مرسوم)$/)).toBeVisible()
       await audit()
     })
   })

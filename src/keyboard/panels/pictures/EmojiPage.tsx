@@ -1,5 +1,5 @@
 import { useState } from 'react'
-import { Platform, Pressable, ScrollView, StyleSheet } from 'react-native'
+import { Platform, Pressable, StyleSheet, View } from 'react-native'
 
 import { useKeyboard } from '@/keyboard/context'
 import { CORNER, Icon, Label, PRESSED, TOUCH_SIZE, usePalette } from '@/keyboard/parts'
@@ -52,15 +52,7 @@ export function EmojiPage() {
           </Pressable>
         )}
       />
-      <ScrollView
-        horizontal
-        role='tablist'
-        aria-label={text.categoriesLabel}
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps='always'
-        style={[styles.tabs, { borderColor: palette.rule }]}
-        contentContainerStyle={styles.tabRow}
-      >
+      <View role='tablist' aria-label={text.categoriesLabel} style={[styles.tabs, { borderColor: palette.rule }]}>
         {TABS.map((tab) => (
           <Pressable
             key={tab}
@@ -83,18 +75,16 @@ export function EmojiPage() {
             )}
           </Pressable>
         ))}
-      </ScrollView>
+      </View>
     </>
   )
 }
 
 const styles = StyleSheet.create({
   cell: { height: TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
-  tabs: { flexGrow: 0, borderTopWidth: 1 },
-  tabRow: { flexGrow: 1 },
+  tabs: { flexDirection: 'row', borderTopWidth: 1 },
   tab: {
-    flexGrow: 1,
-    minWidth: TOUCH_SIZE,
+    flex: 1,
     height: TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
