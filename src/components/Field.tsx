@@ -25,7 +25,7 @@ export function Input({ className = '', ...props }: InputProps) {
       cursorColor={palette.accent}
       {...props}
       {...{ dir: DIRECTIONS[lang] }}
-      className={`min-w-0 flex-1 text-[1rem] text-text web:outline-none ${className}`}
+      className={`min-w-0 flex-1 text-input text-text web:outline-none ${className}`}
       style={{ fontFamily: typeFace('regular', lang), writingDirection: DIRECTIONS[lang] }}
     />
   )

@@ -51,5 +51,5 @@ const CONFIG: ToastConfig = { note: (params) => <Note {...params} /> }
 
 export function Toasts() {
   const { bottom } = useSafeAreaInsets()
-  return <Toast config={CONFIG} position='bottom' bottomOffset={bottom + TAB_BAR_CLEARANCE} />
+  return <Toast type='note' config={CONFIG} position='bottom' bottomOffset={bottom + TAB_BAR_CLEARANCE} />
 }

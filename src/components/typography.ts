@@ -1,13 +1,13 @@
 import type { Lang } from '@/engine/language'
 import { FONTS, type FontWeight } from '@/theme/fonts'
 
-// In rem, so that a browser's text size applies as a phone's does. Arabic needs taller lines for its marks.
+// Written out, because Tailwind finds its classes by reading the source.
 const SIZES = {
-  title: { en: 'text-[1.75rem]/[2.25rem]', ar: 'text-[1.75rem]/[3rem]' },
-  heading: { en: 'text-[1.25rem]/[1.75rem]', ar: 'text-[1.25rem]/[2.125rem]' },
-  body: { en: 'text-[1rem]/[1.5rem]', ar: 'text-[1rem]/[1.75rem]' },
-  small: { en: 'text-[0.875rem]/[1.25rem]', ar: 'text-[0.875rem]/[1.5rem]' },
-  caption: { en: 'text-[0.75rem]/[1rem]', ar: 'text-[0.75rem]/[1.25rem]' },
+  title: { en: 'text-title', ar: 'text-title-ar' },
+  heading: { en: 'text-heading', ar: 'text-heading-ar' },
+  body: { en: 'text-body', ar: 'text-body-ar' },
+  small: { en: 'text-small', ar: 'text-small-ar' },
+  caption: { en: 'text-caption', ar: 'text-caption-ar' },
 }
 
 export type TextSize = keyof typeof SIZES

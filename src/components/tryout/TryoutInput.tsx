@@ -56,7 +56,7 @@ export function TryoutInput({ field, label, placeholder, keyboard }: TryoutInput
       testID='tryout-field'
       aria-label={label}
       placeholder={placeholder}
-      className='max-h-24 min-h-10 px-3 py-2'
+      className='max-h-24 min-h-11 px-3 py-2'
       {...SYSTEM_TRAITS[kind]}
       autoFocus={keyboard !== 'none'}
       showSoftInputOnFocus={keyboard !== 'ours'}

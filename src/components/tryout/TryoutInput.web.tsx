@@ -10,7 +10,7 @@ type TextBox = HTMLInputElement & HTMLTextAreaElement
 
 const MOST_HEIGHT = 88
 
-const FRAME: CSSProperties = { position: 'relative', flex: 1, minHeight: '2.5rem', maxHeight: '15vh' }
+const FRAME: CSSProperties = { position: 'relative', flex: 1, minHeight: '2.75rem', maxHeight: '15vh' }
 
 const TEXT_BOX: CSSProperties = {
   // Out of the page's flow, so that a key lays out the box alone. Its frame follows when a line is added.
@@ -20,7 +20,7 @@ const TEXT_BOX: CSSProperties = {
   height: '100%',
   contain: 'strict',
   boxSizing: 'border-box',
-  padding: '8px 12px',
+  padding: '10px 12px',
   border: 0,
   outline: 0,
   resize: 'none',
