@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs'
 
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 
 import { searchAndTapFirst } from '../../../scripts/data/quranStep'
 import { readSurahs, readUthmani } from '../../../scripts/data/sources'

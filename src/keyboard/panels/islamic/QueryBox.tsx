@@ -54,7 +54,7 @@ export function QueryBox({ field, isTyping, onStartTyping, children }: Props) {
               color={query ? 'text' : 'secondaryText'}
               numberOfLines={1}
               ellipsizeMode='head'
-              style={[styles.words, queryFlow.text]}
+              style={[styles.words, query ? styles.query : styles.placeholder, queryFlow.text]}
             >
               {query || text.placeholder}
             </Label>
@@ -72,7 +72,10 @@ const styles = StyleSheet.create({
   row: { gap: GUTTER, paddingHorizontal: GUTTER, paddingBottom: 4, alignItems: 'center' },
   box: { flex: 1, height: 38, borderWidth: 1, borderRadius: CORNER },
   input: { flex: 1, alignItems: 'center', gap: 8, paddingHorizontal: 10 },
-  typed: { flexShrink: 1, alignItems: 'center' },
-  words: { flexShrink: 1, lineHeight: 30 },
+  // A long query runs off at its start, so that the caret stays in view. Browsers ignore `ellipsizeMode`.
+  typed: { flexShrink: 1, alignItems: 'center', justifyContent: 'flex-end', overflow: 'hidden' },
+  query: { maxWidth: 10_000 },
+  placeholder: { flexShrink: 1 },
+  words: { lineHeight: 30 },
   caret: { width: 2, height: 20 },
 })

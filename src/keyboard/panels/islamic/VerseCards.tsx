@@ -88,7 +88,7 @@ export function VersePreview({ verses, onInserted }: PreviewProps) {
 // Amiri's pause marks sit high, so its lines keep the font's own height of 2.45.
 const styles = StyleSheet.create({
   card: { paddingVertical: 10 },
-  heading: { justifyContent: 'space-between', columnGap: 8 },
+  heading: { alignItems: 'center', justifyContent: 'space-between', columnGap: 8 },
   stacked: { alignItems: 'flex-start' },
   translator: { flexShrink: 1 },
   arabic: { lineHeight: 51, marginVertical: 2 },
