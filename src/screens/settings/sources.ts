@@ -64,5 +64,10 @@ export const DESIGN_SOURCES: Source[] = [
     url: 'https://github.com/aliftype/amiri',
   },
   { name: 'Lucide', terms: '© Lucide Icons and Contributors · ISC', url: 'https://lucide.dev/license' },
+  {
+    name: 'unicode-emoji-json',
+    terms: 'Emoji data from the Unicode Consortium · MIT',
+    url: 'https://github.com/muan/unicode-emoji-json',
+  },
   { name: 'Ansari', terms: 'Ansari Project · MIT', url: 'https://github.com/ansari-project/ansari-frontend' },
 ]
