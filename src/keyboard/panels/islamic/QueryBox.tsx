@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
   input: { flex: 1, alignItems: 'center', gap: 8, paddingHorizontal: 10 },
   // A long query runs off at its start, so that the caret stays in view. Browsers ignore `ellipsizeMode`.
   typed: { flexShrink: 1, alignItems: 'center', justifyContent: 'flex-end', overflow: 'hidden' },
-  query: { maxWidth: 10_000 },
+  query: { flexShrink: 0, maxWidth: 10_000 },
   placeholder: { flexShrink: 1 },
   words: { lineHeight: 30 },
   caret: { width: 2, height: 20 },
