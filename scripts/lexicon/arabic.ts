@@ -1,10 +1,11 @@
 import { Kind } from '@/engine/lexicon/format'
 import { foldArabic } from '@/engine/text/arabic'
 
+import { markMisspellings } from './arabicMisspellings'
 import { NgramBuilder } from './ngrams'
 import type { LanguageData } from './pack'
 import { type Frequencies, readArabicSubtitles, readNpmFile, readWordfreq, standardArabic } from './sources'
-import { addTo, type Entry, type Vocabulary } from './vocabulary'
+import { addTo, type Vocabulary } from './vocabulary'
 import { readListedWords, readLists } from './wordlists'
 
 const WORD = /^[\u0621-\u063A\u0641-\u064A]{1,20}$/
@@ -39,7 +40,7 @@ export function buildArabic(): LanguageData {
     const kind = islamic.has(word) ? Kind.Protected : isDialect ? Kind.Informal : unlisted
     vocabulary.set(word, { spelling: word, kind, probability })
   }
-  markLooseSpellings(vocabulary, standard)
+  markMisspellings(vocabulary, standard)
   blockInsults(vocabulary)
 
   const model = new NgramBuilder(vocabulary, new Map())
@@ -66,21 +67,6 @@ function listShares(list: string, tierShares: number[]): Frequencies {
     }
   }
   return shares
-}
-
-/** The corpora keep their writers' slips of hamza, ة and ى. Those are not offered, and count for the standard form. */
-function markLooseSpellings(vocabulary: Vocabulary, standard: Set<string>): void {
-  const leaders = new Map<string, Entry>()
-  for (const [word, entry] of vocabulary) {
-    const leader = leaders.get(foldArabic(word))
-    if (standard.has(word) && entry.probability > (leader?.probability ?? 0)) leaders.set(foldArabic(word), entry)
-  }
-  for (const [word, entry] of vocabulary) {
-    const leader = leaders.get(foldArabic(word))
-    if (entry.kind !== Kind.Attested || !leader || leader.probability < entry.probability / 4) continue
-    entry.kind = Kind.Doubtful
-    leader.probability += entry.probability
-  }
 }
 
 function blockInsults(vocabulary: Vocabulary): void {

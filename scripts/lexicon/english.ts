@@ -12,8 +12,8 @@ import type { Vocabulary } from './vocabulary'
 import { readListedWords, readLists } from './wordlists'
 
 const WORD = /^[a-zé]+(?:'[a-z]+)*$/
-const PAIRS = 230_000
-const TRIPLES = 170_000
+const PAIRS = 220_000
+const TRIPLES = 140_000
 /** The weight of the speech model's frequencies beside wordfreq's, which lean on written text. */
 const SPEECH_WEIGHT = 0.4
 const UNSEEN_PROBABILITY = 5e-9

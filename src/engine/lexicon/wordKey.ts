@@ -4,3 +4,8 @@ import { stripArabicMarks } from '../text/arabic'
 export function wordKey(word: string): string {
   return stripArabicMarks(word.toLowerCase()).replace(/’/g, "'")
 }
+
+/** One key for twin spellings: those that differ only in an alef's hamza, ة and ه, ى and ي, or apostrophes. */
+export function twinKey(key: string): string {
+  return key.replace(/[أإآ]/g, 'ا').replace(/ة/g, 'ه').replace(/ى/g, 'ي').replace(/'/g, '')
+}

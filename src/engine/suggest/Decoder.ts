@@ -7,6 +7,7 @@ import { BeamSearch } from './BeamSearch'
 import { type Candidate, candidateOf, completions, wholeWords } from './candidates'
 import { hasCapital, withTypedCapitals } from './casing'
 import { ownCompletions, ownWholeWords } from './ownCandidates'
+import { rescoreEnglish } from './rescoreEnglish'
 import { SlipModel } from './SlipModel'
 import { splits } from './splits'
 import type { Ranking, WordQuery } from './types'
@@ -52,6 +53,7 @@ export class Decoder {
 
     const beam = this.search.search(key, typed.length === key.length ? touches : [])
     const wholes = key === '' ? [] : wholeWords(beam, context, this.slips)
+    if (lexicon.lang === 'en') rescoreEnglish(typed, key, wholes, context)
     if (kind < Kind.Standard && !isLearned)
       wholes.push(...splits(key, context, this.slips), ...ownWholeWords(key, context))
     wholes.sort(byScore)

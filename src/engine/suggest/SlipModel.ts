@@ -5,7 +5,7 @@ import { SPELLING_SLIPS } from './spellingSlips'
 import { type Weights, WEIGHTS } from './weights'
 
 /** The spread of touches around a key's centre, in key widths and row heights. */
-export const TOUCH = { x: 0.36, y: 0.3, far: 15, min: 3 }
+export const TOUCH = { x: 0.32, y: 0.26, far: 25, min: 3 }
 /** Keys nearer than this are neighbours. Rows count for more, being taller than keys are wide. */
 const NEIGHBOUR_DISTANCE = 1.45
 const ROW_HEIGHT = 1.2

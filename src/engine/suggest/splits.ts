@@ -5,6 +5,9 @@ import type { WordContext } from './WordContext'
 
 /** Added when a letter was typed in place of the space. */
 const LETTER_FOR_SPACE = 15
+/** Arabic words are mostly run together after a letter that does not join the next, where it hardly shows. */
+const JOINS_ON = /[بت-خس-غف-هيئ]/
+const JOINED_WORDS = 35
 /** Almost any letters split into rare words, and short abbreviations are the worst. By length, up to four letters. */
 const MAX_PART_COSTS = [0, 50, 80, 105, 125]
 
@@ -30,7 +33,7 @@ export function splits(key: string, context: WordContext, slips: SlipModel): Can
     first = lexicon.walk(key[end - 1], first)
     if (first === NO_NODE) break
     if (!isPart(first, end)) continue
-    tryRest(first, end, end, weights.missedSpace)
+    tryRest(first, end, end, weights.missedSpace + (JOINS_ON.test(key[end - 1]) ? JOINED_WORDS : 0))
     if (slips.isAboveSpace(key[end])) tryRest(first, end, end + 1, weights.missedSpace + LETTER_FOR_SPACE)
   }
   return found

@@ -1,5 +1,5 @@
 import { Casing, Kind, toProbability } from '../lexicon/format'
-import { foldArabic } from '../text/arabic'
+import { twinKey } from '../lexicon/wordKey'
 import { affixedCost } from './affixes'
 import type { Candidate } from './candidates'
 import { hasCapital, isAllCapitals } from './casing'
@@ -10,14 +10,14 @@ export const V = {
   dialect: 25,
   dialectRep: 25,
   replace: 10,
-  roman: 0,
+  roman: -15,
   noveltyScale: 0.8,
   floor: 150,
   commonTwin: 90,
   capital: 10,
 }
 
-const STRETCHED = /(.)\1\1/
+const TRIPLED = /(.)\1\1/
 const DIVINE_NAME = /لله(م|ي)?$|^الله/
 
 /** A word as the user typed it, and what the dictionary makes of it. */
@@ -50,11 +50,12 @@ export function judge(typedWord: TypedWord, fixes: Candidate[], context: WordCon
   const [best] = fixes
   const isTwin = areTwins(key, best.key)
   const caution = cautionOf(isTwin, context)
-  if (DIVINE_NAME.test(best.key)) return KEEP
+  if (DIVINE_NAME.test(best.key) || isStretched(key, best) || isOwnSpelling(key, best, context)) return KEEP
 
   if (kind === Kind.Standard && (hasCapital(typed) || lexicon.casing(word) === Casing.Lower || key.length > 4)) {
     const lead = weights.context * context.cost(key, word) - best.score + best.slipCost
-    const isOnlyInTheory = isTwin && lexicon.cost(word) >= V.commonTwin && lead >= weights.twinLead + caution
+    const isOnlyInTheory =
+      isTwin && best.key.includes("'") && lexicon.cost(word) >= V.commonTwin && lead >= weights.twinLead + caution
     return isOnlyInTheory ? { fix: best, isSlip: true } : KEEP
   }
 
@@ -67,9 +68,30 @@ export function judge(typedWord: TypedWord, fixes: Candidate[], context: WordCon
   return { fix: isSure ? best : null, isSlip: best.score < typedScore && !isName(typedWord, best, context) }
 }
 
-/** Vowel marks, stretching, letters from a long press and the divine name are never accidents. */
+/** Vowel marks, letters from a long press and the divine name are never accidents. */
 function isDeliberate({ typed, key }: TypedWord, { lexicon }: WordContext): boolean {
-  return typed.length !== key.length || STRETCHED.test(key) || DIVINE_NAME.test(key) || lexicon.codesOf(key).includes(0)
+  return typed.length !== key.length || DIVINE_NAME.test(key) || lexicon.codesOf(key).includes(0)
+}
+
+/** Three of a letter are for emphasis, unless an English word has two of it there and more letters after (happpy). */
+function isStretched(key: string, fix: Candidate): boolean {
+  return TRIPLED.test(key) && (TRIPLED.test(fix.key) || key.replace(/([a-z])\1\1(?!\1|$)/, '$1$1') !== fix.key)
+}
+
+/** Whether the typed word is one more way to romanise a protected one, as tayamum is of tayammum. */
+function isOwnSpelling(key: string, { key: listed, words }: Candidate, { lexicon }: WordContext): boolean {
+  const isProtected = lexicon.lang === 'en' && words.length === 1 && lexicon.kind(words[0]) >= Kind.Protected
+  return isProtected && romanisedShape(key) === romanisedShape(listed)
+}
+
+/** A word without what romanisations differ in: which vowels, doubling, h, a last vowel, and some pairs of consonants. */
+function romanisedShape(key: string): string {
+  return key
+    .replace(/['h]/g, '')
+    .replace(/[aeiouy]+/g, 'a')
+    .replace(/[qcvtz]/g, (letter) => 'kswdd'['qcvtz'.indexOf(letter)])
+    .replace(/(.)\1+/g, '$1')
+    .replace(/a$/, '')
 }
 
 /** A capital in the middle of a sentence marks a name, unless the whole sentence is in capitals or it is the word I. */
@@ -81,7 +103,7 @@ function isName({ typed, key, before }: TypedWord, fix: Candidate, context: Word
 
 /** Whether two spellings differ only in hamza, ة, ى or apostrophes. */
 function areTwins(key: string, other: string): boolean {
-  return foldArabic(key).replace(/'/g, '') === foldArabic(other).replace(/'/g, '')
+  return twinKey(key) === twinKey(other)
 }
 
 /** The score of the typed letters being just what the user means, to set against a fix's. */

@@ -1,0 +1,59 @@
+import { Kind } from '@/engine/lexicon/format'
+import { twinKey } from '@/engine/lexicon/wordKey'
+
+import type { Entry, Vocabulary } from './vocabulary'
+import { readListedWords } from './wordlists'
+
+/** How many times commoner the standard twin must be: of a non-word, and of a word with a bare alef. */
+const LEAD_OVER_NON_WORD = 0.25
+const LEAD_OVER_BARE_ALEF = 2.5
+/** The same for a word that ends in ه, set against how often its stem takes the other pronouns. */
+const LEAD_OVER_PRONOUN = 12
+/** The same for a non-word that is spelled by ear. */
+const LEAD_OVER_SOUND_ALIKE = 25
+const BY_EAR: [RegExp, string][] = [
+  [/(?<=[هذل])ا(?=[ذلك])/, ''],
+  [/ظ/, 'ض'],
+  [/ض/, 'ظ'],
+  [/ئ$/, 'ء'],
+  [/ىء$/, 'يء'],
+  [/ا$/, 'ى'],
+  [/و(?=[لا])/, 'ؤ'],
+]
+
+/** The corpora keep their writers' slips. These are marked as doubtful, and a twin's uses count for the standard form. */
+export function markMisspellings(vocabulary: Vocabulary, standard: Set<string>): void {
+  const share = (word: string) => vocabulary.get(word)?.probability ?? 0
+  const realTwins = readListedWords('ar', 'real-twins')
+  const leaders = new Map<string, Entry>()
+  for (const [word, entry] of vocabulary) {
+    const leader = leaders.get(twinKey(word))
+    if (standard.has(word) && entry.probability > (leader?.probability ?? 0)) leaders.set(twinKey(word), entry)
+  }
+
+  const isLooseFormOf = (word: string, { spelling, probability }: Entry) => {
+    if (!standard.has(word)) return probability >= LEAD_OVER_NON_WORD * share(word)
+    // The dictionary accepts many forms that are words only in theory, such as كبيره, "his big one".
+    if (probability < LEAD_OVER_BARE_ALEF * share(word)) return false
+    if (word === spelling.replace(/[أإآ]/g, 'ا')) return true
+    if (!word.endsWith('ه') || !spelling.endsWith('ة')) return false
+    return probability >= LEAD_OVER_PRONOUN * (share(`${word}ا`) + share(`${word}م`) + share(`${word.slice(0, -1)}ك`))
+  }
+  const isSpelledByEar = (word: string) =>
+    BY_EAR.map(([sound, letter]) => word.replace(sound, letter)).some(
+      (meant) => standard.has(meant) && share(meant) >= LEAD_OVER_SOUND_ALIKE * share(word),
+    )
+
+  for (const [word, entry] of vocabulary) {
+    const leader = leaders.get(twinKey(word))
+    if (entry.kind > Kind.Standard || leader === entry) continue
+    if (realTwins.has(word)) {
+      entry.kind = Kind.Standard
+    } else if (leader && isLooseFormOf(word, leader)) {
+      entry.kind = Kind.Doubtful
+      leader.probability += entry.probability
+    } else if (entry.kind === Kind.Attested && isSpelledByEar(word)) {
+      entry.kind = Kind.Doubtful
+    }
+  }
+}
