@@ -1,10 +1,12 @@
 const { getDefaultConfig } = require('expo/metro-config')
 const { withNativeWind } = require('nativewind/metro')
 
-const config = getDefaultConfig(__dirname)
+// The relay's address is written into the code, and Metro's cache would carry it from one build to the next.
+const defaults = getDefaultConfig(__dirname)
+const config = { ...defaults, cacheVersion: defaults.cacheVersion + (process.env.EXPO_PUBLIC_RELAY_URL ?? '') }
 
 // The two bundles are transformed differently (see babel.config.js), so they must not share a cache.
 module.exports =
   process.env.KEYBOARD_BUNDLE === '1'
-    ? { ...config, cacheVersion: 'keyboard' }
+    ? { ...config, cacheVersion: `keyboard${config.cacheVersion}` }
     : withNativeWind(config, { input: './src/global.css' })

@@ -21,7 +21,7 @@ export default defineConfig({
     launchOptions: { executablePath: obtainChromium(), args: QUIET_CHROMIUM_FLAGS },
   },
   webServer: {
-    command: `serve ${process.env.E2E_DIST ?? 'dist'} --single --no-clipboard --no-request-logging --listen tcp://127.0.0.1:${port}`,
+    command: `serve ${process.env.E2E_DIST ?? 'dist/e2e'} --single --no-clipboard --no-request-logging --listen tcp://127.0.0.1:${port}`,
     env: { NO_UPDATE_CHECK: '1' },
     port,
   },

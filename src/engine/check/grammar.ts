@@ -1,0 +1,118 @@
+import { capitalise, startsSentence } from '../text/sentences'
+import type { LocalFix, Reason } from './issues'
+
+interface Rule {
+  reason: Reason
+  /** What it matches is underlined, so context goes in lookarounds. */
+  pattern: RegExp
+  /** Null leaves the match alone. */
+  fix(match: RegExpMatchArray, before: string): string | null
+}
+
+const ARABIC = '[\u0621-\u0652]'
+const LETTER = `[A-Za-z\u00C0-\u024F\u0621-\u0652]`
+const START = `(?<![\\w'’\u00C0-\u024F\u0621-\u0652-])`
+const END = `(?![\\w'’\u00C0-\u024F\u0621-\u0652-])`
+
+const words = (source: string, flags = 'gi') => new RegExp(`${START}${source}${END}`, flags)
+/** Matches `word` where one of `next` follows it. */
+const followedBy = (word: string, next: string) => words(`(?:${word})(?= (?:${next})${END})`)
+const inCaseOf = (typed: string, fixed: string) =>
+  /^[^a-z]{2,}$/.test(typed) ? fixed.toUpperCase() : /^[A-Z]/.test(typed) ? capitalise(fixed) : fixed
+const becomes = (fixed: string) => (match: RegExpMatchArray) => inCaseOf(match[0], fixed)
+
+/** Other words are doubled on purpose: "had had", "very very", "شوي شوي". */
+const NEVER_DOUBLED =
+  'the|a|an|to|of|and|for|with|at|from|i|we|they|he|she|are|was|were|will|have|has|be|your|our|their|is|in|' +
+  'في|من|على|إلى|الى|عن|مع|أن|هذا|هذه|التي|الذي'
+const VOWEL_SOUND = /^(?:hour|honest|hono|heir|[ai]|e(?![uw])|o(?!ne|nce|ui)|u(?:n(?![ai])|[bcglmprs][^aeiou]))/
+const CONSONANT_SOUND = /^(?:[bcdfgj-np-tv-z][a-z]*[aeiouy]|h(?:a|i(?!st)|u|ou[^r])|uni[fqtv]|us[eu]|eu|one$)/
+/** After these, "a" is a letter or a label, as in "plan a is" or "a and b". */
+const NEVER_AFTER_ARTICLE = /^(?:and|or|is|in|if|it|its|on|of|at|as|are|an|i|up|out|about|after|again|all)$/
+const ARABIC_FORM: Record<string, string> = { ',': '،', '?': '؟', ';': '؛' }
+
+function fixArticle([, article, next]: RegExpMatchArray, before: string): string | null {
+  const isLabel = article === 'A' && !startsSentence(before)
+  if (isLabel || NEVER_AFTER_ARTICLE.test(next)) return null
+  if (article.length === 1) return VOWEL_SOUND.test(next) ? `${article}n` : null
+  // "an the" is a slip for "and the".
+  return CONSONANT_SOUND.test(next) && !/^(?:the|then|they|we|you|she|my|so|but|to)$/.test(next) ? article[0] : null
+}
+
+/** Only what is wrong in every reading. Earlier rules win where two overlap. */
+const RULES: Rule[] = [
+  {
+    reason: 'doubledWord',
+    pattern: words(`(${NEVER_DOUBLED}) +\\1`),
+    // "What it is is" and "log in in the morning" are sound.
+    fix: ([, word], before) =>
+      /\b(?:it|log|sign|check|come|came|hand|drop) $/i.test(before) && /^i[sn]$/.test(word) ? null : word,
+  },
+  {
+    reason: 'modalOf',
+    pattern: words(
+      `((?:could|would|should|must|might)(?:n['’]?t)?) of(?! (?:course|necessity|the|a|his|its|Allah)\\b)`,
+    ),
+    fix: ([, modal], before) => (/\b(?:the|his|its) $/i.test(before) ? null : `${modal.replace(/nt$/, "n't")} have`),
+  },
+  {
+    reason: 'confusedWord',
+    pattern: followedBy(
+      'your',
+      'a(?! level)|an|the|not|so|too|always|never|gonna|going to|(?:welcome|right|wrong|late)(?= *(?:[.,!?]|$))',
+    ),
+    fix: becomes("you're"),
+  },
+  {
+    reason: 'confusedWord',
+    pattern: followedBy(
+      "you['’]re",
+      'own|(?:name|house|phone|car|mum|mom|dad|mother|father|brother|sister|family) (?:is|was|has)',
+    ),
+    fix: becomes('your'),
+  },
+  {
+    reason: 'confusedWord',
+    pattern: followedBy(
+      'its',
+      'a|an|the|not|been|so|too|my|your|going to|gonna|time to|(?:ok|okay|fine|me)(?= *(?:[.,!?]|$))',
+    ),
+    fix: becomes("it's"),
+  },
+  { reason: 'confusedWord', pattern: followedBy("it['’]s", 'own'), fix: becomes('its') },
+  { reason: 'article', pattern: words(`([Aa]n?)(?= ([a-z]{2,})\\b)`, 'g'), fix: fixArticle },
+  {
+    reason: 'capital',
+    pattern: words(`i(?:['’](?:m|ll|ve|d))?(?![.)]\\S|\\))`, 'g'),
+    fix: ([word]) => capitalise(word),
+  },
+  {
+    reason: 'arabicPunctuation',
+    pattern: new RegExp(`${START}(${ARABIC}+) *([,?;]+)(?![-()])(?=(${ARABIC})?)`, 'g'),
+    fix: ([, word, marks, next]) => word + marks.replace(/./g, (mark) => ARABIC_FORM[mark]) + (next ? ' ' : ''),
+  },
+  { reason: 'detachedWaw', pattern: words(`(?<!حرف )و +(${ARABIC}{2,})`), fix: ([, word]) => `و${word}` },
+  {
+    reason: 'spacing',
+    pattern: new RegExp(`${START}(${LETTER}[\\w'’]*${LETTER}*) +([,!?،؟؛]|\\.(?![.\\w]))(?=(${LETTER})?)`, 'g'),
+    fix: ([, word, mark, next]) => word + mark + (next ? ' ' : ''),
+  },
+  {
+    reason: 'spacing',
+    pattern: new RegExp(`(?<=${LETTER}{2})[,!?،؟؛](?=${LETTER}{2})`, 'g'),
+    fix: ([mark]) => `${mark} `,
+  },
+  { reason: 'spacing', pattern: new RegExp(`(?<=${LETTER},?) {2,3}(?=${LETTER})`, 'g'), fix: () => ' ' },
+]
+
+const LOOK_BACK = 40
+
+export function findGrammarFixes(text: string): LocalFix[] {
+  return RULES.flatMap(({ reason, pattern, fix }) =>
+    Array.from(text.matchAll(pattern)).flatMap((match) => {
+      const start = match.index
+      const replacement = fix(match, text.slice(Math.max(0, start - LOOK_BACK), start))
+      return replacement === null ? [] : [{ start, end: start + match[0].length, replacement, reason }]
+    }),
+  )
+}

@@ -1,0 +1,99 @@
+import { useEffect, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { type ReplyIdeas, suggestReplies } from '@/engine/replies/suggestReplies'
+
+import { useKeyboard, useObserved } from '../../context'
+import { Chip, Icon, IconButton, Label, useLang } from '../../parts'
+import { ChipRow, flowing } from '../ChipRow'
+import { useAssistText } from '../useAssistText'
+
+const EXCERPT_LENGTH = 120
+
+/** What Paste found in one copy. Only an excerpt is held, and only while the card shows. */
+interface Pasted {
+  stamp: number
+  excerpt: string
+  ideas: ReplyIdeas | null
+}
+
+function useCloseOnTyping(onClose: () => void): void {
+  const { session } = useKeyboard()
+  useEffect(() => {
+    let previous = session.visibleText().before
+    return session.subscribe(() => {
+      const { before } = session.visibleText()
+      // Moving to another chat changes the text too, but not by one key.
+      const isOneKey =
+        before.length > 0 &&
+        before.slice(0, -1).endsWith(previous.slice(-20)) &&
+        before !== previous &&
+        before.length <= previous.length + 1
+      previous = before
+      if (isOneKey) onClose()
+    })
+  }, [session, onClose])
+}
+
+/** Offers Paste, and then replies to the copied message. A reply is inserted and never sent. */
+export function ReplyCard({ height, onClose }: { height: number; onClose(): void }) {
+  const runtime = useKeyboard()
+  const { replies: strings, close } = useAssistText()
+  const lang = useLang()
+  const stamp = useObserved(runtime, (environment) => environment.clipboardStamp)
+  const [lastPasted, setPasted] = useState<Pasted | null>(null)
+  const pasted = lastPasted?.stamp === stamp ? lastPasted : null
+  useCloseOnTyping(onClose)
+
+  async function paste() {
+    // The system may ask the user, who may refuse.
+    const message = (await runtime.host.readClipboard().catch(() => '')).trimStart()
+    const excerpt = message.slice(0, EXCERPT_LENGTH).replace(/\s+/g, ' ')
+    setPasted({ stamp, excerpt, ideas: message ? suggestReplies(message, lang) : null })
+  }
+
+  function insert(reply: string) {
+    runtime.vibrate()
+    runtime.session.insertPassage(reply)
+    onClose()
+  }
+
+  const ideas = pasted?.ideas
+  return (
+    <View testID='reply-card' {...flowing((ideas?.lang ?? lang) === 'ar', [styles.card, { height }])}>
+      <View style={styles.heading}>
+        <Icon name='clipboard' size={16} color='secondaryText' />
+        <Label size={14} weight={ideas ? 'regular' : 'medium'} color={ideas ? 'secondaryText' : 'text'}>
+          {ideas ? strings.replyTo : strings.offer}
+        </Label>
+        <View style={styles.excerpt}>
+          <Label size={14} weight='semibold' numberOfLines={1} style={styles.shrinks}>
+            {pasted?.excerpt}
+          </Label>
+        </View>
+        <IconButton icon='x' size={18} color='secondaryText' label={close} onPress={onClose} />
+      </View>
+      <ChipRow>
+        {ideas ? (
+          ideas.replies.map((reply) => (
+            <Chip key={reply} testID='reply-idea' label={reply} onPress={() => insert(reply)} />
+          ))
+        ) : (
+          <>
+            <Chip label={strings.paste} tone='solid' onPress={paste} />
+            <Label role='status' size={12} color={pasted ? 'amber' : 'secondaryText'}>
+              {pasted ? strings.nothing : strings.privacy}
+            </Label>
+          </>
+        )}
+      </ChipRow>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { paddingStart: 6, paddingBottom: 4 },
+  heading: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6, paddingStart: 6 },
+  excerpt: { flex: 1, flexDirection: 'row' },
+  shrinks: { flexShrink: 1 },
+})
