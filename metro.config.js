@@ -5,8 +5,14 @@ const { withNativeWind } = require('nativewind/metro')
 const defaults = getDefaultConfig(__dirname)
 const config = { ...defaults, cacheVersion: defaults.cacheVersion + (process.env.EXPO_PUBLIC_RELAY_URL ?? '') }
 
+// A module runs when it is first used, so panels cost nothing until they open.
+const lazyTransformer = {
+  ...config.transformer,
+  getTransformOptions: async () => ({ transform: { experimentalImportSupport: true, inlineRequires: true } }),
+}
+
 // The two bundles are transformed differently (see babel.config.js), so they must not share a cache.
 module.exports =
   process.env.KEYBOARD_BUNDLE === '1'
-    ? { ...config, cacheVersion: `keyboard${config.cacheVersion}` }
+    ? { ...config, cacheVersion: `keyboard${config.cacheVersion}`, transformer: lazyTransformer }
     : withNativeWind(config, { input: './src/global.css' })
