@@ -1,0 +1,83 @@
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import path from 'node:path'
+import vm from 'node:vm'
+
+import { bootKeyboard } from './bootKeyboard'
+import { ModelShell } from './ModelShell'
+import { bundle, KEYBOARD_BUNDLE, KEYBOARD_FONTS, packKeyboard, PLATFORMS } from './packKeyboard'
+
+const HERMES_MAGIC = 'c61fbc03c103191f'
+const REACT_NATIVE =
+  /^(react|react-native|scheduler|metro-runtime|@react-native\/.*|@babel\/runtime|@expo\/cli|abort-controller|anser|base64-js|event-target-shim|invariant|memoize-one|nullthrows|promise|regenerator-runtime|stacktrace-parser|whatwg-fetch)$/
+const OURS = ['@shopify/flash-list', 'axios', 'date-fns', 'lodash.debounce', 'react-native-toast-message', 'tslib']
+
+const folder = mkdtempSync(path.join(tmpdir(), 'bundles-'))
+afterAll(() => rmSync(folder, { recursive: true }))
+jest.setTimeout(600_000)
+
+describe.each(PLATFORMS)('%s', (platform) => {
+  const at = (name) => path.join(folder, platform, name)
+
+  test('the app compiles to Hermes bytecode', () => {
+    bundle('app', platform, at('app.hbc'), ['--bytecode'])
+    expect(readFileSync(at('app.hbc')).toString('hex', 0, 8)).toBe(HERMES_MAGIC)
+  })
+
+  test('the keyboard packs into 2 MB of bytecode, with its data and fonts', () => {
+    packKeyboard(platform, at('packed'))
+    const bytecode = readFileSync(at(`packed/${KEYBOARD_BUNDLE}`))
+    expect(bytecode.toString('hex', 0, 8)).toBe(HERMES_MAGIC)
+    expect(bytecode.length).toBeLessThanOrEqual(2_000_000)
+    expect(readdirSync(at('packed/data'))).toEqual(readdirSync('public/data'))
+    expect(readdirSync(at('packed/fonts'))).toHaveLength(KEYBOARD_FONTS.length)
+  })
+
+  describe('the release keyboard bundle', () => {
+    let script
+    beforeAll(() => {
+      bundle('keyboard', platform, at('keyboard.js'), ['--sourcemap-output', at('keyboard.map')])
+      script = new vm.Script(readFileSync(at('keyboard.js'), 'utf8'))
+    })
+
+    test('holds only the allowed packages', () => {
+      const { sources } = JSON.parse(readFileSync(at('keyboard.map'), 'utf8'))
+      const packages = new Set(sources.flatMap((file) => /.*node_modules\/((?:@[^/]+\/)?[^/]+)/.exec(file)?.[1] ?? []))
+      const allowed = platform === 'android' ? [...OURS, 'expo-modules-core'] : OURS
+      expect(packages).toContain('react-native')
+      expect([...packages].filter((name) => !REACT_NATIVE.test(name) && !allowed.includes(name))).toEqual([])
+    })
+
+    test('corrects, restores and switches to Arabic', async () => {
+      const shell = new ModelShell()
+      const { tap, errors } = bootKeyboard(platform, script, shell)
+      await tap(...'teh ')
+      expect(shell.field.text).toBe('the ')
+      await tap('backspace')
+      expect(shell.field.text.trimEnd()).toBe('teh')
+      await tap('language', 'ب')
+      expect(shell.field.text).toMatch(/^teh ?ب$/)
+      expect(errors).toEqual([])
+    })
+
+    test.each(['settings', 'islamic'])('opens the %s panel', async (panel) => {
+      const { tap, waitFor, settle, errors } = bootKeyboard(platform, script, new ModelShell())
+      await tap(panel)
+      await waitFor('panel-back')
+      await settle()
+      expect(errors).toEqual([])
+    })
+
+    test('keeps keys pressed while the dictionaries load', async () => {
+      const shell = new ModelShell()
+      let release
+      shell.dataReady = new Promise((resolve) => (release = resolve))
+      const { tap, settle } = bootKeyboard(platform, script, shell)
+      await tap(...'hel')
+      release()
+      await settle()
+      await tap(...'lo teh ')
+      expect(shell.field.text).toBe('hello the ')
+    })
+  })
+})
