@@ -7,7 +7,7 @@ const config = { ...defaults, cacheVersion: defaults.cacheVersion + (process.env
 
 // A module runs when it is first used, so panels cost nothing until they open.
 const lazyTransformer = {
-  ...config.transformer,
+  .../** @type {object} */ (config.transformer),
   getTransformOptions: async () => ({ transform: { experimentalImportSupport: true, inlineRequires: true } }),
 }
 

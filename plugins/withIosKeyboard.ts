@@ -1,7 +1,6 @@
-import withAppleTargets from '@bacons/apple-targets/app.plugin'
 import { withXcodeProjectBeta } from '@bacons/apple-targets/build/with-bacons-xcode'
 import { PBXFileReference, PBXNativeTarget, PBXShellScriptBuildPhase, type XcodeProject } from '@bacons/xcode'
-import { type ConfigPlugin, withPodfile } from 'expo/config-plugins'
+import { type ConfigPlugin, withPlugins, withPodfile } from 'expo/config-plugins'
 
 const TARGET = 'Keyboard'
 const PACK_PHASE = 'Pack the keyboard'
@@ -64,7 +63,7 @@ const withIosKeyboard: ConfigPlugin<{ appGroup: string }> = (config, { appGroup 
     completeTarget(mod.modResults, appGroup)
     return mod
   })
-  return withAppleTargets(config, {})
+  return withPlugins(config, ['@bacons/apple-targets'])
 }
 
 export default withIosKeyboard

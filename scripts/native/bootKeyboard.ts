@@ -39,6 +39,8 @@ export function bootKeyboard(platform: Platform, script: vm.Script, shell: Model
   const modules: Record<string, object> = {
     ...Object.fromEntries(Object.entries(CORE_CONSTANTS).map(([name, constants]) => [name, inertModule(constants)])),
     ExceptionsManager: { reportException: ({ message }: Error) => errors.push(message) },
+    NativeDOMCxx: inertModule({}),
+    NativeReactNativeFeatureFlagsCxx: inertModule({}),
     NativeMicrotasksCxx: { queueMicrotask },
   }
   const context = vm.createContext({

@@ -9,7 +9,7 @@ import { bundle, KEYBOARD_BUNDLE, KEYBOARD_FONTS, packKeyboard, PLATFORMS } from
 
 const HERMES_MAGIC = 'c61fbc03c103191f'
 const REACT_NATIVE =
-  /^(react|react-native|scheduler|metro-runtime|@react-native\/.*|@babel\/runtime|@expo\/cli|abort-controller|anser|base64-js|event-target-shim|invariant|memoize-one|nullthrows|promise|regenerator-runtime|stacktrace-parser|whatwg-fetch)$/
+  /^(react|react-native|scheduler|metro-runtime|@react-native\/.*|@babel\/runtime|abort-controller|base64-js|event-target-shim|flow-enums-runtime|invariant|memoize-one|nullthrows|promise|regenerator-runtime|stacktrace-parser|whatwg-fetch)$/
 const OURS = ['@shopify/flash-list', 'axios', 'date-fns', 'lodash.debounce', 'react-native-toast-message', 'tslib']
 
 const folder = mkdtempSync(path.join(tmpdir(), 'bundles-'))
@@ -42,7 +42,9 @@ describe.each(PLATFORMS)('%s', (platform) => {
 
     test('holds only the allowed packages', () => {
       const { sources } = JSON.parse(readFileSync(at('keyboard.map'), 'utf8'))
-      const packages = new Set(sources.flatMap((file) => /.*node_modules\/((?:@[^/]+\/)?[^/]+)/.exec(file)?.[1] ?? []))
+      // Expo's bundler adds this one polyfill, which is plain JavaScript, to every bundle.
+      const files = sources.filter((file) => !file.endsWith('/expo/virtual/streams.js'))
+      const packages = new Set(files.flatMap((file) => /.*node_modules\/((?:@[^/]+\/)?[^/]+)/.exec(file)?.[1] ?? []))
       const allowed = platform === 'android' ? [...OURS, 'expo-modules-core'] : OURS
       expect(packages).toContain('react-native')
       expect([...packages].filter((name) => !REACT_NATIVE.test(name) && !allowed.includes(name))).toEqual([])
