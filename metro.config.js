@@ -1,9 +1,10 @@
 const { getDefaultConfig } = require('expo/metro-config')
 const { withNativeWind } = require('nativewind/metro')
 
+const config = getDefaultConfig(__dirname)
+
 // The relay's address is written into the code, and Metro's cache would carry it from one build to the next.
-const defaults = getDefaultConfig(__dirname)
-const config = { ...defaults, cacheVersion: defaults.cacheVersion + (process.env.EXPO_PUBLIC_RELAY_URL ?? '') }
+Object.assign(config, { cacheVersion: config.cacheVersion + (process.env.EXPO_PUBLIC_RELAY_URL ?? '') })
 
 // A module runs when it is first used, so panels cost nothing until they open.
 const lazyTransformer = {

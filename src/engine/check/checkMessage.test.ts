@@ -79,6 +79,15 @@ describe.each([
   it.each(sound)('leaves %s', (text) => expect(check(text)).toEqual([]))
 })
 
+it('fixes a word and the punctuation beside it together', () => {
+  for (const [text, fixed] of [
+    ['Come tomorow , please', 'Come tomorrow, please'],
+    ['البيت و المدرسه?', 'البيت والمدرسة؟'],
+  ]) {
+    expect(applyFixes(text, check(text))).toBe(fixed)
+  }
+})
+
 it('leaves words that the edges of the visible text may have cut', () => {
   const text = 'teh end of teh tomorow'
   expect(applyFixes(text, check(text, edgeSpans(text, false, false)))).toBe('teh end of the tomorow')

@@ -58,9 +58,11 @@ export function createGuard({ text, locked }: Message, dictionary: Dictionary): 
   return (fix) => {
     if (untouchable.some((span) => overlaps(span, fix))) return false
     const kept = new Set(fix.replacement.toLowerCase().match(WORD))
-    const isKept = (word: string) => kept.has(word.toLowerCase()) || kept.has(`و${word}`)
     return !words.some(
-      (word) => overlaps(word, fix) && !isKept(word.typed) && (isName(word) || dictionary.isProtected(word.typed)),
+      (word) =>
+        overlaps(word, fix) &&
+        !kept.has(word.typed.toLowerCase()) &&
+        (isName(word) || dictionary.isProtected(word.typed)),
     )
   }
 }

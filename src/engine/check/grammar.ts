@@ -86,16 +86,18 @@ const RULES: Rule[] = [
     pattern: words(`i(?:['’](?:m|ll|ve|d))?(?![.)]\\S|\\))`, 'g'),
     fix: ([word]) => capitalise(word),
   },
+  { reason: 'spelling', pattern: words('alot'), fix: becomes('a lot') },
+  // The rest cover no word, so that the word beside them can have a fix of its own.
   {
     reason: 'arabicPunctuation',
-    pattern: new RegExp(`${START}(${ARABIC}+) *([,?;]+)(?![-()])(?=(${ARABIC})?)`, 'g'),
-    fix: ([, word, marks, next]) => word + marks.replace(/./g, (mark) => ARABIC_FORM[mark]) + (next ? ' ' : ''),
+    pattern: new RegExp(`(?<=${ARABIC}) *([,?;]+)(?![-()A-Za-z])(?=(${ARABIC})?)`, 'g'),
+    fix: ([, marks, next]) => marks.replace(/./g, (mark) => ARABIC_FORM[mark]) + (next ? ' ' : ''),
   },
-  { reason: 'detachedWaw', pattern: words(`(?<!حرف )و +(${ARABIC}{2,})`), fix: ([, word]) => `و${word}` },
+  { reason: 'detachedWaw', pattern: new RegExp(`${START}(?<!حرف )و +(?=${ARABIC}{2})`, 'g'), fix: () => 'و' },
   {
     reason: 'spacing',
-    pattern: new RegExp(`${START}(${LETTER}[\\w'’]*${LETTER}*) +([,!?،؟؛]|\\.(?![.\\w]))(?=(${LETTER})?)`, 'g'),
-    fix: ([, word, mark, next]) => word + mark + (next ? ' ' : ''),
+    pattern: new RegExp(`(?<=${LETTER}) +([,!?،؟]|\\.(?![.\\w]))(?=(${LETTER})?)`, 'g'),
+    fix: ([, mark, next]) => mark + (next ? ' ' : ''),
   },
   {
     reason: 'spacing',

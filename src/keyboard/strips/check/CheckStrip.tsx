@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import type { CheckIssue } from '@/engine/check/issues'
 import { langOfWord } from '@/engine/language'
+import { leadingWord, trailingWord } from '@/engine/text/words'
 
 import { relayService } from '../../ai/relayService'
 import { useKeyboard, useObserved } from '../../context'
@@ -37,9 +38,10 @@ export function CheckStrip({ height, onClose }: { height: number; onClose(): voi
     runtime.vibrate()
     check.accept(issues)
   }
-  const labelOf = ({ start, end, replacement, message }: CheckIssue) => {
+  const labelOf = ({ start, end, replacement }: CheckIssue) => {
     if (replacement === '') return fillIn(strings.check.remove, { text: text.slice(start, end).trim() })
-    return /[\p{L}\p{N}]/u.test(replacement) ? replacement.trim() : message
+    // A comma or a space means little alone, so it is shown with the words that it touches.
+    return (trailingWord(text.slice(0, start)) + replacement + leadingWord(text.slice(end))).trim()
   }
 
   return (
@@ -47,57 +49,60 @@ export function CheckStrip({ height, onClose }: { height: number; onClose(): voi
       testID='check-strip'
       {...flowing(isRtl, [styles.card, { height: height - 4, backgroundColor: palette.card }])}
     >
-      <View style={styles.body}>
-        {hasIssues ? (
-          <>
-            <IssuePreview state={state} isRtl={isRtl} onAccept={(issue) => accept([issue])} />
-            <ChipRow>
-              {open.slice(0, MOST_CHIPS).map((issue) => (
-                <Chip
-                  key={issue.start}
-                  testID='check-fix'
-                  label={labelOf(issue)}
-                  aria-label={`${labelOf(issue)}: ${issue.message}`}
-                  icon={issue.source === 'ai' ? 'sparkles' : undefined}
-                  style={styles.fix}
-                  onPress={() => accept([issue])}
-                />
-              ))}
-            </ChipRow>
-          </>
-        ) : (
-          <View style={styles.status}>
-            {phase === 'ready' && <Icon name='check' size={18} color='accent' />}
-            <Label role='status' size={14} weight='medium'>
-              {strings.check[status]}
-            </Label>
-          </View>
+      <View style={styles.row}>
+        <View style={styles.body}>
+          {hasIssues ? (
+            <>
+              <IssuePreview state={state} isRtl={isRtl} onAccept={(issue) => accept([issue])} />
+              <ChipRow>
+                {open.slice(0, MOST_CHIPS).map((issue) => (
+                  <Chip
+                    key={issue.start}
+                    testID='check-fix'
+                    label={labelOf(issue)}
+                    aria-label={`${labelOf(issue)}: ${issue.message}`}
+                    icon={issue.source === 'ai' ? 'sparkles' : undefined}
+                    style={styles.fix}
+                    onPress={() => accept([issue])}
+                  />
+                ))}
+              </ChipRow>
+            </>
+          ) : (
+            <View style={styles.status}>
+              {phase === 'ready' && <Icon name='check' size={18} color='accent' />}
+              <Label role='status' size={14} weight='medium'>
+                {strings.check[status]}
+              </Label>
+            </View>
+          )}
+        </View>
+        {hasIssues && (
+          <Chip label={strings.check.fixAll} tone='solid' style={styles.fixAll} onPress={() => accept(open)} />
         )}
-        {note && (
-          <Label
-            role='status'
-            size={11}
-            color={aiNote && ai !== 'waiting' ? 'amber' : 'secondaryText'}
-            numberOfLines={1}
-            style={styles.note}
-          >
-            {note}
-          </Label>
-        )}
+        <IconButton icon='x' size={18} color='secondaryText' label={strings.close} onPress={onClose} />
       </View>
-      {hasIssues && (
-        <Chip label={strings.check.fixAll} tone='solid' style={styles.fixAll} onPress={() => accept(open)} />
+      {note && (
+        <Label
+          role='status'
+          size={11}
+          color={aiNote && ai !== 'waiting' ? 'amber' : 'secondaryText'}
+          numberOfLines={1}
+          style={styles.note}
+        >
+          {note}
+        </Label>
       )}
-      <IconButton icon='x' size={18} color='secondaryText' label={strings.close} onPress={onClose} />
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  card: { marginVertical: 2, marginHorizontal: 4, borderRadius: CORNER, flexDirection: 'row', alignItems: 'center' },
+  card: { marginVertical: 2, marginHorizontal: 4, borderRadius: CORNER, justifyContent: 'center' },
+  row: { minHeight: 44, flexDirection: 'row', alignItems: 'center' },
   body: { flex: 1, marginStart: 10, marginEnd: 6 },
   status: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   fix: { height: 25 },
-  note: { alignSelf: 'flex-start', maxWidth: '100%', lineHeight: 17 },
+  note: { alignSelf: 'flex-start', maxWidth: '100%', paddingHorizontal: 10, lineHeight: 17 },
   fixAll: { height: 38 },
 })
