@@ -23,6 +23,7 @@ const CORE_CONSTANTS = {
       'SoundManager',
       'StatusBarManager',
       'NativeAnimatedModule',
+      'NativeAnimatedTurboModule',
       'DeviceEventManager',
       'HeadlessJsTaskSupport',
     ].map((name) => [name, {}]),
