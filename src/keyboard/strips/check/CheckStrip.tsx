@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import type { CheckIssue } from '@/engine/check/issues'
+import { applyFixes, type CheckIssue } from '@/engine/check/issues'
 import { langOfWord } from '@/engine/language'
 import { leadingWord, trailingWord } from '@/engine/text/words'
 
@@ -41,7 +41,8 @@ export function CheckStrip({ height, onClose }: { height: number; onClose(): voi
   const labelOf = ({ start, end, replacement }: CheckIssue) => {
     if (replacement === '') return fillIn(strings.check.remove, { text: text.slice(start, end).trim() })
     // A comma or a space means little alone, so it is shown with the words that it touches.
-    return (trailingWord(text.slice(0, start)) + replacement + leadingWord(text.slice(end))).trim()
+    const earlier = [...accepted, ...open].filter((fix) => fix.end <= start)
+    return (trailingWord(applyFixes(text.slice(0, start), earlier)) + replacement + leadingWord(text.slice(end))).trim()
   }
 
   return (

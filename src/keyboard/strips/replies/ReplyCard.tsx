@@ -23,14 +23,10 @@ function useCloseOnTyping(onClose: () => void): void {
     let previous = session.visibleText().before
     return session.subscribe(() => {
       const { before } = session.visibleText()
-      // Moving to another chat changes the text too, but not by one key.
-      const isOneKey =
-        before.length > 0 &&
-        before.slice(0, -1).endsWith(previous.slice(-20)) &&
-        before !== previous &&
-        before.length <= previous.length + 1
+      // A key or a swipe adds one word at most. Moving to another chat changes the text too, and keeps the card.
+      const isTyped = before.startsWith(previous) && /^(?: ?\S+ ?|\s)$/.test(before.slice(previous.length))
       previous = before
-      if (isOneKey) onClose()
+      if (isTyped) onClose()
     })
   }, [session, onClose])
 }
