@@ -40,7 +40,10 @@ function fontFile(name: string): string {
 
 /** Puts all that a shell loads into `folder`: the Hermes bytecode, `data/` and `fonts/`. */
 export function packKeyboard(platform: Platform, folder: string): void {
-  bundle('keyboard', platform, path.join(folder, KEYBOARD_BUNDLE), ['--bytecode'])
+  // With a source map, Hermes leaves its debugging tables out of the bytecode.
+  const sourceMap = path.resolve('node_modules/.cache', `keyboard.${platform}.map`)
+  mkdirSync(path.dirname(sourceMap), { recursive: true })
+  bundle('keyboard', platform, path.join(folder, KEYBOARD_BUNDLE), ['--bytecode', '--sourcemap-output', sourceMap])
 
   const [data, fonts] = ['data', 'fonts'].map((name) => path.join(folder, name))
   for (const stale of [data, fonts]) rmSync(stale, { recursive: true, force: true })
