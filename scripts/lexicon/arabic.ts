@@ -9,7 +9,7 @@ import { addTo, type Vocabulary } from './vocabulary'
 import { readListedWords, readLists } from './wordlists'
 
 const WORD = /^[\u0621-\u063A\u0641-\u064A]{1,20}$/
-const CORPUS_WORDS = 260_000
+const CORPUS_WORDS = 205_000
 /** The least share of running text for each tier of our lists. */
 const DIALECT_SHARES = [3e-4, 3e-5, 5e-6]
 const ISLAMIC_SHARES = [1e-4, 1e-5, 2e-6]

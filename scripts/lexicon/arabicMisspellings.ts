@@ -9,10 +9,11 @@ const LEAD_OVER_NON_WORD = 0.25
 const LEAD_OVER_BARE_ALEF = 2.5
 /** The same for a word that ends in ه, set against how often its stem takes the other pronouns. */
 const LEAD_OVER_PRONOUN = 12
-/** The same for a non-word that is spelled by ear. */
+/** The same for a non-word that is spelled by ear, or that runs لا into its verb. */
 const LEAD_OVER_SOUND_ALIKE = 25
 const BY_EAR: [RegExp, string][] = [
   [/(?<=[هذل])ا(?=[ذلك])/, ''],
+  [/^لا(?=[يتن]...)/, ''],
   [/ظ/, 'ض'],
   [/ض/, 'ظ'],
   [/ئ$/, 'ء'],

@@ -12,14 +12,14 @@ import type { Vocabulary } from './vocabulary'
 import { readListedWords, readLists } from './wordlists'
 
 const WORD = /^[a-zé]+(?:'[a-z]+)*$/
-const PAIRS = 220_000
-const TRIPLES = 140_000
+const PAIRS = 385_000
+const TRIPLES = 110_000
 /** The weight of the speech model's frequencies beside wordfreq's, which lean on written text. */
 const SPEECH_WEIGHT = 0.4
 const UNSEEN_PROBABILITY = 5e-9
 /** Rarer possessives are recognised by rule, and rarer words outside the dictionaries by their letters. */
 const MIN_POSSESSIVE = 2e-7
-const MIN_UNVERIFIED = 1.5e-7
+const MIN_UNVERIFIED = 2.5e-7
 /** A word one slip from a word this many times commoner is probably that word misspelled. */
 const SLIP_RATIO = 12
 /** The least share of running text for each tier of our lists. */
@@ -48,6 +48,13 @@ export function buildEnglish(): LanguageData {
     vocabulary.set(word, { spelling: word, kind: Kind.Protected, probability: TERM_SHARES[2] * VARIANT_SHARE })
   }
   const unverified = addUnverifiedWords(vocabulary, frequencies, spoken)
+  for (const word of readListedWords('en', 'lacks-apostrophe')) {
+    vocabulary.set(word, {
+      spelling: word,
+      kind: Kind.Doubtful,
+      probability: frequencies.get(word) ?? UNSEEN_PROBABILITY,
+    })
+  }
   blockInsults(vocabulary)
 
   dropDisfluencies(ngrams)

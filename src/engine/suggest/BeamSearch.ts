@@ -1,13 +1,16 @@
 import type { Point } from '../layout/letterRows'
 import * as format from '../lexicon/format'
 import type { Lexicon } from '../lexicon/Lexicon'
-import { BEAM, type Beam, Reached } from './Reached'
+import { BEAM_WIDTH, type Beam, Reached } from './Reached'
 import type { Rewrite, SlipModel } from './SlipModel'
 
 // Without a JIT, reading an imported name costs a look-up each time, so the inner loops use local copies.
 const { ALPHABET_LIMIT, BEST_SHIFT, CHILD_SHIFT, HAS_CHILDREN, LAST_SIBLING, LETTER_MASK, MAX_COST, NO_NODE, ROOT } =
   format
 
+/** What the commonest word below a node counts for in the search. It is low, as context may yet favour a rare one. */
+const LOOK_AHEAD = 0.5
+const NEVER = 1e6
 /** Bounds the work on missed letters for one key. */
 const MAX_VISITS = 300
 const MAX_MISSED_IN_A_ROW = 2
@@ -24,7 +27,7 @@ interface Step extends Beam {
 export class BeamSearch {
   private readonly steps: Step[] = [newStep()]
   private depth = 0
-  /** By a subtree's best cost: the least that its words can add to a reading's score. */
+  /** By a subtree's best cost: what it adds to a reading's score. */
   private readonly promise: Int32Array
   private readonly reached = new Reached()
   private visits = 0
@@ -34,7 +37,9 @@ export class BeamSearch {
     private readonly slips: SlipModel,
   ) {
     this.steps[0].size = 1
-    this.promise = Int32Array.from({ length: MAX_COST + 1 }, (_, best) => (best === MAX_COST ? 1e6 : best * BEAM.look))
+    this.promise = Int32Array.from({ length: MAX_COST + 1 }, (_, best) =>
+      best === MAX_COST ? NEVER : best * LOOK_AHEAD,
+    )
   }
 
   /** The beam after all of `key`. It is valid until the next call. */
@@ -140,5 +145,5 @@ export class BeamSearch {
 }
 
 function newStep(): Step {
-  return { nodes: new Int32Array(BEAM.width), costs: new Int32Array(BEAM.width), size: 0, letter: '', touch: null }
+  return { nodes: new Int32Array(BEAM_WIDTH), costs: new Int32Array(BEAM_WIDTH), size: 0, letter: '', touch: null }
 }

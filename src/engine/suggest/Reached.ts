@@ -1,9 +1,11 @@
 /** The most readings of the typed letters that are carried to the next key, and how far behind the best they may be. */
-export const BEAM = { width: 48, spread: 130, look: 0.6 }
+export const BEAM_WIDTH = 60
+const SPREAD = 130
 
 const INDEX_BITS = 9
 const CAPACITY = 1 << INDEX_BITS
 const SLOT_MASK = 4095
+/** More than a key's scores can span. */
 const SCORE_RANGE = 512
 
 /** The beginnings of words that some typed letters may stand for, most promising first, each with its slips' cost. */
@@ -30,7 +32,7 @@ export class Reached {
 
   /** Starts a key, given a score that is sure to be reached. */
   reset(sureScore: number): void {
-    this.ceiling = this.limit = sureScore + BEAM.spread
+    this.ceiling = this.limit = sureScore + SPREAD
     this.within = this.size = 0
     this.tally.fill(0)
   }
@@ -55,8 +57,7 @@ export class Reached {
     order[index] = (score << INDEX_BITS) | index
     tally[ceiling - score]++
 
-    const { width, spread } = BEAM
-    while (limit > score && (limit > score + spread || within - tally[ceiling - limit] >= width)) {
+    while (limit > score && (limit > score + SPREAD || within - tally[ceiling - limit] >= BEAM_WIDTH)) {
       within -= tally[ceiling - limit--]
     }
     this.limit = limit
@@ -66,7 +67,7 @@ export class Reached {
   copyBest(beam: Beam): void {
     const { nodes, costs } = this
     const order = this.order.subarray(0, this.size).sort()
-    beam.size = Math.min(BEAM.width, this.within, this.size)
+    beam.size = Math.min(BEAM_WIDTH, this.within, this.size)
     for (let place = 0; place < beam.size; place++) {
       const index = order[place] & (CAPACITY - 1)
       beam.nodes[place] = nodes[index]

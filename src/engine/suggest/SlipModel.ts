@@ -5,11 +5,16 @@ import { SPELLING_SLIPS } from './spellingSlips'
 import { type Weights, WEIGHTS } from './weights'
 
 /** The spread of touches around a key's centre, in key widths and row heights. */
-export const TOUCH = { x: 0.32, y: 0.26, far: 25, min: 3 }
+const TOUCH_SPREAD = { x: 0.32, y: 0.26 }
+/** The least that another key costs, even for a touch on the very edge. */
+const MIN_TOUCH_COST = 3
+/** Where the touch is known, it accounts for missed keys, so that other causes are less likely. */
+const NOT_BY_TOUCH = 25
 /** Keys nearer than this are neighbours. Rows count for more, being taller than keys are wide. */
 const NEIGHBOUR_DISTANCE = 1.45
 const ROW_HEIGHT = 1.2
 const DIAGONAL_EXTRA = 10
+const SWAP_ACROSS_A_LETTER = 30
 
 /** The last few letters typed, standing for other letters of the word. */
 export interface Rewrite {
@@ -27,6 +32,7 @@ export class SlipModel {
   private readonly size: number
   private readonly keys: (Point | undefined)[] = []
   private readonly isVowel: boolean[]
+  private readonly isSilent: boolean[]
   private readonly rows: Int32Array[] = []
   private readonly touched: Int32Array
   private readonly respellings = new Map<string, Rewrite[]>()
@@ -35,12 +41,13 @@ export class SlipModel {
     private readonly lexicon: Lexicon,
     rowStyle: RowStyle,
   ) {
-    const { vowels, respellings } = SPELLING_SLIPS[lexicon.lang]
+    const { vowels, silent, respellings } = SPELLING_SLIPS[lexicon.lang]
     const weights = (this.weights = WEIGHTS[lexicon.lang])
     const letters = lexicon.alphabet.split('')
     this.size = letters.length
     this.touched = new Int32Array(this.size)
     this.isVowel = letters.map((letter) => vowels.includes(letter))
+    this.isSilent = letters.map((letter) => silent.includes(letter))
     this.missed = Int32Array.from(letters, (letter, code) => {
       if (letter === "'") return weights.looseSpelling
       return this.isVowel[code] ? weights.missedVowel : weights.missedLetter
@@ -67,10 +74,10 @@ export class SlipModel {
     const pressedCost = touchCost(touch, pressed)
     for (let code = 0; code < this.size; code++) {
       const key = keys[code]
-      // A touch far from a neighbouring key is evidence against that key.
-      const spelled = row[code] > this.weights.looseSpelling ? row[code] + TOUCH.far : row[code]
-      const aimed = key ? Math.max(TOUCH.min, touchCost(touch, key) - pressedCost) : spelled
-      touched[code] = aimed < spelled ? aimed : spelled
+      const spelled = row[code] > this.weights.looseSpelling ? row[code] + NOT_BY_TOUCH : row[code]
+      const aimed = key ? touchCost(touch, key) - pressedCost : spelled
+      // Written so that a touch that is not a number falls back on the spelling.
+      touched[code] = aimed < spelled ? Math.min(spelled, Math.max(aimed, MIN_TOUCH_COST)) : spelled
     }
     return touched
   }
@@ -81,7 +88,7 @@ export class SlipModel {
     const code = codes[codes.length - 1]
     const previous = codes[codes.length - 2]
     if (code === previous) return weights.extraDouble
-    const cost = this.isVowel[code] ? weights.extraVowel : weights.extraLetter
+    const cost = this.isSilent[code] ? weights.extraSilent : weights.extraLetter
     return this.distance(code, previous) < NEIGHBOUR_DISTANCE ? Math.min(cost, weights.extraNextKey) : cost
   }
 
@@ -102,7 +109,7 @@ export class SlipModel {
       }
     }
     if (third !== undefined && third !== last) {
-      rewrites.push({ typedLength: 3, codes: [last, second, third], cost: weights.swap + weights.missedDouble })
+      rewrites.push({ typedLength: 3, codes: [last, second, third], cost: weights.swap + SWAP_ACROSS_A_LETTER })
     }
     return rewrites
   }
@@ -138,7 +145,7 @@ export class SlipModel {
 }
 
 function touchCost(touch: Point, key: Point): number {
-  const across = (touch.x - key.x) / TOUCH.x
-  const down = (touch.y - key.y) / TOUCH.y
+  const across = (touch.x - key.x) / TOUCH_SPREAD.x
+  const down = (touch.y - key.y) / TOUCH_SPREAD.y
   return (COST_PER_NAT / 2) * (across * across + down * down)
 }

@@ -10,7 +10,9 @@ import { precedingWords } from '../lexicon/precedingWords'
 import { WEIGHTS } from './weights'
 
 /** The user's counts have half their full weight once they hold this many words, or this many pairs after a word. */
-export const OWN = { words: 300, pairs: 4, once: 0.5, oncePair: 0.3 }
+const HALF_WEIGHT_AT = { words: 300, pairs: 4 }
+/** What a single use counts for. */
+const ONCE = { word: 0.5, pair: 0.3 }
 const OWN_FOLLOWERS = 24
 
 /** How likely each word is at one place in a text, by the packed model and by the user's own habits. */
@@ -50,8 +52,8 @@ export class WordContext {
     this.previousHash = hashText(first)
     const uses = memory.words.totals[lexicon.lang]
     const pairs = this.followers?.total ?? 0
-    this.perUse = ownWords / (uses + OWN.words)
-    this.perPair = ownPairs / (Math.max(pairs, memory.words.get(first)?.count ?? 0) + OWN.pairs)
+    this.perUse = ownWords / (uses + HALF_WEIGHT_AT.words)
+    this.perPair = ownPairs / (Math.max(pairs, memory.words.get(first)?.count ?? 0) + HALF_WEIGHT_AT.pairs)
     this.packedShare = 1 - this.perUse * uses - this.perPair * pairs
   }
 
@@ -73,10 +75,10 @@ export class WordContext {
     const { words, seenOnce } = this.memory
     if (seenOnce.size === 0 && this.packedShare === 1) return packedCost
     const hash = hashText(key)
-    const uses = words.get(key)?.count ?? (seenOnce.has(traceOf(ALONE, hash)) ? OWN.once : 0)
+    const uses = words.get(key)?.count ?? (seenOnce.has(traceOf(ALONE, hash)) ? ONCE.word : 0)
     const pairs =
       uses &&
-      (this.followers?.pairs.get(key)?.count ?? (seenOnce.has(traceOf(this.previousHash, hash)) ? OWN.oncePair : 0))
+      (this.followers?.pairs.get(key)?.count ?? (seenOnce.has(traceOf(this.previousHash, hash)) ? ONCE.pair : 0))
     return toCost(this.packedShare * toProbability(packedCost) + this.perUse * uses + this.perPair * pairs)
   }
 

@@ -2,7 +2,7 @@ import { Kind, NO_NODE } from '../lexicon/format'
 import type { Lexicon } from '../lexicon/Lexicon'
 
 /** What each attached particle or pronoun adds to its word's cost. */
-export const AFFIX = { cost: 30 }
+const AFFIX_COST = 30
 const MIN_STEM = 3
 
 /** Conjunctions, prepositions, the article, and the dialects' marks of tense and negation. */
@@ -19,7 +19,7 @@ const ARABIC_SUFFIXES = ['', ...'ي ني ك كي كم كو كن كما ه و ه�
  */
 export function affixedCost(key: string, lexicon: Lexicon): number {
   if (lexicon.lang === 'en')
-    return key.endsWith("'s") ? stemCost(lexicon.find(key.slice(0, -2)), lexicon) + AFFIX.cost : Infinity
+    return key.endsWith("'s") ? stemCost(lexicon.find(key.slice(0, -2)), lexicon) + AFFIX_COST : Infinity
 
   let best = Infinity
   const suffixes = ARABIC_SUFFIXES.filter((suffix) => key.endsWith(suffix))
@@ -32,7 +32,7 @@ export function affixedCost(key: string, lexicon: Lexicon): number {
       // Before a pronoun, ة is written ت.
       const feminine = suffix && stem.endsWith('ت') ? lexicon.find(`${stem.slice(0, -1)}ة`) : NO_NODE
       const cost = Math.min(stemCost(lexicon.find(stem), lexicon), stemCost(feminine, lexicon))
-      best = Math.min(best, cost + (prefix ? AFFIX.cost : 0) + (suffix ? AFFIX.cost : 0))
+      best = Math.min(best, cost + (prefix ? AFFIX_COST : 0) + (suffix ? AFFIX_COST : 0))
     }
   }
   return best

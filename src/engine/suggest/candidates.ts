@@ -6,10 +6,15 @@ import type { SlipModel } from './SlipModel'
 import { WEIGHTS } from './weights'
 import type { WordContext } from './WordContext'
 
-const SHORTLIST = 7
+const WHOLE_WORDS = 9
+const COMPLETIONS = 6
+/** How many of a beam's readings are tried with their last letter missed. */
+const CUT_SHORT_READINGS = 12
 /** How many of a beam's readings are completed, and how many nodes that may visit in all. */
 const COMPLETED_READINGS = 6
 const MAX_VISITS = 250
+/** Past this weighted cost in context, a completion helps less than a fix of the letters typed so far. */
+const LIKELY_COMPLETION = 70
 
 /** A word, or two with a space between, that the user may mean. */
 export interface Candidate {
@@ -30,14 +35,14 @@ export function candidateOf(context: WordContext, key: string, word: number, sli
 export function wholeWords(beam: Beam, context: WordContext, slips: SlipModel): Candidate[] {
   const { lexicon } = context
   const { missed, weights } = slips
-  const shortlist = new Shortlist(SHORTLIST)
+  const shortlist = new Shortlist(WHOLE_WORDS)
   const offer = (word: number, slipCost: number) => {
     if (lexicon.isOffered(word)) shortlist.offer(word, slipCost, slipCost + weights.context * context.packedCost(word))
   }
 
   for (let index = 0; index < beam.size; index++) offer(beam.nodes[index], beam.costs[index])
   // The word's last letter may be the one that was missed.
-  for (let index = 0; index < Math.min(beam.size, 2 * COMPLETED_READINGS); index++) {
+  for (let index = 0; index < Math.min(beam.size, CUT_SHORT_READINGS); index++) {
     const node = beam.nodes[index]
     for (let child = lexicon.firstChild(node), end = lexicon.childrenEnd(node); child < end; child++) {
       const code = lexicon.letterCode(child)
@@ -52,7 +57,7 @@ export function completions(beam: Beam, context: WordContext): Candidate[] {
   const { lexicon, afterOne, afterTwo } = context
   const { ngrams } = lexicon
   const weights = WEIGHTS[lexicon.lang]
-  const shortlist = new Shortlist(SHORTLIST)
+  const shortlist = new Shortlist(COMPLETIONS)
   let slipCost = 0
   let visits = 0
   /** The cost in context that a word must be under to make the shortlist. */
@@ -88,7 +93,11 @@ export function completions(beam: Beam, context: WordContext): Candidate[] {
     offerFollowers(afterOne, afterTwo.backoff, from, to)
     offerCommonest(node, 0)
   }
-  return toCandidates(shortlist, context)
+  const found = toCandidates(shortlist, context)
+  for (const candidate of found) {
+    candidate.score += weights.unfinishedRare * Math.max(0, candidate.score - candidate.slipCost - LIKELY_COMPLETION)
+  }
+  return found
 }
 
 function toCandidates({ words, slipCosts }: Shortlist, context: WordContext): Candidate[] {

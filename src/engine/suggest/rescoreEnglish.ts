@@ -13,7 +13,11 @@ const PER_LETTER = { sameConsonants: 5, missedLetters: 4 }
 const BY_EAR = { oneSlip: 50, share: 0.8 }
 /** Added to words that are seldom what a slip hides. */
 const UNLIKELY = { name: 25, possessive: 20, outsideDictionary: 10 }
-const CONTRACTION = /^(i|i'.*|(it|he|she|that|what|there|here|who|where|how|let)'s)$/
+/** Past this cost a word is rarer in messages than in the corpora, by this share of the excess. */
+const RARE = { cost: 125, extra: 0.1 }
+/** Taken off a contraction typed without its apostrophe, which many people never type. */
+const BARE_CONTRACTION = 25
+const CONTRACTION = /^(i|.*'(t|m|d|ll|re|ve)|(it|he|she|that|what|there|here|who|where|how|let)'s)$/
 
 /** Adds to each fix's score what only the whole word shows, which the letter-by-letter search cannot weigh. */
 export function rescoreEnglish(typed: string, key: string, fixes: Candidate[], context: WordContext): void {
@@ -23,14 +27,17 @@ export function rescoreEnglish(typed: string, key: string, fixes: Candidate[], c
   const consonants = consonantsOf(key)
   const isLowerCase = !hasCapital(typed)
   for (const fix of fixes) {
-    if (fix.slipCost === 0) continue
     const [word] = fix.words
     fix.score += WEIGHTS.en.context * (trust - 1) * (context.packedCost(word) - lexicon.cost(word))
     if (fix.key.length > key.length) fix.score -= PER_LETTER.missedLetters * overShort
     if (consonantsOf(fix.key) === consonants) {
       fix.score -= PER_LETTER.sameConsonants * overShort + (1 - BY_EAR.share) * (fix.slipCost - BY_EAR.oneSlip)
     }
-    if (CONTRACTION.test(fix.key)) continue
+    fix.score += RARE.extra * Math.max(0, lexicon.cost(word) - RARE.cost)
+    if (CONTRACTION.test(fix.key)) {
+      if (fix.key.replace("'", '') === key) fix.score -= BARE_CONTRACTION
+      continue
+    }
     if (fix.key.endsWith("'s")) fix.score += UNLIKELY.possessive
     if (lexicon.kind(word) !== Kind.Standard) fix.score += UNLIKELY.outsideDictionary
     else if (isLowerCase && lexicon.casing(word) !== Casing.Lower) fix.score += UNLIKELY.name

@@ -3,6 +3,8 @@ import type { Lang } from '../language'
 /** How people misspell a language, as opposed to missing its keys. Written from the sounds of the letters. */
 export interface SpellingSlips {
   vowels: string
+  /** Letters that people add because they are hard to hear: a silent e, or a long vowel for a short one. */
+  silent: string
   /** Groups of letters that are written for one another without changing the word. */
   looseGroups: string[]
   /** Groups of letters that sound alike, to native speakers or to Arabic speakers writing English. */
@@ -14,6 +16,7 @@ export interface SpellingSlips {
 export const SPELLING_SLIPS: Record<Lang, SpellingSlips> = {
   en: {
     vowels: 'aeiouy',
+    silent: 'e',
     looseGroups: ['eé'],
     soundGroups: ['ckq', 'cs', 'sz', 'bp', 'fv', 'gj', 'mn', 'dt', 'uw', 'st'],
     respellings: {
@@ -35,6 +38,7 @@ export const SPELLING_SLIPS: Record<Lang, SpellingSlips> = {
       i: ['ee', 'ea'],
       ee: ['i'],
       y: ['ie'],
+      ys: ['ies'],
       u: ['oo', 'ew'],
       oo: ['u'],
       o: ['au', 'aw', 'ough'],
@@ -46,6 +50,7 @@ export const SPELLING_SLIPS: Record<Lang, SpellingSlips> = {
   },
   ar: {
     vowels: 'اوي',
+    silent: 'اوي',
     looseGroups: ['اأإآ', 'ةه', 'ىي', 'ءئؤ', 'ؤو', 'ئي', 'ئى'],
     soundGroups: ['ضظ', 'ذز', 'ذد', 'ذظ', 'ضد', 'ثس', 'ثت', 'سص', 'تط', 'تة', 'اى', 'قك', 'قغ', 'أءئؤ'],
     respellings: {

@@ -13,7 +13,7 @@ export interface Weights {
   missedVowel: number
   missedDouble: number
   extraLetter: number
-  extraVowel: number
+  extraSilent: number
   /** An extra letter whose key is beside that of the letter before or after it. */
   extraNextKey: number
   extraDouble: number
@@ -30,6 +30,8 @@ export interface Weights {
   unfinished: number
   /** Added again if those letters also hold a slip. */
   unfinishedSlip: number
+  /** How much faster an unlikely word's score grows when it is also unfinished. */
+  unfinishedRare: number
 
   /** Added to the typed word's own cost: if public text has it, if it is also doubtful there, and if nothing has it. */
   attested: number
@@ -37,8 +39,8 @@ export interface Weights {
   novel: number
   /** A fix is made only if it has this share of the probability, among all fixes and the typed word. */
   confidence: number
-  /** How much likelier a twin spelling must be to replace a dictionary word. */
-  twinLead: number
+  /** Added to that for each letter: a long word is still understood if it is left misspelled. */
+  confidencePerLetter: number
 
   /** The most that the user's own words, and pairs, count for in a word's probability. */
   ownWords: number
@@ -48,15 +50,15 @@ export interface Weights {
 export const WEIGHTS: Record<Lang, Weights> = {
   en: {
     nextKey: 62,
-    vowelForVowel: 55,
+    vowelForVowel: 48,
     soundAlike: 55,
     looseSpelling: 25,
     otherLetter: 68,
-    missedLetter: 50,
+    missedLetter: 45,
     missedVowel: 40,
     missedDouble: 25,
-    extraLetter: 68,
-    extraVowel: 60,
+    extraLetter: 66,
+    extraSilent: 48,
     extraNextKey: 65,
     extraDouble: 40,
     swap: 38,
@@ -64,13 +66,14 @@ export const WEIGHTS: Record<Lang, Weights> = {
     firstLetter: 5,
     missedSpace: 70,
     context: 0.8,
-    unfinished: 35,
+    unfinished: 30,
     unfinishedSlip: 20,
+    unfinishedRare: 1.05,
     attested: 10,
     doubtful: 20,
     novel: 30,
     confidence: 0.5,
-    twinLead: 40,
+    confidencePerLetter: 0.04,
     ownWords: 0.1,
     ownPairs: 0.3,
   },
@@ -84,7 +87,7 @@ export const WEIGHTS: Record<Lang, Weights> = {
     missedVowel: 55,
     missedDouble: 45,
     extraLetter: 80,
-    extraVowel: 60,
+    extraSilent: 60,
     extraNextKey: 70,
     extraDouble: 60,
     swap: 55,
@@ -94,11 +97,12 @@ export const WEIGHTS: Record<Lang, Weights> = {
     context: 0.8,
     unfinished: 10,
     unfinishedSlip: 10,
+    unfinishedRare: 0,
     attested: 0,
     doubtful: 40,
     novel: 0,
-    confidence: 0.7,
-    twinLead: 35,
+    confidence: 0.66,
+    confidencePerLetter: 0,
     ownWords: 0.4,
     ownPairs: 0.5,
   },
