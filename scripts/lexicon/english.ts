@@ -47,7 +47,7 @@ export function buildEnglish(): LanguageData {
   for (const word of transliterations.words.filter((latin) => WORD.test(latin) && !vocabulary.has(latin))) {
     vocabulary.set(word, { spelling: word, kind: Kind.Protected, probability: TERM_SHARES[2] * VARIANT_SHARE })
   }
-  const unverified = addUnverifiedWords(vocabulary, frequencies, spoken)
+  const unverified = addUnverifiedWords(vocabulary, frequencies, spoken, ngrams)
   for (const word of readListedWords('en', 'lacks-apostrophe')) {
     vocabulary.set(word, {
       spelling: word,
@@ -110,9 +110,20 @@ function addListedWords(vocabulary: Vocabulary, frequencies: Frequencies, list: 
 }
 
 /** Adds the commoner words that no dictionary has, mostly names, and returns those that do not look misspelled. */
-function addUnverifiedWords(vocabulary: Vocabulary, frequencies: Frequencies, spoken: Frequencies): string[] {
+function addUnverifiedWords(
+  vocabulary: Vocabulary,
+  frequencies: Frequencies,
+  spoken: Frequencies,
+  ngrams: Ngrams,
+): string[] {
+  const isRunTogether = (word: string, share: number) =>
+    [...word].some((_, at) => {
+      const first = word.slice(0, at)
+      return (frequencies.get(first) ?? 0) * (ngrams.get(first)?.get(word.slice(at)) ?? 0) > share * SLIP_RATIO
+    })
   const unverified = [...frequencies]
     .filter(([word, share]) => share >= MIN_UNVERIFIED && !vocabulary.has(word) && !word.endsWith("'s"))
+    .filter(([word, share]) => !isRunTogether(word, share))
     .map(([word, share]) => ({
       word,
       share,

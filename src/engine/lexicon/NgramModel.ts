@@ -39,6 +39,10 @@ export class NgramModel {
     return place < 0 ? history.backoff + shorterCost : this.followers[place] & FOLLOWER_COST_MASK
   }
 
+  hasSeen(history: History, word: number): boolean {
+    return this.placeOf(history, word) >= 0
+  }
+
   /** The first place among a history's followers whose node is `node` or later. */
   seek(history: History, node: number): number {
     return lowerBound(this.followers, node << FOLLOWER_SHIFT, history.start, history.end)

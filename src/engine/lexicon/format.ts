@@ -54,27 +54,31 @@ export const NO_NODE = -1
 export const SENTENCE_START = ROOT
 export const MAX_WORD_LENGTH = 48
 
-export const Kind = {
-  None: 0,
+/** In rising order of trust: those from `Attested` on are offered. */
+export enum Kind {
+  None = 0,
   /** An insult or obscenity: left alone when typed, and never offered. */
-  Blocked: 1,
+  Blocked = 1,
   /** Seen in public text but probably misspelled, or too obscure to offer. */
-  Doubtful: 2,
+  Doubtful = 2,
   /** Seen in public text and worth offering, though no spelling dictionary has it. */
-  Attested: 3,
-  Standard: 4,
+  Attested = 3,
+  Standard = 4,
   /** Chat shorthand or dialect. */
-  Informal: 5,
+  Informal = 5,
   /** An Islamic term or a Muslim name. */
-  Protected: 6,
+  Protected = 6,
   /** A protected word that gains a capital. */
-  Capitalised: 7,
-} as const
-export type Kind = (typeof Kind)[keyof typeof Kind]
+  Capitalised = 7,
+}
 
 /** `Mixed` words, such as iPhone, have their spelling in the table of texts. */
-export const Casing = { Lower: 0, Initial: 1, Upper: 2, Mixed: 3 } as const
-export type Casing = (typeof Casing)[keyof typeof Casing]
+export enum Casing {
+  Lower,
+  Initial,
+  Upper,
+  Mixed,
+}
 
 export function toCost(probability: number): number {
   return -COST_PER_NAT * Math.log(probability)

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs'
 import path from 'node:path'
 
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 
 import { readAsset } from '../../../scripts/support/assets'
 import { langOfWord } from '../language'
@@ -53,6 +53,8 @@ describe('corrections', () => {
     ['so ', 'Im', "I'm"],
     ['yes ', 'i', 'I'],
     ['see you on ', 'monday', 'Monday'],
+    ['go ', 'im', "I'm"],
+    ['thanks ', 'alot', 'a lot'],
     ['it is ', 'inthe', 'in the'],
     ['', 'thankbyou', 'thank you'],
     ['', 'Becuase', 'Because'],
@@ -79,7 +81,7 @@ describe('corrections', () => {
     ["people's own romanisations", '', 'tayamum miswaak tashahud'],
     ['letters from a long press', '', 'niño ڤيديو'],
     ['insults typed in full', '', 'shit'],
-    ['Arabic words with a twin', 'هذا ', 'علي ان مدرسه ايه اكتب كأن'],
+    ['Arabic words with a twin', 'هذا ', 'علي ان مدرسه ايه انشاء اكتب كأن'],
     ['dialect and attached particles', '', 'شلونك دلوقتي خايفين وبسيارتهم فسنزوركم'],
     ['vowel marks and tatweel', '', 'المستشقَى جميـل'],
     ['the divine name, and words near it', '', 'الله تالله عبدالله اللة اللخ'],

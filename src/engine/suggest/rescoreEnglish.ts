@@ -16,7 +16,7 @@ const UNLIKELY = { name: 25, possessive: 20, outsideDictionary: 10 }
 /** Past this cost a word is rarer in messages than in the corpora, by this share of the excess. */
 const RARE = { cost: 125, extra: 0.1 }
 /** Taken off a contraction typed without its apostrophe, which many people never type. */
-const BARE_CONTRACTION = 25
+const BARE_CONTRACTION = 45
 const CONTRACTION = /^(i|.*'(t|m|d|ll|re|ve)|(it|he|she|that|what|there|here|who|where|how|let)'s)$/
 
 /** Adds to each fix's score what only the whole word shows, which the letter-by-letter search cannot weigh. */

@@ -14,6 +14,7 @@ const MAX_PART_COSTS = [0, 50, 80, 105, 125]
 /** The pairs of dictionary words that the typed letters are, if a space was missed or a key above it was hit. */
 export function splits(key: string, context: WordContext, slips: SlipModel): Candidate[] {
   const { lexicon } = context
+  const { ngrams } = lexicon
   const { weights } = slips
   const isPart = (word: number, length: number) =>
     lexicon.kind(word) >= Kind.Standard && lexicon.cost(word) <= MAX_PART_COSTS[Math.min(length, 4)]
@@ -23,9 +24,9 @@ export function splits(key: string, context: WordContext, slips: SlipModel): Can
     const rest = key.slice(start)
     const second = lexicon.find(rest)
     if (!isPart(second, rest.length)) return
-    const cost =
-      context.packedCost(first) + lexicon.ngrams.cost(lexicon.ngrams.afterOne(first), second, lexicon.cost(second))
-    const score = slipCost + weights.context * cost
+    const afterFirst = ngrams.afterOne(first)
+    const cost = context.packedCost(first) + ngrams.cost(afterFirst, second, lexicon.cost(second))
+    const score = slipCost + weights.context * cost + (ngrams.hasSeen(afterFirst, second) ? 0 : weights.unseenPair)
     found.push({ key: `${key.slice(0, end)} ${rest}`, words: [first, second], slipCost, score })
   }
 

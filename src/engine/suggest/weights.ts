@@ -23,6 +23,8 @@ export interface Weights {
   /** Added to any slip on a word's first letter, which people seldom get wrong. */
   firstLetter: number
   missedSpace: number
+  /** Added to that if the model has never seen the two words together. It knows few Arabic pairs. */
+  unseenPair: number
 
   /** What a word's cost in context counts for against a slip's. Below 1, as rare words are misspelled more. */
   context: number
@@ -64,13 +66,14 @@ export const WEIGHTS: Record<Lang, Weights> = {
     swap: 38,
     respelling: 60,
     firstLetter: 5,
-    missedSpace: 70,
+    missedSpace: 75,
+    unseenPair: 30,
     context: 0.8,
-    unfinished: 30,
+    unfinished: 22,
     unfinishedSlip: 20,
-    unfinishedRare: 1.05,
+    unfinishedRare: 1.4,
     attested: 10,
-    doubtful: 20,
+    doubtful: 30,
     novel: 30,
     confidence: 0.5,
     confidencePerLetter: 0.04,
@@ -94,6 +97,7 @@ export const WEIGHTS: Record<Lang, Weights> = {
     respelling: 50,
     firstLetter: 15,
     missedSpace: 20,
+    unseenPair: 0,
     context: 0.8,
     unfinished: 10,
     unfinishedSlip: 10,
