@@ -11,7 +11,10 @@ export interface UsedWord extends LearnedWord {
 
 const LEARNED_LIMIT = 10_000
 const DICTIONARY_LIMIT = 4000
-const FAVOURITES = 12
+const FAVOURITES = 8
+const COMPLETIONS = 4
+/** Prefixes up to this long have many words each, so their most used are kept at hand. */
+const SHORT_PREFIX = 2
 /** Bounds the work for one key, however many words share a prefix. */
 const SCAN_LIMIT = 200
 
@@ -24,7 +27,8 @@ export class WordTable {
   private readonly fromDictionary = new Map<string, UsedWord>()
   private readonly sortedKeys: string[]
   private readonly sortedWords: UsedWord[]
-  private readonly favouritesOf: Partial<Record<Lang, UsedWord[]>> = {}
+  /** The most used words, once asked for: by short prefix, and by language under `languageKey`. */
+  private readonly leaders = new Map<string, UsedWord[]>()
 
   constructor(words: UsedWord[] = []) {
     const newestFirst = [...words].sort((a, b) => a.lastUsed - b.lastUsed).reverse()
@@ -59,9 +63,11 @@ export class WordTable {
     }
     this.enter(word)
 
-    const favourites = old && old.count > word.count ? undefined : this.favouritesOf[word.lang]
-    this.favouritesOf[word.lang] =
-      favourites && mostUsed([...favourites.filter((other) => other !== old), word], FAVOURITES)
+    for (const listKey of listKeysOf(word)) {
+      const list = this.leaders.get(listKey)
+      if (!list || (old && old.count > word.count)) this.leaders.delete(listKey)
+      else this.leaders.set(listKey, mostUsed([...list.filter((other) => other !== old), word], FAVOURITES))
+    }
     const group = this.groupOf(word)
     if (group.size > (word.isNew ? LEARNED_LIMIT : DICTIONARY_LIMIT)) this.remove(group.keys().next().value as string)
   }
@@ -73,22 +79,31 @@ export class WordTable {
     this.sortedKeys.splice(place, 1)
     this.sortedWords.splice(place, 1)
     this.leave(word)
-    if (this.favouritesOf[word.lang]?.includes(word)) this.favouritesOf[word.lang] = undefined
+    for (const listKey of listKeysOf(word)) if (this.leaders.get(listKey)?.includes(word)) this.leaders.delete(listKey)
   }
 
   /** The most used words of a language. */
   favourites(lang: Lang): readonly UsedWord[] {
-    return (this.favouritesOf[lang] ??= mostUsed(
-      this.sortedWords.filter((word) => word.lang === lang),
-      FAVOURITES,
-    ))
+    return this.leadersOf(languageKey(lang), () => this.sortedWords.filter((word) => word.lang === lang))
+  }
+
+  /** The most used words with a prefix. */
+  completions(prefix: string): readonly UsedWord[] {
+    if (prefix.length > SHORT_PREFIX) return mostUsed(this.startingWith(prefix), COMPLETIONS)
+    return this.leadersOf(prefix, () => this.startingWith(prefix, Infinity)).slice(0, COMPLETIONS)
   }
 
   /** The words with a prefix, or the first so many of them. */
-  startingWith(prefix: string): UsedWord[] {
+  startingWith(prefix: string, most = SCAN_LIMIT): UsedWord[] {
     const start = lowerBound(this.sortedKeys, prefix)
-    const limit = Math.min(this.sortedKeys.length, start + SCAN_LIMIT)
+    const limit = Math.min(this.sortedKeys.length, start + most)
     return this.sortedWords.slice(start, lowerBound(this.sortedKeys, `${prefix}\uffff`, start, limit))
+  }
+
+  private leadersOf(listKey: string, among: () => UsedWord[]): UsedWord[] {
+    const list = this.leaders.get(listKey) ?? mostUsed(among(), FAVOURITES)
+    if (list.length > 0) this.leaders.set(listKey, list)
+    return list
   }
 
   private groupOf(word: UsedWord): Map<string, UsedWord> {
@@ -104,6 +119,15 @@ export class WordTable {
     this.groupOf(word).delete(word.key)
     this.totals[word.lang] -= word.count
   }
+}
+
+/** No word starts with a space. */
+function languageKey(lang: Lang): string {
+  return ` ${lang}`
+}
+
+function listKeysOf({ key, lang }: UsedWord): string[] {
+  return [...new Set([languageKey(lang), key.slice(0, 1), key.slice(0, SHORT_PREFIX)])]
 }
 
 /** The `limit` most used, in one pass. Ties go by key, so that the result does not depend on the order given. */

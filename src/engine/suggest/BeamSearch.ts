@@ -1,13 +1,15 @@
 import type { Point } from '../layout/letterRows'
 import * as format from '../lexicon/format'
 import type { Lexicon } from '../lexicon/Lexicon'
-import { BEAM_WIDTH, type Beam, Reached } from './Reached'
+import { type Beam, Reached } from './Reached'
 import type { Rewrite, SlipModel } from './SlipModel'
 
 // Without a JIT, reading an imported name costs a look-up each time, so the inner loops use local copies.
 const { ALPHABET_LIMIT, BEST_SHIFT, CHILD_SHIFT, HAS_CHILDREN, LAST_SIBLING, LETTER_MASK, MAX_COST, NO_NODE, ROOT } =
   format
 
+/** English misspellings stray further from their word than Arabic ones, so more of their readings are kept. */
+const BEAM_WIDTHS = { en: 56, ar: 28 }
 /** What the commonest word below a node counts for in the search. It is low, as context may yet favour a rare one. */
 const LOOK_AHEAD = 0.5
 const NEVER = 1e6
@@ -25,18 +27,19 @@ interface Step extends Beam {
  * backspace, redoes nothing. A beam depends only on the letters and touches up to it, never on what was asked before.
  */
 export class BeamSearch {
-  private readonly steps: Step[] = [newStep()]
+  private readonly steps: Step[]
   private depth = 0
   /** By a subtree's best cost: what it adds to a reading's score. */
   private readonly promise: Int32Array
-  private readonly reached = new Reached()
+  private readonly reached: Reached
   private visits = 0
 
   constructor(
     private readonly lexicon: Lexicon,
     private readonly slips: SlipModel,
   ) {
-    this.steps[0].size = 1
+    this.reached = new Reached(BEAM_WIDTHS[lexicon.lang])
+    this.steps = [{ ...newStep(1), size: 1 }]
     this.promise = Int32Array.from({ length: MAX_COST + 1 }, (_, best) =>
       best === MAX_COST ? NEVER : best * LOOK_AHEAD,
     )
@@ -82,7 +85,7 @@ export class BeamSearch {
       this.miss(nodes[index], costs[index], substitutions, MAX_MISSED_IN_A_ROW)
     }
 
-    const step = (this.steps[key.length] ??= newStep())
+    const step = (this.steps[key.length] ??= newStep(reached.width))
     step.letter = key[key.length - 1]
     step.touch = touch && { x: touch.x, y: touch.y }
     reached.copyBest(step)
@@ -144,6 +147,6 @@ export class BeamSearch {
   }
 }
 
-function newStep(): Step {
-  return { nodes: new Int32Array(BEAM_WIDTH), costs: new Int32Array(BEAM_WIDTH), size: 0, letter: '', touch: null }
+function newStep(width: number): Step {
+  return { nodes: new Int32Array(width), costs: new Int32Array(width), size: 0, letter: '', touch: null }
 }

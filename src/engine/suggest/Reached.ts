@@ -1,5 +1,4 @@
-/** The most readings of the typed letters that are carried to the next key, and how far behind the best they may be. */
-export const BEAM_WIDTH = 60
+/** How far behind the best a reading may be, and still be carried to the next key. */
 const SPREAD = 130
 
 const INDEX_BITS = 9
@@ -30,6 +29,9 @@ export class Reached {
   private within = 0
   private size = 0
 
+  /** `width` is the most readings that are carried to the next key. */
+  constructor(readonly width: number) {}
+
   /** Starts a key, given a score that is sure to be reached. */
   reset(sureScore: number): void {
     this.ceiling = this.limit = sureScore + SPREAD
@@ -57,7 +59,7 @@ export class Reached {
     order[index] = (score << INDEX_BITS) | index
     tally[ceiling - score]++
 
-    while (limit > score && (limit > score + SPREAD || within - tally[ceiling - limit] >= BEAM_WIDTH)) {
+    while (limit > score && (limit > score + SPREAD || within - tally[ceiling - limit] >= this.width)) {
       within -= tally[ceiling - limit--]
     }
     this.limit = limit
@@ -67,7 +69,7 @@ export class Reached {
   copyBest(beam: Beam): void {
     const { nodes, costs } = this
     const order = this.order.subarray(0, this.size).sort()
-    beam.size = Math.min(BEAM_WIDTH, this.within, this.size)
+    beam.size = Math.min(this.width, this.within, this.size)
     for (let place = 0; place < beam.size; place++) {
       const index = order[place] & (CAPACITY - 1)
       beam.nodes[place] = nodes[index]

@@ -13,7 +13,7 @@ import { WEIGHTS } from './weights'
 const HALF_WEIGHT_AT = { words: 300, pairs: 4 }
 /** What a single use counts for. */
 const ONCE = { word: 0.5, pair: 0.3 }
-const OWN_FOLLOWERS = 24
+const OWN_FOLLOWERS = 12
 
 /** How likely each word is at one place in a text, by the packed model and by the user's own habits. */
 export class WordContext {

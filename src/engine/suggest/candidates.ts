@@ -10,6 +10,8 @@ const WHOLE_WORDS = 9
 const COMPLETIONS = 6
 /** How many of a beam's readings are tried with their last letter missed. */
 const CUT_SHORT_READINGS = 12
+/** Context seldom lowers a word's cost by more than this, beyond what a missed letter adds. */
+const MOST_CONTEXT_GAIN = 20
 /** How many of a beam's readings are completed, and how many nodes that may visit in all. */
 const COMPLETED_READINGS = 6
 const MAX_VISITS = 250
@@ -45,6 +47,7 @@ export function wholeWords(beam: Beam, context: WordContext, slips: SlipModel): 
   for (let index = 0; index < Math.min(beam.size, CUT_SHORT_READINGS); index++) {
     const node = beam.nodes[index]
     for (let child = lexicon.firstChild(node), end = lexicon.childrenEnd(node); child < end; child++) {
+      if (beam.costs[index] + weights.context * (lexicon.bestCost(child) - MOST_CONTEXT_GAIN) > shortlist.limit) break
       const code = lexicon.letterCode(child)
       offer(child, beam.costs[index] + (code === lexicon.letterCode(node) ? weights.missedDouble : missed[code]))
     }

@@ -3,15 +3,15 @@ import { type Candidate, candidateOf } from './candidates'
 import { WEIGHTS } from './weights'
 import type { WordContext } from './WordContext'
 
-const OWN_COMPLETIONS = 5
-/** A slip in a learned word is looked for only after this many letters, and in a word at least twice as long. */
+const OWN_COMPLETIONS = 4
+/** A slip in a learned word is looked for only after this many letters, and only in a word this long. */
 const SURE_LETTERS = 2
+const MIN_LETTERS = 5
 
 /** The user's own words that the typed letters begin. */
 export function ownCompletions(key: string, context: WordContext): Candidate[] {
   const { lexicon, memory } = context
-  const used =
-    key === '' ? memory.words.favourites(lexicon.lang) : mostUsed(memory.words.startingWith(key), OWN_COMPLETIONS)
+  const used = key === '' ? memory.words.favourites(lexicon.lang) : memory.words.completions(key)
   const followers = context
     .ownFollowers()
     .filter((other) => other.startsWith(key) && memory.words.get(other)?.lang === lexicon.lang)
@@ -22,9 +22,17 @@ export function ownCompletions(key: string, context: WordContext): Candidate[] {
 
 /** The learned words that are one slip from the typed letters. */
 export function ownWholeWords(key: string, context: WordContext): Candidate[] {
-  if (key.length < 2 * SURE_LETTERS) return []
-  const isNear = (word: UsedWord) => word.isNew && isOneSlipApart(key, word.key)
-  const near = context.memory.words.startingWith(key.slice(0, SURE_LETTERS)).filter(isNear)
+  if (key.length < MIN_LETTERS) return []
+  const near: UsedWord[] = []
+  const words = context.memory.words.startingWith(key.slice(0, SURE_LETTERS))
+  const third = key[SURE_LETTERS]
+  const last = key[key.length - 1]
+  for (let index = 0; index < words.length; index++) {
+    const other = words[index].key
+    // A quick test first: one slip leaves either the third letter or the last as it was.
+    if (other[SURE_LETTERS] !== third && other[other.length - 1] !== last) continue
+    if (words[index].isNew && isOneSlipApart(key, other)) near.push(words[index])
+  }
   const keys = mostUsed(near, OWN_COMPLETIONS).map((word) => word.key)
   return offerable(keys, context, WEIGHTS[context.lexicon.lang].extraLetter)
 }

@@ -66,7 +66,7 @@ export const WEIGHTS: Record<Lang, Weights> = {
     swap: 38,
     respelling: 60,
     firstLetter: 5,
-    missedSpace: 75,
+    missedSpace: 65,
     unseenPair: 30,
     context: 0.8,
     unfinished: 22,
