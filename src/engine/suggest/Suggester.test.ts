@@ -75,6 +75,7 @@ describe('corrections', () => {
     ['dictionary words, rare and British ones too', '', 'were its well colour judgement wombats obsequious'],
     ['a word with a contraction for a twin', 'she is ', 'ill'],
     ['possessives', 'the ', "plumber's kettle's masjid's"],
+    ['compounds that no dictionary has', 'the ', 'interlibrary teachability rebooking halalness'],
     ['chat', '', 'lol idk pls gonna'],
     ['stretched words', '', 'sooooo yesss pleaseee goooood مبروووك'],
     ['names in the middle of a sentence', 'I met ', 'Teh Freind NASDQ'],

@@ -5,6 +5,11 @@ import type { Lexicon } from '../lexicon/Lexicon'
 const AFFIX_COST = 30
 const MIN_STEM = 3
 
+/** What English freely adds to a word to coin another, as in rebooking. */
+const ENGLISH_COINAGE = /^(un|re|non|pre|anti|inter|over|under|super)|(ness|less|ish)$/
+const COINAGE_COST = 55
+const MIN_COINED_STEM = 5
+
 /** Conjunctions, prepositions, the article, and the dialects' marks of tense and negation. */
 const ARABIC_PREFIXES = ['', 'و', 'ف'].flatMap((conjunction) =>
   ['', 'ب', 'ل', 'ك', 'س', 'ال', 'بال', 'كال', 'لل', 'ع', 'عال', 'هال', 'ه', 'ح', 'م', 'ما', 'يا'].map(
@@ -15,12 +20,20 @@ const ARABIC_SUFFIXES = ['', ...'ي ني ك كي كم كو كن كما ه و ه�
 
 /**
  * The cost of a word that is not in the dictionary as a dictionary word with something attached: an English
- * possessive, or Arabic particles and pronouns. Infinity if it cannot be read that way.
+ * possessive or coinage, or Arabic particles and pronouns. Infinity if it cannot be read that way.
  */
 export function affixedCost(key: string, lexicon: Lexicon): number {
-  if (lexicon.lang === 'en')
-    return key.endsWith("'s") ? stemCost(lexicon.find(key.slice(0, -2)), lexicon) + AFFIX_COST : Infinity
+  return lexicon.lang === 'en' ? englishCost(key, lexicon) : arabicCost(key, lexicon)
+}
 
+function englishCost(key: string, lexicon: Lexicon): number {
+  if (key.endsWith("'s")) return stemCost(lexicon.find(key.slice(0, -2)), lexicon) + AFFIX_COST
+  const stem = key.replace(ENGLISH_COINAGE, '')
+  if (stem === key || stem.length < MIN_COINED_STEM) return Infinity
+  return stemCost(lexicon.find(stem), lexicon) + COINAGE_COST
+}
+
+function arabicCost(key: string, lexicon: Lexicon): number {
   let best = Infinity
   const suffixes = ARABIC_SUFFIXES.filter((suffix) => key.endsWith(suffix))
   for (const prefix of ARABIC_PREFIXES) {

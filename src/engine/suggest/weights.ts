@@ -23,7 +23,7 @@ export interface Weights {
   /** Added to any slip on a word's first letter, which people seldom get wrong. */
   firstLetter: number
   missedSpace: number
-  /** Added to that if the model has never seen the two words together. It knows few Arabic pairs. */
+  /** Added to that for a pair that the model has never seen: in English, it is more likely a compound word. */
   unseenPair: number
 
   /** What a word's cost in context counts for against a slip's. Below 1, as rare words are misspelled more. */
@@ -67,7 +67,7 @@ export const WEIGHTS: Record<Lang, Weights> = {
     respelling: 60,
     firstLetter: 5,
     missedSpace: 65,
-    unseenPair: 30,
+    unseenPair: 100,
     context: 0.8,
     unfinished: 22,
     unfinishedSlip: 20,
