@@ -16,4 +16,4 @@ const lazyTransformer = {
 module.exports =
   process.env.KEYBOARD_BUNDLE === '1'
     ? { ...config, cacheVersion: `keyboard${config.cacheVersion}`, transformer: lazyTransformer }
-    : withNativeWind(config, { input: './src/global.css' })
+    : withNativeWind(config, { input: './src/global.css', inlineRem: 16 })

@@ -1,5 +1,5 @@
 import type { Lang } from '../language'
-import type { Point } from '../layout/letterRows'
+import type { PathPoint, Point } from '../layout/letterRows'
 
 export interface WordQuery {
   lang: Lang
@@ -33,4 +33,13 @@ export interface WordSource {
   islamicCapital(word: string): string | null
   /** The Arabic for one to four Latin words, whatever their case and usual spelling, or null. */
   transliterate(latin: string): string | null
+}
+
+export interface SwipeQuery extends Pick<WordQuery, 'lang' | 'before' | 'islamicCapitals'> {
+  path: readonly PathPoint[]
+}
+
+export interface SwipeSource {
+  /** Up to four distinct readings of a swipe, best first. */
+  read(query: SwipeQuery): string[]
 }

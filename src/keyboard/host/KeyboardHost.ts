@@ -1,4 +1,5 @@
 import type { FieldCommand, FieldReport } from '@/engine/field/protocol'
+import type { Lang } from '@/engine/language'
 import type { TextFiles } from '@/sharing/files'
 
 export interface HostEnvironment {
@@ -12,6 +13,8 @@ export interface HostEnvironment {
   screenHeight: number
   /** Changes whenever text is copied; 0 while the clipboard holds none. Known without reading the clipboard. */
   clipboardStamp: number
+  /** The language picked in the system's keyboard switcher. Only Android has one. */
+  systemLang?: Lang
 }
 
 export interface HostListener {
