@@ -13,7 +13,8 @@ const lazyTransformer = {
 }
 
 // The two bundles are transformed differently (see babel.config.js), so they must not share a cache.
+// The casts are there because Expo and NativeWind each bring their own copy of Metro's types.
 module.exports =
   process.env.KEYBOARD_BUNDLE === '1'
     ? { ...config, cacheVersion: `keyboard${config.cacheVersion}`, transformer: lazyTransformer }
-    : withNativeWind(config, { input: './src/global.css', inlineRem: 16 })
+    : withNativeWind(/** @type {object} */ (config), { input: './src/global.css' })

@@ -55,7 +55,7 @@ export class KeyboardRuntime extends Observable<HostEnvironment> {
     })
     return () => {
       disconnect()
-      void this.store.flush()
+      this.enter({ ...this.getState(), visible: false })
     }
   }
 

@@ -36,8 +36,7 @@ export function SuggestionSlot({ rank }: { rank: number }) {
   }
   const pick = withSuggestion((suggestion) => runtime.session.pick(suggestion))
   const forget = withSuggestion((suggestion) => {
-    runtime.store.forgetWord(suggestion.text)
-    runtime.session.refresh()
+    runtime.forgetWord(suggestion.text)
     setForgotten(true)
   })
 

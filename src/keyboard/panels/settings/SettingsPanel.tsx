@@ -9,7 +9,8 @@ import { SettingsList } from './SettingsList'
 
 /** The gear's panel: the app's settings in compact form. */
 export function SettingsPanel({ height, onClose }: { height: number; onClose(): void }) {
-  const { store, session } = useKeyboard()
+  const runtime = useKeyboard()
+  const { store } = runtime
   const text = useKeyboardText().settings
   const palette = usePalette()
   const [asking, setAsking] = useState<'ai' | 'forget' | null>(null)
@@ -28,8 +29,7 @@ export function SettingsPanel({ height, onClose }: { height: number; onClose(): 
       explanation: text.forgetAllWarning,
       acceptLabel: text.forgetAllAccept,
       act: () => {
-        store.forgetAllWords()
-        session.refresh()
+        runtime.forgetAllWords()
         setForgotten(true)
       },
     },
