@@ -1,9 +1,7 @@
-import { TypingSession } from '@/engine/editing/TypingSession'
+import { createTypingEngine } from '@/engine/createTypingEngine'
 import { MemoryField } from '@/engine/field/MemoryField'
 import { LANGS, type Lang } from '@/engine/language'
 import type { Point } from '@/engine/layout/letterRows'
-import { UserMemory } from '@/engine/learning/UserMemory'
-import { Suggester } from '@/engine/suggest/Suggester'
 
 import { readAsset } from '../support/assets'
 
@@ -11,15 +9,14 @@ const KEY_INTERVAL_MS = 150
 
 /** Someone typing into a field through the real editor, with default settings and Android's Arabic rows. */
 export class Typist {
-  readonly memory = new UserMemory()
-  readonly suggester = new Suggester(this.memory, 'android')
   readonly field = new MemoryField()
-  readonly session = new TypingSession({
+  private readonly engine = createTypingEngine('android', {
     send: (command) => this.field.apply(command),
-    words: this.suggester,
-    memory: this.memory,
     now: () => this.time,
   })
+  readonly memory = this.engine.memory
+  readonly suggester = this.engine.suggester
+  readonly session = this.engine.session
   private time = 0
 
   constructor(files: (readonly [Lang, ArrayBuffer])[] = LANGS.map((lang) => [lang, readAsset(`${lang}.lex`)])) {
