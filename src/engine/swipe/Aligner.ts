@@ -1,0 +1,141 @@
+import type { LetterKey, Point } from '../layout/letterRows'
+import type { EvenPath } from './resample'
+import { SWIPE_WEIGHTS } from './weights'
+
+/** Costs are held as whole sixteenths, since an interpreter is much quicker with small integers. */
+const GRAIN = 16
+const IMPOSSIBLE = 1 << 24
+/** A way to lay letters on the path is dropped once it is this much worse than the best way for the same letters. */
+const BAND = 45 * GRAIN
+const APOSTROPHE = "'"
+
+/** The keys that stand for a letter, besides its own if it has one. */
+const BASE_KEYS: Record<string, string | undefined> = { أ: 'ا', إ: 'ا', آ: 'ا', ؤ: 'وء', ئ: 'ءىي' }
+/** What `keysOf` gives for a letter that is never swiped. */
+const NO_KEY = -1
+
+/** The start of a word, laid on the path. */
+export interface Alignment {
+  /** The last key, as an index. */
+  key: number
+  /** The least cost with the last letter at each point of the path, from `first` on. */
+  costs: number[]
+  first: number
+  /** The cost that the whole path is expected to have. */
+  outlook: number
+}
+
+export const NO_LETTERS: Alignment = { key: NO_KEY, costs: [], first: 0, outlook: 0 }
+
+/** Lays words on one path, letter by letter, so that words with the same start share the work. */
+export class Aligner {
+  private readonly keys: LetterKey[]
+  private readonly points: EvenPath['points']
+  private readonly step: number
+  /** For each key, the cost of its letter at each point. */
+  private readonly letterCosts: number[][]
+  /** For each pair of keys, the cost of reaching each point between them. Filled as needed; 0 is unknown. */
+  private readonly travelCosts: (Int32Array | undefined)[]
+  private readonly perPointLeft: number
+
+  constructor(keys: readonly LetterKey[], { points, step }: EvenPath) {
+    const { rowHeight, passing, lifting, haste, remaining } = SWIPE_WEIGHTS
+    this.keys = keys.map((key) => ({ ...key, y: key.y * rowHeight }))
+    this.points = points
+    this.step = step
+    this.travelCosts = new Array(keys.length ** 2)
+    this.perPointLeft = Math.round(GRAIN * remaining * step)
+
+    const last = points.length - 1
+    const usualTime = (2 * (points[last].time - points[0].time)) / last
+    const hasteCosts = points.map((_, at) => {
+      if (at === 0 || at === last) return 0
+      const slowness = usualTime > 0 ? Math.max(0, points[at + 1].time - points[at - 1].time) / usualTime : 1
+      return (2 * haste) / (1 + slowness * slowness)
+    })
+    this.letterCosts = this.keys.map((key) =>
+      points.map((point, at) =>
+        Math.round(GRAIN * ((at === last ? lifting : passing) * miss(key, point) + hasteCosts[at])),
+      ),
+    )
+  }
+
+  /** The keys by which a letter may be swiped. None, for a letter that these rows lack. */
+  keysOf(letter: string): number[] {
+    if (letter === APOSTROPHE) return [NO_KEY]
+    const letters = letter + (BASE_KEYS[letter] ?? '')
+    return this.keys.flatMap((key, index) => (letters.includes(key.letter) ? [index] : []))
+  }
+
+  /** One more letter. Null if the outlook would be `limit` or worse. */
+  extend(from: Alignment, key: number, limit: number): Alignment | null {
+    if (key === from.key || key === NO_KEY) {
+      const { silent } = SWIPE_WEIGHTS
+      if (from.outlook + silent >= limit) return null
+      return { ...from, costs: from.costs.map((cost) => cost + silent * GRAIN), outlook: from.outlook + silent }
+    }
+    if (from.key !== NO_KEY) return this.travel(from, key, (limit * GRAIN) | 0)
+    const cost = Math.round(GRAIN * SWIPE_WEIGHTS.landing * miss(this.keys[key], this.points[0]))
+    const outlook = (cost + this.perPointLeft * (this.points.length - 1)) / GRAIN
+    return outlook < limit ? { key, costs: [cost], first: 0, outlook } : null
+  }
+
+  /** The cost of the path if the word ends here; Infinity if its letters do not reach the end. */
+  finish({ costs, first }: Alignment): number {
+    return first + costs.length === this.points.length ? costs[costs.length - 1] / GRAIN : Infinity
+  }
+
+  private travel(from: Alignment, key: number, limit: number): Alignment | null {
+    const { perPointLeft } = this
+    const count = this.points.length
+    const travelCosts = (this.travelCosts[from.key * this.keys.length + key] ??= new Int32Array(count))
+    const letterCosts = this.letterCosts[key]
+    const before = from.costs
+    const starts = before.length
+    let costs: number[] | undefined
+    let first = 0
+    let best = limit
+    let moving = IMPOSSIBLE
+    let left = perPointLeft * (count - 1 - from.first)
+    for (let index = 0, at = from.first + 1; at < count; index++, at++) {
+      if (index < starts && before[index] < moving) moving = before[index]
+      moving += travelCosts[at] || (travelCosts[at] = this.travelCost(from.key, key, at))
+      left -= perPointLeft
+      if (index >= starts && moving + left > best + BAND) break
+      const cost = moving + letterCosts[at]
+      if (cost + left >= best + BAND && (at < count - 1 || !costs)) continue
+      if (cost + left < best) best = cost + left
+      if (!costs) {
+        costs = []
+        first = at
+      }
+      while (first + costs.length < at) costs.push(IMPOSSIBLE)
+      costs.push(cost)
+    }
+    return costs && best < limit ? { key, costs, first, outlook: best / GRAIN } : null
+  }
+
+  private travelCost(fromKey: number, toKey: number, at: number): number {
+    const from = this.keys[fromKey]
+    const to = this.keys[toKey]
+    const point = this.points[at]
+    const previous = this.points[at - 1]
+    const dx = to.x - from.x
+    const dy = to.y - from.y
+    const squaredLength = dx * dx + dy * dy
+    const along = ((point.x - from.x) * dx + (point.y - from.y) * dy) / squaredLength
+    const share = along < 0 ? 0 : along > 1 ? 1 : along
+    const strayed = miss({ x: from.x + share * dx, y: from.y + share * dy }, point)
+    const gained = ((point.x - previous.x) * dx + (point.y - previous.y) * dy) / Math.sqrt(squaredLength)
+    const { straying, heading } = SWIPE_WEIGHTS
+    return 1 + ((GRAIN * (straying * strayed * this.step + heading * (this.step - gained))) | 0)
+  }
+}
+
+/** The squared distance, growing only linearly past a key's width, as wide misses are commoner than a bell curve says. */
+function miss(a: Point, b: Point): number {
+  const dx = a.x - b.x
+  const dy = a.y - b.y
+  const squared = dx * dx + dy * dy
+  return squared < 1 ? squared : 2 * Math.sqrt(squared) - 1
+}
