@@ -68,6 +68,10 @@ test('Android asks only for the network and vibration, and backs nothing up', ()
   const manifest = read('android/app/src/main/AndroidManifest.xml')
   const granted = [...manifest.matchAll(/<uses-permission android:name="android.permission.(\w+)"(?![^>]*"remove")/g)]
   expect(granted.map((match) => match[1])).toEqual(['INTERNET', 'VIBRATE'])
+  // Libraries merge their own permissions in at build time, unless the app's manifest removes them.
+  for (const name of ['CAMERA', 'RECORD_AUDIO', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE']) {
+    expect(manifest).toMatch(new RegExp(`android.permission.${name}"[^>]*tools:node="remove"`))
+  }
   expect(manifest).toContain('android:allowBackup="false"')
   expect(manifest).toContain('android:dataExtractionRules="@xml/keyboard_extraction_rules"')
 })

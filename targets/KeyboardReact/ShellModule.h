@@ -7,7 +7,7 @@
 #include <string>
 #include <vector>
 
-/// The native module behind `src/keyboard/host/shell.ios.ts`. It is written by hand because React Native's code
+/// The native module behind `src/keyboard/host/systemHost.ios.ts`. It has no spec because React Native's code
 /// generator cannot return an ArrayBuffer.
 class ShellModule : public facebook::react::TurboModule {
  public:
