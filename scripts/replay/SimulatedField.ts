@@ -1,5 +1,6 @@
 import { MemoryField } from '@/engine/field/MemoryField'
 import type { FieldCommand, FieldReport, FieldTraits } from '@/engine/field/protocol'
+import { stepBack } from '@/engine/text/clusters'
 
 /** The ways in which real hosts fall short. With none, the field answers at once and shows everything. */
 export interface FieldHabits {
@@ -9,6 +10,10 @@ export interface FieldHabits {
   reportLag?: number
   /** What is left of a report, once the platform has cut its context. */
   narrow?: (report: FieldReport) => FieldReport
+  /** The platform's own backspace takes a letter together with its marks. */
+  deletesWholeClusters?: boolean
+  /** The field is reported again as the next command leaves, as after a late selection update. */
+  repeatsReports?: boolean
 }
 
 /** A text field at the far end of an asynchronous host. */
@@ -26,13 +31,14 @@ export class SimulatedField {
   }
 
   readonly send = (command: FieldCommand): void => {
+    if (this.habits.repeatsReports) this.queueReport()
     this.commands.push(command)
   }
 
   /** Lets through all but what the habits hold back. */
   advance(commandLag = this.habits.commandLag ?? 0, reportLag = this.habits.reportLag ?? 0): void {
     for (const command of this.commands.splice(0, this.commands.length - commandLag)) {
-      this.field.apply(command)
+      this.field.apply(this.asCarriedOut(command))
       this.queueReport()
     }
     for (const report of this.reports.splice(0, this.reports.length - reportLag)) this.onReport(report)
@@ -47,6 +53,13 @@ export class SimulatedField {
   interrupt(change: (field: MemoryField) => void): void {
     change(this.field)
     this.queueReport()
+  }
+
+  private asCarriedOut(command: FieldCommand): FieldCommand {
+    if (command.type !== 'backspace' || !this.habits.deletesWholeClusters) return command
+    const { start, end } = this.field.selection
+    const before = start === end ? this.field.text.slice(0, start) : ''
+    return { ...command, type: 'edit', remove: before.slice(start - stepBack(before)), removeAfter: '', insert: '' }
   }
 
   private queueReport(): void {

@@ -68,13 +68,13 @@ function wordBar(focus: WordFocus, words: WordSource, memory: TypingMemory): Sug
 
 /** The Arabic for the longest run of words that ends at the caret and has one. */
 function transliterationOffer({ head, tail, before }: WordFocus, words: WordSource): Suggestion | null {
-  if (head[0] > 'z') return null
   let offer: Suggestion | null = null
   let phrase = head
   let rest = before
   for (let count = 0; count < LONGEST_TRANSLITERATION; count++) {
     const text = words.transliterate(phrase + tail)
-    if (text) offer = { text, kind: 'transliteration', isPending: false, isLearned: false, replaces: phrase.length }
+    if (text && text !== phrase + tail)
+      offer = { text, kind: 'transliteration', isPending: false, isLearned: false, replaces: phrase.length }
     const previous = rest.endsWith(' ') ? trailingWord(rest.slice(0, -1)) : ''
     if (!previous) break
     phrase = `${previous} ${phrase}`

@@ -1,8 +1,13 @@
 import { lastCluster } from '../text/clusters'
 import { CONTEXT_LIMIT, type FieldCommand, type FieldReport, type FieldTraits, PLAIN_TEXT_FIELD } from './protocol'
 
+/** More than a report shows, so that a report never needs the far text. */
+const NEAR = CONTEXT_LIMIT + 600
+
 /** A text field in memory. It is the reference for how a host carries out commands and reports the result. */
 export class MemoryField {
+  /** The text far before the caret, kept apart so that an edit costs the same in a field of any length. */
+  private far = ''
   private before = ''
   private selected = ''
   private after = ''
@@ -14,18 +19,19 @@ export class MemoryField {
   ) {}
 
   get text(): string {
-    return this.before + this.selected + this.after
+    return this.far + this.before + this.selected + this.after
   }
 
   get selection(): { start: number; end: number } {
-    return { start: this.before.length, end: this.before.length + this.selected.length }
+    const start = this.far.length + this.before.length
+    return { start, end: start + this.selected.length }
   }
 
   /** A change that the keyboard did not make. The caret goes to the end unless a selection is given. */
   setText(text: string, start = text.length, end = start): void {
     const from = Math.max(0, Math.min(start, end))
     const to = Math.max(0, start, end)
-    this.before = text.slice(0, from)
+    this.splitBefore(text.slice(0, from))
     this.selected = text.slice(from, to)
     this.after = text.slice(to)
   }
@@ -66,10 +72,18 @@ export class MemoryField {
 
   private edit(remove: string, removeAfter: string, insert: string): boolean {
     if (this.selected && (remove || removeAfter)) return false
+    if (this.far && this.before.length - remove.length <= CONTEXT_LIMIT)
+      this.splitBefore(this.far + this.before, remove)
     if (!this.before.endsWith(remove) || !this.after.startsWith(removeAfter)) return false
     this.before = this.before.slice(0, this.before.length - remove.length) + insert
     this.selected = ''
     this.after = this.after.slice(removeAfter.length)
+    if (this.before.length > 2 * NEAR) this.splitBefore(this.far + this.before)
     return true
+  }
+
+  private splitBefore(text: string, toRemove = ''): void {
+    this.far = text.slice(0, -NEAR - toRemove.length)
+    this.before = text.slice(this.far.length)
   }
 }
