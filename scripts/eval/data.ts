@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs'
 import path from 'node:path'
 
-import type { Point } from '@/engine/layout/letterRows'
+import type { PathPoint, Point } from '@/engine/layout/letterRows'
 import { hashText } from '@/engine/lexicon/lookup'
 
 export const HALVES = ['all', 'tuning', 'held-out'] as const
@@ -13,6 +13,11 @@ export interface Attempt {
   intended: string
   before: string
   touches: Point[]
+}
+
+/** One word as someone swiped it. */
+export interface Swipe extends Pick<Attempt, 'intended' | 'before'> {
+  path: PathPoint[]
 }
 
 /** One word of a clean sentence. */
@@ -42,6 +47,15 @@ export class EvalData {
       .map((line): { typed: string; intended: string; previous: string; taps: number[][] } => JSON.parse(line))
       .map(({ typed, intended, previous, taps }) => {
         return { typed, intended, before: spaced(previous), touches: taps.map(([x, y]) => ({ x, y })) }
+      })
+      .filter(({ intended }) => this.includes(intended))
+  }
+
+  swipes(name: string): Swipe[] {
+    return this.lines(`typing/${name}.jsonl`)
+      .map((line): { intended: string; previous: string; path: number[][] } => JSON.parse(line))
+      .map(({ intended, previous, path: points }) => {
+        return { intended, before: spaced(previous), path: points.map(([x, y, time]) => ({ x, y, time })) }
       })
       .filter(({ intended }) => this.includes(intended))
   }

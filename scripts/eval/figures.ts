@@ -1,6 +1,7 @@
 import type { Lang } from '@/engine/language'
 
-import type { EvalData } from './data'
+import { simulateSwipes } from '../support/simulateSwipes'
+import type { EvalData, Swipe } from './data'
 import {
   asAttempts,
   isOffered,
@@ -9,6 +10,7 @@ import {
   isWrongWord,
   keystrokesSaved,
   type Outcome,
+  swipeEach,
   typeEach,
 } from './measures'
 import type { Typist } from './Typist'
@@ -66,16 +68,35 @@ function savings(name: string, lang: Lang, learns: boolean, atLeast?: number): M
   }
 }
 
+function swipes(lang: Lang, label: string, read: (data: EvalData) => Swipe[], atLeast?: number): Measure {
+  return (typist, data) => {
+    const outcomes = swipeEach(typist, lang, read(data))
+    return [
+      share(`${label}, right`, outcomes, isRight, { atLeast }),
+      { ...share(`${label}, offered`, outcomes, isRightOrOffered, {}), misses: [] },
+    ]
+  }
+}
+
+const isRightOrOffered = (outcome: Outcome) => isRight(outcome) || isOffered(outcome)
+const realSwipes = (data: EvalData) => data.swipes('en-swipes')
+/** The real swipes' words again, to show how the simulator's noise compares with people's. */
+const simulatedEnglish = (data: EvalData) => simulateSwipes('en', realSwipes(data))
+const simulatedArabic = (data: EvalData) => simulateSwipes('ar', asAttempts(data.words('ar-msa')))
+
 /** Each file, and a way of measuring on it with its targets. */
 export const MEASURES: [string, Measure][] = [
   ['en-typos', typos('en-typos', 'en', [88, 6, 97])],
   ['en-misspellings', typos('en-misspellings', 'en', [87, 6, 95])],
   ['en-taps', taps('en-taps', 2.4)],
   ['en-taps-first-pass', taps('en-taps-first-pass', 4.6)],
+  ['en-swipes', swipes('en', 'real', realSwipes, 80)],
+  ['en-swipes', swipes('en', 'simulated', simulatedEnglish)],
   ['en-sentences', cleanText('en', 'en', 0.05)],
   ['en-sentences', savings('en', 'en', false, 51)],
   ['en-sentences', savings('en', 'en', true)],
   ['ar-typos', typos('ar-typos', 'ar', [70, 4, 90])],
+  ['ar-swipes', swipes('ar', 'simulated', simulatedArabic, 85)],
   ['ar-msa-sentences', cleanText('ar-msa', 'ar', 1.2, 0.15)],
   ['ar-msa-sentences', savings('ar-msa', 'ar', false, 29)],
   ['ar-msa-sentences', savings('ar-msa', 'ar', true)],

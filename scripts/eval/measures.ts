@@ -1,6 +1,6 @@
 import type { Lang } from '@/engine/language'
 
-import type { Attempt, PlacedWord } from './data'
+import type { Attempt, PlacedWord, Swipe } from './data'
 import type { Typist } from './Typist'
 
 /** What became of one word: the bar before space was pressed, and what space then left. */
@@ -32,6 +32,17 @@ export function typeEach(typist: Typist, lang: Lang, attempts: Attempt[]): Outco
     const { bar } = typist
     typist.press(' ')
     return { ...attempt, bar, committed: typist.field.text.slice(attempt.before.length).trimEnd() }
+  })
+}
+
+/** Swipes each word, with nothing learned. The bar holds the alternatives. */
+export function swipeEach(typist: Typist, lang: Lang, swipes: Swipe[]): Outcome[] {
+  return swipes.map(({ intended, before, path }) => {
+    typist.memory.forgetAll()
+    typist.begin(lang, before)
+    typist.session.swipe(path)
+    const committed = typist.field.text.slice(before.length).trim()
+    return { typed: '', touches: [], intended, before, bar: typist.bar, committed }
   })
 }
 

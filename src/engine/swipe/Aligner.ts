@@ -6,7 +6,9 @@ import { SWIPE_WEIGHTS } from './weights'
 const GRAIN = 16
 const IMPOSSIBLE = 1 << 24
 /** A way to lay letters on the path is dropped once it is this much worse than the best way for the same letters. */
-const BAND = 45 * GRAIN
+const BAND = 25 * GRAIN
+/** The `miss` of a point a key and a half away. */
+const NEAR = 2
 const APOSTROPHE = "'"
 
 /** The keys that stand for a letter, besides its own if it has one. */
@@ -30,6 +32,8 @@ export const NO_LETTERS: Alignment = { key: NO_KEY, costs: [], first: 0, outlook
 /** Lays words on one path, letter by letter, so that words with the same start share the work. */
 export class Aligner {
   private readonly keys: LetterKey[]
+  private readonly keyLetters: string
+  private readonly keysByLetter: Record<string, number[] | undefined> = {}
   private readonly points: EvenPath['points']
   private readonly step: number
   /** For each key, the cost of its letter at each point. */
@@ -41,6 +45,7 @@ export class Aligner {
   constructor(keys: readonly LetterKey[], { points, step }: EvenPath) {
     const { rowHeight, passing, lifting, haste, remaining } = SWIPE_WEIGHTS
     this.keys = keys.map((key) => ({ ...key, y: key.y * rowHeight }))
+    this.keyLetters = keys.map(({ letter }) => letter).join('')
     this.points = points
     this.step = step
     this.travelCosts = new Array(keys.length ** 2)
@@ -63,8 +68,15 @@ export class Aligner {
   /** The keys by which a letter may be swiped. None, for a letter that these rows lack. */
   keysOf(letter: string): number[] {
     if (letter === APOSTROPHE) return [NO_KEY]
-    const letters = letter + (BASE_KEYS[letter] ?? '')
-    return this.keys.flatMap((key, index) => (letters.includes(key.letter) ? [index] : []))
+    return (this.keysByLetter[letter] ??= [...(letter + (BASE_KEYS[letter] ?? ''))]
+      .map((base) => this.keyLetters.indexOf(base))
+      .filter((key) => key >= 0))
+  }
+
+  /** Whether the finger landed, or lifted, on or beside one of a letter's keys. */
+  isNear(letter: string, place: 'start' | 'end'): boolean {
+    const point = this.points[place === 'start' ? 0 : this.points.length - 1]
+    return this.keysOf(letter).some((key) => key !== NO_KEY && miss(this.keys[key], point) < NEAR)
   }
 
   /** One more letter. Null if the outlook would be `limit` or worse. */

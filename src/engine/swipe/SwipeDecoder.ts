@@ -4,6 +4,7 @@ import type { SwipeQuery, SwipeSource } from '../suggest/types'
 import { Aligner } from './Aligner'
 import { resample } from './resample'
 import { searchLexicon } from './searchLexicon'
+import { searchOwnWords } from './searchOwnWords'
 
 const READINGS = 4
 
@@ -17,8 +18,12 @@ export class SwipeDecoder implements SwipeSource {
     if (!even) return []
     const { lexicon } = context
     const aligner = new Aligner(letterKeys(lang, this.suggester.rowStyle), even)
-    const { words, slipCosts } = searchLexicon(aligner, context)
+    const { words, slipCosts, limit } = searchLexicon(aligner, context)
     const pathCosts = new Map(words.map((word, index) => [lexicon.keyOf(word), slipCosts[index]]))
+    const ownLimit = words.length > 0 ? slipCosts[0] + context.packedCost(words[0]) : limit
+    for (const [key, pathCost] of searchOwnWords(aligner, context, ownLimit)) {
+      if (!pathCosts.has(key)) pathCosts.set(key, pathCost)
+    }
     return Array.from(pathCosts, ([key, pathCost]) => {
       const word = lexicon.find(key)
       return { key, word, score: pathCost + context.cost(key, word) }

@@ -4,10 +4,10 @@ import type { WordContext } from '../suggest/WordContext'
 import { type Aligner, type Alignment, NO_LETTERS } from './Aligner'
 
 /** The word starts kept at each length, and the whole words handed on. */
-const BEAM_WIDTH = 48
+const BEAM_WIDTH = 32
 const WORDS_KEPT = 12
 /** A word start is dropped when it looks this much worse than the best whole word so far. */
-const MARGIN = 70
+const MARGIN = 50
 
 /** The dictionary's best words for a path, by a beam that goes down the trie one letter at a time. */
 export function searchLexicon(aligner: Aligner, context: WordContext): Shortlist {
