@@ -25,6 +25,8 @@ interface Aftermath {
   change?: AutomaticChange
   /** The space before the caret is ours, not the user's. */
   hasAddedSpace?: boolean
+  /** Words went in with no space after them, so a character typed next needs one first. */
+  owesSpace?: boolean
   spaceTime?: number
   /** The other readings of a swipe, and the length of the text that one would replace. */
   alternatives?: { words: readonly string[]; replaces: number }
@@ -90,8 +92,9 @@ export class Editor {
     const { field } = this
     const start = field.caret - replaces
     const before = field.before.slice(0, field.before.length - replaces).slice(-RANKING_CONTEXT)
-    if (this.takeAftermath().alternatives) this.learner.retractFrom(start + 1)
-    const end = this.insertWords(text, replaces, focus.kind === 'word' ? focus.tail : '')
+    const { alternatives } = this.takeAftermath()
+    if (alternatives) this.learner.retractFrom(start + 1)
+    const end = this.insertWords(text, replaces, focus.kind === 'word' && !alternatives ? focus.tail : undefined)
     if (kind === 'word') this.learner.keepOffered(text, before, end)
     else if (kind === 'typed' && focus.kind === 'word') this.learner.keepTyped({ ...focus, isInsisted: true }, end)
     else {
@@ -116,15 +119,12 @@ export class Editor {
     const { field } = this
     const { ownFrom } = this.authorship
     const start = field.caret
-    const after = field.after
     const end = this.insertWords(word)
     const applied = field.before.slice(start - field.caret)
     const replaces = field.caret - end + word.length
     this.learner.keepOffered(word, field.before.slice(0, -replaces).slice(-RANKING_CONTEXT), end)
     this.authorship.insist(word, end)
-    // A space that was stepped over was not ours, so the restore leaves it.
-    const original = after === field.after ? '' : ' '
-    this.aftermath.change = { cause: 'swipe', original, applied, ownFrom }
+    this.aftermath.change = { cause: 'swipe', original: '', applied, ownFrom }
     this.aftermath.alternatives = { words: others, replaces }
   }
 
@@ -139,8 +139,9 @@ export class Editor {
     this.aftermath.spaceTime = time
   }
 
-  private typeCharacter(text: string, { change }: Aftermath, touch: Point | null): void {
+  private typeCharacter(text: string, { change, owesSpace }: Aftermath, touch: Point | null): void {
     const { field } = this
+    if (owesSpace) this.replace('', ' ')
     const continuesAddress = field.before.endsWith('.') && !field.selected && (isLetter(text[0]) || DIGIT.test(text))
     if (!continuesAddress) return this.replace('', text, touch)
     this.learner.retractFrom(field.caret - 1)
@@ -175,11 +176,11 @@ export class Editor {
   }
 
   /** Inserts with sensible spacing, and returns the offset at which the words end. */
-  private insertWords(text: string, replaces = 0, tail = ''): number {
+  private insertWords(text: string, replaces = 0, tail?: string): number {
     const { remove, removeAfter, insert, addsSpace } = spacedEdit(this.field, text, replaces, tail)
     const end = this.field.caret - remove.length + insert.lastIndexOf(text) + text.length
     this.replace(remove, insert, null, removeAfter)
-    this.aftermath = { hasAddedSpace: addsSpace }
+    this.aftermath = { hasAddedSpace: addsSpace, owesSpace: this.field.traits.kind === 'text' && !insert.endsWith(' ') }
     return end
   }
 

@@ -226,7 +226,8 @@ export class TypingSession extends Observable<TypingState> {
 
   /** For keys that leave the text alone. The space that a pick added is still ours after them. */
   private endRestore(): void {
-    this.editor.aftermath = { hasAddedSpace: this.editor.aftermath.hasAddedSpace }
+    const { hasAddedSpace, owesSpace } = this.editor.aftermath
+    this.editor.aftermath = { hasAddedSpace, owesSpace }
   }
 
   private leavePlace(): void {

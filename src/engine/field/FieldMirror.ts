@@ -27,6 +27,7 @@ export class FieldMirror {
   private fieldId = ''
   private sent = 0
   private reported = 0
+  private shownLength = 0
 
   constructor(private readonly deliver: (command: FieldCommand) => void) {}
 
@@ -35,6 +36,9 @@ export class FieldMirror {
     if (!isNewField && report.seq < this.sent) return 'none'
     const isEcho = report.seq !== this.reported
     const hasNewTraits = !sameTraits(report.traits, this.traits)
+    // Where a host shows only a paragraph, the app may have deleted the part that it has stopped showing.
+    const showsLess = !isEcho && (report.before?.length ?? 0) < this.shownLength
+    this.shownLength = report.before?.length ?? 0
     this.fieldId = report.fieldId
     this.sent = Math.max(this.sent, report.seq)
     this.reported = report.seq
@@ -47,7 +51,9 @@ export class FieldMirror {
       this.reachesStart = report.reachesStart
       return isNewField ? 'field' : 'text'
     }
-    return this.absorb(report) || hasNewTraits ? 'detail' : 'none'
+    if (showsLess) this.forget()
+    this.selected = report.selected
+    return this.absorb(report) || showsLess || hasNewTraits ? 'detail' : 'none'
   }
 
   /** Replaces the selection, or the given text on each side of the caret. */

@@ -27,7 +27,8 @@ export class Suggester implements WordSource {
   }
 
   rank(query: WordQuery): Ranking {
-    return this.decoders[query.lang]?.rank(query) ?? { words: [], correction: null, standing: 'unknown' }
+    // Without a dictionary any word may be a typo, which must not be learned.
+    return this.decoders[query.lang]?.rank(query) ?? { words: [], correction: null, standing: 'slip' }
   }
 
   /** The dictionary and the cost of each word after some text; null if that language is not loaded. */
