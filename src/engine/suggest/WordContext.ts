@@ -14,11 +14,14 @@ const HALF_WEIGHT_AT = { words: 300, pairs: 4 }
 /** What a single use counts for. */
 const ONCE = { word: 0.5, pair: 0.3 }
 const OWN_FOLLOWERS = 12
+const ENDS_IN_PAUSE = /[,،;؛:]\s*$/
 
 /** How likely each word is at one place in a text, by the packed model and by the user's own habits. */
 export class WordContext {
   /** The `wordKey`s of the sentence so far. */
   readonly previous: readonly string[]
+  /** A comma or the like stands between this word and the last. The packed model knows no punctuation. */
+  readonly followsPause: boolean
   readonly afterOne: History
   readonly afterTwo: History
   /** What a word costs extra here if the model has never seen it here. */
@@ -37,6 +40,7 @@ export class WordContext {
     before: string,
   ) {
     const previous = (this.previous = precedingWords(before))
+    this.followsPause = ENDS_IN_PAUSE.test(before.slice(-4))
     const nodeAt = (back: number) => {
       if (back <= previous.length) return lexicon.find(previous[previous.length - back])
       return back === previous.length + 1 ? SENTENCE_START : NO_NODE

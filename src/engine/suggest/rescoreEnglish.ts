@@ -4,7 +4,10 @@ import { hasCapital } from './casing'
 import { WEIGHTS } from './weights'
 import type { WordContext } from './WordContext'
 
-/** How far the words before count, against the 1 of the search. The packed model's sentence starts lean on speech. */
+/**
+ * How far the words before count, against the 1 of the search. The packed model's sentence starts lean on speech,
+ * and its set phrases do not hold across a comma.
+ */
 const CONTEXT_TRUST = { opening: 0.4, inside: 1.35 }
 /** Short words are mistyped, and long ones misspelled: for each letter over this many, spelling slips cost less. */
 const SHORT_WORD = 5
@@ -22,7 +25,7 @@ const CONTRACTION = /^(i|.*'(t|m|d|ll|re|ve)|(it|he|she|that|what|there|here|who
 /** Adds to each fix's score what only the whole word shows, which the letter-by-letter search cannot weigh. */
 export function rescoreEnglish(typed: string, key: string, fixes: Candidate[], context: WordContext): void {
   const { lexicon } = context
-  const trust = CONTEXT_TRUST[context.opensSentence ? 'opening' : 'inside']
+  const trust = CONTEXT_TRUST[context.opensSentence || context.followsPause ? 'opening' : 'inside']
   const overShort = key.length - SHORT_WORD
   const consonants = consonantsOf(key)
   const isLowerCase = !hasCapital(typed)
