@@ -4,9 +4,9 @@ import { Keyboard } from './support'
 
 test('acceptance 2: a swipe types "hello", and backspace removes the whole word', async ({ page }) => {
   const keyboard = await Keyboard.open(page)
-  // A suggestion shows that the dictionary has loaded.
+  // A full bar shows that the dictionary has loaded.
   await keyboard.type('Say')
-  await expect(keyboard.suggestion(1)).toHaveText(/\S/)
+  await expect(keyboard.suggestion(2)).toHaveText(/\S/)
   await keyboard.type(' ')
 
   await keyboard.swipe('helo')
@@ -20,7 +20,7 @@ test('acceptance 2: a swipe types "hello", and backspace removes the whole word'
 test('an Arabic swipe takes its hamza from the plain alef key', async ({ page }) => {
   const keyboard = await Keyboard.open(page)
   await keyboard.type('كيف')
-  await expect(keyboard.suggestion(1)).toHaveText(/\S/)
+  await expect(keyboard.suggestion(2)).toHaveText(/\S/)
   await keyboard.type(' ')
 
   await keyboard.swipe('اصبحت')

@@ -1,4 +1,5 @@
 import type { LetterKey, Point } from '../layout/letterRows'
+import { paceOf } from './pace'
 import type { EvenPath } from './resample'
 import { SWIPE_WEIGHTS } from './weights'
 
@@ -6,7 +7,7 @@ import { SWIPE_WEIGHTS } from './weights'
 const GRAIN = 16
 const IMPOSSIBLE = 1 << 24
 /** A way to lay letters on the path is dropped once it is this much worse than the best way for the same letters. */
-const BAND = 25 * GRAIN
+const BAND = 70 * GRAIN
 /** The `miss` of a point a key and a half away. */
 const NEAR = 2
 const APOSTROPHE = "'"
@@ -40,27 +41,29 @@ export class Aligner {
   private readonly letterCosts: number[][]
   /** For each pair of keys, the cost of reaching each point between them. Filled as needed; 0 is unknown. */
   private readonly travelCosts: (Int32Array | undefined)[]
-  private readonly perPointLeft: number
+  private readonly pauseCosts: number[]
+  /** What the rest of the path is expected to cost, from each point. */
+  private readonly restCosts: number[]
 
   constructor(keys: readonly LetterKey[], { points, step }: EvenPath) {
-    const { rowHeight, passing, lifting, haste, remaining } = SWIPE_WEIGHTS
+    const { rowHeight, passing, lifting, remaining, idlePauses } = SWIPE_WEIGHTS
     this.keys = keys.map((key) => ({ ...key, y: key.y * rowHeight }))
     this.keyLetters = keys.map(({ letter }) => letter).join('')
     this.points = points
     this.step = step
     this.travelCosts = new Array(keys.length ** 2)
-    this.perPointLeft = Math.round(GRAIN * remaining * step)
 
     const last = points.length - 1
-    const usualTime = (2 * (points[last].time - points[0].time)) / last
-    const hasteCosts = points.map((_, at) => {
-      if (at === 0 || at === last) return 0
-      const slowness = usualTime > 0 ? Math.max(0, points[at + 1].time - points[at - 1].time) / usualTime : 1
-      return (2 * haste) / (1 + slowness * slowness)
-    })
+    const { hasteCosts, pauseCosts } = paceOf(points)
+    this.pauseCosts = pauseCosts
+    this.restCosts = points.map(() => 0)
+    for (let at = last; at > 0; at--) {
+      this.restCosts[at - 1] = this.restCosts[at] + Math.round(GRAIN * (remaining * step + idlePauses * pauseCosts[at]))
+    }
+    // Travel pays for every pause, so a letter there earns it back.
     this.letterCosts = this.keys.map((key) =>
       points.map((point, at) =>
-        Math.round(GRAIN * ((at === last ? lifting : passing) * miss(key, point) + hasteCosts[at])),
+        Math.round(GRAIN * ((at === last ? lifting : passing) * miss(key, point) + hasteCosts[at] - pauseCosts[at])),
       ),
     )
   }
@@ -88,7 +91,7 @@ export class Aligner {
     }
     if (from.key !== NO_KEY) return this.travel(from, key, (limit * GRAIN) | 0)
     const cost = Math.round(GRAIN * SWIPE_WEIGHTS.landing * miss(this.keys[key], this.points[0]))
-    const outlook = (cost + this.perPointLeft * (this.points.length - 1)) / GRAIN
+    const outlook = (cost + this.restCosts[0]) / GRAIN
     return outlook < limit ? { key, costs: [cost], first: 0, outlook } : null
   }
 
@@ -98,7 +101,7 @@ export class Aligner {
   }
 
   private travel(from: Alignment, key: number, limit: number): Alignment | null {
-    const { perPointLeft } = this
+    const { restCosts } = this
     const count = this.points.length
     const travelCosts = (this.travelCosts[from.key * this.keys.length + key] ??= new Int32Array(count))
     const letterCosts = this.letterCosts[key]
@@ -108,11 +111,10 @@ export class Aligner {
     let first = 0
     let best = limit
     let moving = IMPOSSIBLE
-    let left = perPointLeft * (count - 1 - from.first)
     for (let index = 0, at = from.first + 1; at < count; index++, at++) {
       if (index < starts && before[index] < moving) moving = before[index]
       moving += travelCosts[at] || (travelCosts[at] = this.travelCost(from.key, key, at))
-      left -= perPointLeft
+      const left = restCosts[at]
       if (index >= starts && moving + left > best + BAND) break
       const cost = moving + letterCosts[at]
       if (cost + left >= best + BAND && (at < count - 1 || !costs)) continue
@@ -137,17 +139,19 @@ export class Aligner {
     const squaredLength = dx * dx + dy * dy
     const along = ((point.x - from.x) * dx + (point.y - from.y) * dy) / squaredLength
     const share = along < 0 ? 0 : along > 1 ? 1 : along
-    const strayed = miss({ x: from.x + share * dx, y: from.y + share * dy }, point)
+    const strayed = missBy(from.x + share * dx - point.x, from.y + share * dy - point.y)
     const gained = ((point.x - previous.x) * dx + (point.y - previous.y) * dy) / Math.sqrt(squaredLength)
     const { straying, heading } = SWIPE_WEIGHTS
-    return 1 + ((GRAIN * (straying * strayed * this.step + heading * (this.step - gained))) | 0)
+    return 1 + ((GRAIN * (straying * strayed * this.step + heading * (this.step - gained) + this.pauseCosts[at])) | 0)
   }
 }
 
-/** The squared distance, growing only linearly past a key's width, as wide misses are commoner than a bell curve says. */
 function miss(a: Point, b: Point): number {
-  const dx = a.x - b.x
-  const dy = a.y - b.y
+  return missBy(a.x - b.x, a.y - b.y)
+}
+
+/** The squared distance, growing only linearly past a key's width, as wide misses are commoner than a bell curve says. */
+function missBy(dx: number, dy: number): number {
   const squared = dx * dx + dy * dy
   return squared < 1 ? squared : 2 * Math.sqrt(squared) - 1
 }

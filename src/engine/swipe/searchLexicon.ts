@@ -7,7 +7,7 @@ import { type Aligner, type Alignment, NO_LETTERS } from './Aligner'
 const BEAM_WIDTH = 32
 const WORDS_KEPT = 12
 /** A word start is dropped when it looks this much worse than the best whole word so far. */
-const MARGIN = 50
+const MARGIN = 70
 
 /** The dictionary's best words for a path, by a beam that goes down the trie one letter at a time. */
 export function searchLexicon(aligner: Aligner, context: WordContext): Shortlist {

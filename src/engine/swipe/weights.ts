@@ -1,18 +1,22 @@
 /** Costs are on the dictionary's scale, −10 ln(probability), and distances are in key widths. */
 export const SWIPE_WEIGHTS = {
-  /** A row is about this many key widths tall. */
-  rowHeight: 1.5,
+  /** What a row's height counts for. Rows are taller than this, but fingers also stray more up and down. */
+  rowHeight: 1.3,
   /** For the squared distance from a key to the point where the finger lands, lifts, or passes it. */
-  landing: 45,
+  landing: 65,
   lifting: 27,
-  passing: 14,
+  passing: 20,
   /** For each key width travelled: its squared distance from the line between two keys, and its heading against it. */
-  straying: 4,
-  heading: 15,
+  straying: 3,
+  heading: 25,
   /** For a letter at a place where the finger did not slow down. */
-  haste: 10,
+  haste: 4,
+  /** For a pause with no letter, by the logarithm of how much the finger slowed. */
+  pause: 80,
   /** For a letter that needs no movement: a doubled one, or an apostrophe. */
   silent: 2,
   /** What each key width of the path that is still to be explained is expected to cost. */
-  remaining: 7,
+  remaining: 6,
+  /** The share of the pauses still to come that are expected to have no letter. */
+  idlePauses: 0.7,
 }
