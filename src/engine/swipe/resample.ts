@@ -2,7 +2,7 @@ import type { PathPoint } from '../layout/letterRows'
 import { SWIPE_WEIGHTS } from './weights'
 
 const MAX_TOUCHES = 1000
-const MAX_POINTS = 80
+const MAX_POINTS = 60
 const FINEST_STEP = 0.25
 /** A point this far from the keys is a fault of the host, not a finger. */
 const MAX_COORDINATE = 50

@@ -8,6 +8,8 @@ const BEAM_WIDTH = 32
 const WORDS_KEPT = 12
 /** A word start is dropped when it looks this much worse than the best whole word so far. */
 const MARGIN = 70
+/** One more letter seldom improves an outlook by more than this. */
+const BEST_GAIN = 15
 
 /** The dictionary's best words for a path, by a beam that goes down the trie one letter at a time. */
 export function searchLexicon(aligner: Aligner, context: WordContext): Shortlist {
@@ -24,7 +26,7 @@ export function searchLexicon(aligner: Aligner, context: WordContext): Shortlist
       for (let node = lexicon.firstChild(parent), end = lexicon.childrenEnd(parent); node < end; node++) {
         const wordCost = lexicon.bestCost(node)
         const limit = Math.min(best.limit, cutoff) - wordCost
-        if (wordCost === MAX_COST || from.outlook - MARGIN / 2 > limit) break
+        if (wordCost === MAX_COST || from.outlook - BEST_GAIN > limit) break
         const keys = keysByCode[lexicon.letterCode(node)] ?? []
         for (let index = 0; index < keys.length; index++) {
           const alignment = aligner.extend(from, keys[index], limit)
