@@ -1,6 +1,8 @@
 const { getDefaultConfig } = require('expo/metro-config')
 const { withNativeWind } = require('nativewind/metro')
 
+/** @typedef {Parameters<typeof withNativeWind>[1]} NativeWindOptions Requires a field that NativeWind supplies. */
+
 const config = getDefaultConfig(__dirname)
 
 // The relay's address is written into the code, and Metro's cache would carry it from one build to the next.
@@ -17,4 +19,4 @@ const lazyTransformer = {
 module.exports =
   process.env.KEYBOARD_BUNDLE === '1'
     ? { ...config, cacheVersion: `keyboard${config.cacheVersion}`, transformer: lazyTransformer }
-    : withNativeWind(/** @type {object} */ (config), { input: './src/global.css' })
+    : withNativeWind(/** @type {object} */ (config), /** @type {NativeWindOptions} */ ({ input: './src/global.css' }))

@@ -14,7 +14,7 @@ export const QUIET_CHROMIUM_FLAGS = [
 ]
 
 function findOnPath(...programs: string[]): string | undefined {
-  const folders = (process.env.PATH ?? '').split(path.delimiter)
+  const folders: string[] = (process.env.PATH ?? '').split(path.delimiter)
   return programs.flatMap((program) => folders.map((folder) => path.join(folder, program))).find(existsSync)
 }
 
