@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react'
 
-import { createSearch } from './createSearch'
+import { createSearch } from '@/services/createSearch'
 
 /** A search field's text, and the items that match it. `textOf` must keep its identity between renders. */
 export function useSearch<Item>(items: readonly Item[], textOf: (item: Item) => string) {

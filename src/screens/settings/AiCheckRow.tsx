@@ -6,7 +6,7 @@ import { Button } from '@/components/Button'
 import { Dialog, DialogActions } from '@/components/Dialog'
 import { SwitchRow } from '@/components/Row'
 import { Text } from '@/components/Text'
-import { useToday } from '@/hooks/useToday'
+import { useToday } from '@/keyboard/panels/islamic/useToday'
 import { DAILY_AI_CHECKS } from '@/sharing/quota'
 import {
   selectKeyboardStatus,
@@ -24,7 +24,7 @@ export function AiCheckRow() {
   const dispatch = useAppDispatch()
   const { aiCheckEnabled } = useAppSelector(selectSettings)
   const { fullAccess } = useAppSelector(selectKeyboardStatus)
-  const today = useToday()
+  const today = useToday().getTime()
   const left = useAppSelector((state) => selectRemainingAiChecks(state, today))
   const [isAsking, setAsking] = useState(false)
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import { formatHijri, hijriDateOf } from '@/content/hijri/hijri'
 import { useInterfaceLang } from '@/hooks/useInterfaceLang'
-import { useToday } from '@/hooks/useToday'
+import { useToday } from '@/keyboard/panels/islamic/useToday'
 import { selectSettings, updateSettings, useAppDispatch, useAppSelector } from '@/store'
 
 import { ChoiceRow } from './SettingRows'
@@ -14,7 +14,7 @@ export function HijriRow() {
   const dispatch = useAppDispatch()
   const { lang } = useInterfaceLang()
   const { hijriOffset } = useAppSelector(selectSettings)
-  const date = hijriDateOf(new Date(useToday()), hijriOffset)
+  const date = hijriDateOf(useToday(), hijriOffset)
   const signOf = (days: number) => (days === 0 ? '' : days < 0 ? '−' : '+')
 
   return (
