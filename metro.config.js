@@ -1,22 +1,33 @@
 const { getDefaultConfig } = require('expo/metro-config')
-const { withNativeWind } = require('nativewind/metro')
 
-/** @typedef {Parameters<typeof withNativeWind>[1]} NativeWindOptions Requires a field that NativeWind supplies. */
+/** @typedef {import('expo/metro-config').MetroConfig} MetroConfig */
 
-const config = getDefaultConfig(__dirname)
+// NativeWind's own types name another copy of Metro's, and require an option that NativeWind supplies itself.
+const withNativeWind = /** @type {(config: object, options: { input: string }) => object} */ (
+  require('nativewind/metro').withNativeWind
+)
 
-// The relay's address is written into the code, and Metro's cache would carry it from one build to the next.
-Object.assign(config, { cacheVersion: config.cacheVersion + (process.env.EXPO_PUBLIC_RELAY_URL ?? '') })
+const isKeyboard = process.env.KEYBOARD_BUNDLE === '1'
 
-// A module runs when it is first used, so panels cost nothing until they open.
-const lazyTransformer = {
-  .../** @type {object} */ (config.transformer),
-  getTransformOptions: async () => ({ transform: { experimentalImportSupport: true, inlineRequires: true } }),
+/** @type {MetroConfig} */
+const defaults = getDefaultConfig(__dirname)
+
+// Both change the transformed code, and Metro's cache would carry them from one build to the next.
+const cacheVersion = [defaults.cacheVersion, isKeyboard, process.env.EXPO_PUBLIC_RELAY_URL].join()
+const config = { ...defaults, cacheVersion }
+
+/** Expo runs this polyfill at the start of every bundle, for a `fetch` that the keyboard does not have. */
+const WEB_STREAMS = /expo[\\/]virtual[\\/]streams\.js$/
+
+/** @type {MetroConfig} */
+const keyboardConfig = {
+  ...config,
+  transformer: {
+    ...config.transformer,
+    // A module runs when it is first used, so panels cost nothing until they open.
+    getTransformOptions: async () => ({ transform: { experimentalImportSupport: true, inlineRequires: true } }),
+  },
+  serializer: { ...config.serializer, processModuleFilter: ({ path }) => !WEB_STREAMS.test(path) },
 }
 
-// The two bundles are transformed differently (see babel.config.js), so they must not share a cache.
-// The casts are there because Expo and NativeWind each bring their own copy of Metro's types.
-module.exports =
-  process.env.KEYBOARD_BUNDLE === '1'
-    ? { ...config, cacheVersion: `keyboard${config.cacheVersion}`, transformer: lazyTransformer }
-    : withNativeWind(/** @type {object} */ (config), /** @type {NativeWindOptions} */ ({ input: './src/global.css' }))
+module.exports = isKeyboard ? keyboardConfig : withNativeWind(config, { input: './src/global.css' })

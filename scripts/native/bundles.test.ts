@@ -42,9 +42,7 @@ describe.each(PLATFORMS)('%s', (platform) => {
 
     test('holds only the allowed packages', () => {
       const { sources } = JSON.parse(readFileSync(at('keyboard.map'), 'utf8'))
-      // Expo's bundler adds this one polyfill, which is plain JavaScript, to every bundle.
-      const files = sources.filter((file) => !file.endsWith('/expo/virtual/streams.js'))
-      const packages = new Set(files.flatMap((file) => /.*node_modules\/((?:@[^/]+\/)?[^/]+)/.exec(file)?.[1] ?? []))
+      const packages = new Set(sources.flatMap((file) => /.*node_modules\/((?:@[^/]+\/)?[^/]+)/.exec(file)?.[1] ?? []))
       const allowed = platform === 'android' ? [...OURS, 'expo-modules-core'] : OURS
       expect(packages).toContain('react-native')
       expect([...packages].filter((name) => !REACT_NATIVE.test(name) && !allowed.includes(name))).toEqual([])
