@@ -10,6 +10,7 @@ import { packFingerprints } from '@/content/sacred/fingerprints'
 
 import { DATA_FOLDER } from '../support/assets'
 import { buildDua } from './dua/buildDua'
+import { packSearchIndex } from './searchIndex'
 import { readSimple, readSurahs, readTranslation, readUthmani } from './sources'
 
 const surahs = readSurahs()
@@ -19,10 +20,15 @@ const simple = readSimple()
 const files: Record<string, ArrayBuffer> = {
   [ASSETS.surahs]: packRecords(surahs),
   [ASSETS.verses]: packText(uthmani),
-  [ASSETS.searchKey]: packText(simple),
   [ASSETS.fingerprints]: packFingerprints([...uthmani, ...simple]),
 }
-for (const { lang } of TRANSLATIONS) files[ASSETS.translation(lang)] = packText(readTranslation(lang, surahs))
+const searched: Record<string, string[]> = { everyday: simple, uthmani, skeleton: simple }
+for (const { lang } of TRANSLATIONS) {
+  searched[lang] = readTranslation(lang, surahs)
+  files[ASSETS.translation(lang)] = packText(searched[lang])
+}
+for (const [index, verses] of Object.entries(searched))
+  files[ASSETS.searchIndex(index)] = packSearchIndex(index, verses)
 
 const mushaf = new Mushaf(surahs, new PackedText(files[ASSETS.verses]), new PackedText(files[ASSETS.translation('en')]))
 files[ASSETS.dua] = packRecords(buildDua(mushaf))

@@ -4,7 +4,7 @@ export type LoadAsset = (name: string) => Promise<ArrayBuffer>
 export const ASSETS = {
   surahs: 'quran-surahs.bin',
   verses: 'quran-text.bin',
-  searchKey: 'quran-search-key.bin',
+  searchIndex: (index: string) => `quran-index-${index}.bin`,
   fingerprints: 'quran-fingerprints.bin',
   translation: (lang: string) => `quran-${lang}.bin`,
   dua: 'dua.bin',

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs'
 
 import * as fc from 'fast-check'
 
+import { OTHER_NAMES } from '../../../scripts/data/otherSurahNames'
 import { searchAndTapFirst } from '../../../scripts/data/quranStep'
 import { readSurahs, readUthmani } from '../../../scripts/data/sources'
 import { readAsset } from '../../../scripts/support/assets'
@@ -36,13 +37,17 @@ describe('references', () => {
     ...['2：255', '２:２５５', ' 2:255 ', '2/255', '2,255', '٢،٢٥٥', '2-255', '002:0255', '2:255-', '2:255-255'],
     ...['\u200f2:255', '(Al-Baqarah 2:255)', '(البقرة 2:255)', 'Quran 2:255', 'Q2:255', 'surah 2 verse 255'],
     ...['Baqarah:255', 'baqara255', 'albaqarah ayah 255', 'Suratul Baqarah, 255', 'سورة البقرة آية ٢٥٥'],
-    ...['Ayat ul Kursi', 'ayatal kursi', 'اية الكرسي'],
+    ...['Ayat ul Kursi', 'ayatal kursi', 'اية الكرسي', 'aytul kursi', 'ayat e kursi?', 'الكرسي', 'آیت الکرسی'],
+    ...['2_255', '۲۔۲۵۵', '2::255', '2:255?', 'ch 2 v 255', 'surah no 2 ayah no 255', 'سورۃ البقرۃ ۲۵۵'],
+    ...['verse 255 of surah 2', 'ayah 255 baqarah', '2:255 baqarah', 'الآية 255 من سورة البقرة'],
+    ...['the cow 255', 'al baqra 255', 'baqarh 255', 'surah e baqarah 255', 'surah baq 255'],
   ])('%s is 2:255', async (query) => expect(await found(query)).toEqual(['2:255']))
 
-  test.each(['2:255—256', '2:255-2:256', '2:255 to 256', '٢:٢٥٥ـ٢٥٦', 'البقرة 255 إلى 256', '(Al-Baqarah 2:255-256)'])(
-    '%s is a range',
-    async (query) => expect(await found(query)).toEqual(['2:255', '2:256']),
-  )
+  test.each([
+    ...['2:255—256', '2:255-2:256', '2:255 to 256', '٢:٢٥٥ـ٢٥٦', 'البقرة 255 إلى 256', '(Al-Baqarah 2:255-256)'],
+    ...['2:255~256', '2:255..256', '2:255--256', '2:255 ـ 256', '2:255, 256', '2:255 and 256', '٢:٢٥٥ و٢٥٦'],
+    ...['baqarah from 255 to 256', 'البقرة من 255 الى 256', 'verses 255-256 of baqarah', '(البقرة \u200e2:255-256)'],
+  ])('%s is a range', async (query) => expect(await found(query)).toEqual(['2:255', '2:256']))
 
   test.each([
     ['0:0', 'unknownSurah'],
@@ -57,6 +62,9 @@ describe('references', () => {
     ['2:255:3', 'malformed'],
     ['2:255,257', 'malformed'],
     ['2:286-3:1', 'malformed'],
+    ['2:10-5', 'reversed'],
+    ['verse 300 of baqarah', 'outsideSurah'],
+    ['surah mu 3', 'unknownSurah'],
     ['Al-Kahf 2:255', 'malformed'],
   ])('%s is refused as %s', async (query, cause) => {
     expect(await library.search(query, 'en')).toMatchObject({ kind: 'noSuchVerse', fault: { cause } })
@@ -64,7 +72,12 @@ describe('references', () => {
 
   test('every surah is found by each of its names', async () => {
     for (const { number, name } of surahs) {
-      for (const spelling of [name.en, name.en.toUpperCase().replace(/['-]/g, ''), name.ar]) {
+      for (const spelling of [
+        name.en,
+        name.en.toUpperCase().replace(/['-]/g, ''),
+        name.ar,
+        ...(OTHER_NAMES[number] ?? []),
+      ]) {
         expect([spelling, await found(`${spelling} 2`)]).toEqual([spelling, [`${number}:2`]])
       }
     }
@@ -94,6 +107,13 @@ describe('references', () => {
       kafiroon: 109,
       'al nas': 114,
       'Al-Ikhlāṣ': 112,
+      kahaf: 18,
+      mohammed: 47,
+      fatah: 48,
+      hujrat: 49,
+      qadar: 97,
+      joseph: 12,
+      المؤمنين: 23,
       ياسين: 36,
       الاسرا: 17,
       كهف: 18,
@@ -139,9 +159,50 @@ describe('word search', () => {
     ['en', 'musa staff', '2:60'],
     ['en', 'الصبر الصلاة', '2:45'],
     ['unknown', 'mosquito', '2:26'],
+    ...Object.entries({
+      neighbour: '4:36',
+      praying: '4:102',
+      mercies: '2:64',
+      bees: '16:68',
+      travelling: '4:101',
+      'God is with the patient': '2:153',
+      "don't despair": '39:53',
+      'inna lillahi': '2:156',
+      مسؤولا: '17:34',
+      رؤوف: '2:143',
+      لاكن: '2:12',
+      لاريب: '2:2',
+      الصوم: '19:26',
+      'امرأة فرعون': '28:9',
+      'لان شكرتم لازيدنكم': '14:7',
+    }).map(([query, verse]) => ['en', query, verse]),
   ])('with the %s translation, %s finds %s', async (lang, query, verse) => {
     expect(await found(query, lang)).toContain(verse)
   })
+
+  test('a quotation may run from one verse into the next', async () => {
+    expect(await found('قل هو الله أحد الله الصمد')).toEqual(['112:1', '112:2'])
+  })
+
+  test.each([
+    ['verily with hardship comes ease', '94:5'],
+    ['ان بعد العسر يسرا', '94:5'],
+    ['ومن يتقي الله يجعل له مخرجا', '65:2'],
+    ['ادعوني استجيب لكم', '40:60'],
+  ])('the misremembered "%s" is closest to %s, and is not called a match', async (query, verse) => {
+    const { kind, verses } = await library.search(query, 'en')
+    expect([kind, verseNumbers([verses[0]])]).toEqual(['closest', verse])
+  })
+
+  test.each([
+    'mosquito honey',
+    'purple elephant airplane',
+    'the of and zebra',
+    '4 quls',
+    'سيارة الاسعاف',
+    'حاسوب',
+    'ملعب',
+  ])('%s finds nothing', async (query) => expect(await found(query)).toEqual([]))
 
   test('does not take مالك, which the mushaf writes without its alef, for ملك', async () => {
     expect(await found('ملك')).not.toContain('1:4')

@@ -2,13 +2,22 @@ import { langOfWord } from '@/engine/language'
 
 import { ASSETS, type LoadAsset } from '../assets'
 import { PackedText, unpackRecords } from '../PackedText'
-import { foldEnglish, foldSpelling, foldToSkeleton } from './folding'
+import { foldOf } from './folding'
 import { Mushaf } from './Mushaf'
-import { ReferenceReader } from './reference'
+import { readReference } from './reference'
 import { SearchIndex } from './SearchIndex'
 import { translationFor, type Translation } from './translations'
 import type { QuranAnswer, Surah } from './types'
-import { searchArabic, searchTranslations, type ArabicIndexes, type WordHits } from './wordSearch'
+import {
+  arabicOfPhrase,
+  closeInArabic,
+  closeInEnglish,
+  firstHits,
+  inArabic,
+  inTranslations,
+  type ArabicIndexes,
+  type WordHits,
+} from './wordSearch'
 
 export const MAX_QUERY_LENGTH = 300
 
@@ -39,7 +48,7 @@ export class QuranLibrary {
     if (query.trim() === '') return { kind: 'emptyQuery' }
 
     const translation = translationFor(translationLang)
-    const reference = (await this.reader()).read(query)
+    const reference = readReference(query, await this.surahs())
     if (reference.kind === 'fault') return { kind: 'noSuchVerse', fault: reference.fault }
     const mushaf = await this.mushaf(translation)
     if (reference.kind === 'range') return { kind: 'range', verses: mushaf.versesIn(reference.range) }
@@ -49,24 +58,33 @@ export class QuranLibrary {
       translation,
     )
     const named = reference.kind === 'bareName' ? reference.range : undefined
-    if (named && !hits.hasWholeWords) return { kind: 'range', verses: mushaf.versesIn(named) }
-    if (hits.verses.length === 0) return { kind: 'noMatch' }
-    return { kind: 'matches', verses: hits.verses.map((verse) => mushaf.verseAt(verse)), namesake: named?.surah }
+    if (named && hits?.fit !== 'whole') return { kind: 'range', verses: mushaf.versesIn(named) }
+    if (!hits) return { kind: 'noMatch' }
+    const verses = hits.verses.map((verse) => mushaf.verseAt(verse))
+    return { kind: hits.fit === 'close' ? 'closest' : 'matches', verses, namesake: named?.surah }
   }
 
-  private async findWords(query: string, translation: Translation): Promise<WordHits> {
+  private async findWords(query: string, { lang, nativeName }: Translation): Promise<WordHits | undefined> {
     const script = langOfWord(query)
+    const translated = lang !== 'en' && langOfWord(nativeName) === script ? [await this.translationIndex(lang)] : []
     if (script === 'ar') {
-      const hits = searchArabic(await this.arabicIndexes(), query)
-      if (hits.verses.length > 0 || !translation.isRightToLeft) return hits
+      const arabic = await this.arabicIndexes()
+      return firstHits(inArabic(arabic, query), inTranslations(translated, query), closeInArabic(arabic, query))
     }
+    if (script === null) return firstHits(inTranslations(translated, query))
+
     // English is searched whichever translation is shown, since it is the language of the Latin keys.
-    const isWrittenLikeQuery = langOfWord(translation.nativeName) === script
-    const indexes = await Promise.all([
-      ...(isWrittenLikeQuery && translation.lang !== 'en' ? [this.translationIndex(translation)] : []),
-      ...(script === 'en' ? [this.englishIndex()] : []),
-    ])
-    return searchTranslations(indexes, query)
+    const english = await this.englishIndex()
+    const phrase = arabicOfPhrase(query)
+    return firstHits(
+      inTranslations([...translated, english], query),
+      phrase ? inArabic(await this.arabicIndexes(), phrase) : [],
+      closeInEnglish(english, query),
+    )
+  }
+
+  private async loadIndex(index: string): Promise<SearchIndex> {
+    return new SearchIndex(await this.loadText(ASSETS.searchIndex(index)), foldOf(index))
   }
 
   private async loadText(name: string): Promise<PackedText> {
@@ -74,29 +92,19 @@ export class QuranLibrary {
   }
 
   private readonly surahs = latestOf<void, Surah[]>(async () => unpackRecords(await this.loadAsset(ASSETS.surahs)))
-  private readonly reader = latestOf<void, ReferenceReader>(async () => new ReferenceReader(await this.surahs()))
   private readonly arabic = latestOf<void, PackedText>(() => this.loadText(ASSETS.verses))
-  private readonly translated = latestOf(({ lang }: Translation) => this.loadText(ASSETS.translation(lang)))
 
   private readonly mushaf = latestOf(
-    async (translation: Translation) =>
-      new Mushaf(...(await Promise.all([this.surahs(), this.arabic(), this.translated(translation)]))),
+    async ({ lang }: Translation) =>
+      new Mushaf(...(await Promise.all([this.surahs(), this.arabic(), this.loadText(ASSETS.translation(lang))]))),
   )
 
   private readonly arabicIndexes = latestOf<void, ArabicIndexes>(async () => {
-    const key = await this.loadText(ASSETS.searchKey)
-    return {
-      everyday: new SearchIndex(key, foldSpelling),
-      uthmani: new SearchIndex(await this.arabic(), foldSpelling),
-      skeleton: new SearchIndex(key, foldToSkeleton),
-    }
+    const names = ['everyday', 'uthmani', 'skeleton']
+    const [everyday, uthmani, skeleton] = await Promise.all(names.map((index) => this.loadIndex(index)))
+    return { everyday, uthmani, skeleton }
   })
 
-  private readonly englishIndex = latestOf<void, SearchIndex>(
-    async () => new SearchIndex(await this.loadText(ASSETS.translation('en')), foldEnglish),
-  )
-
-  private readonly translationIndex = latestOf(
-    async (translation: Translation) => new SearchIndex(await this.translated(translation), foldSpelling),
-  )
+  private readonly englishIndex = latestOf<void, SearchIndex>(() => this.loadIndex('en'))
+  private readonly translationIndex = latestOf((lang: string) => this.loadIndex(lang))
 }

@@ -5,19 +5,30 @@ export type Fold = (character: string) => string
 
 /** Persian and Urdu forms of letters that our Arabic keys type. */
 const ARABIC_FORM: Record<string, string> = { ی: 'ي', ے: 'ي', ک: 'ك', ہ: 'ه', ھ: 'ه', ۃ: 'ه', ں: 'ن' }
+const OTHER_FORMS = new RegExp(`[${Object.keys(ARABIC_FORM).join('')}]`, 'g')
 
-export const foldSpelling: Fold = (character) => {
+/** One spelling for Arabic words, on whichever keys they were typed. */
+export function foldArabicScript(text: string): string {
+  return foldArabic(text).replace(OTHER_FORMS, (letter) => ARABIC_FORM[letter])
+}
+
+const foldSpelling: Fold = (character) => {
   if (/[[\]\p{Cf}\u0300-\u036F]/u.test(character)) return ''
   if (/\p{Script=Latin}/u.test(character)) return character.normalize('NFD')[0].toLowerCase()
-  if (/[\p{L}\p{M}0-9]/u.test(character)) return ARABIC_FORM[character] ?? foldArabic(character).toLowerCase()
+  if (/[\p{L}\p{M}0-9]/u.test(character)) return foldArabicScript(character).toLowerCase()
   return ' '
 }
 
 /** In English an apostrophe lies inside a word (Qur'an), while in French it parts two (l'homme). */
-export const foldEnglish: Fold = (character) => (/['‘’`ʿʾ]/.test(character) ? '' : foldSpelling(character))
+const foldEnglish: Fold = (character) => (/['‘’`ʿʾ]/.test(character) ? '' : foldSpelling(character))
 
-/** Without alef, hamza and spaces, which is where spellings of the Quran differ: السموات, ياايها. */
-export const foldToSkeleton: Fold = (character) => foldSpelling(character).replace(/[اء ]/, '')
+/** Without alef, hamza and spaces, which is where spellings of the Quran differ: السموات, مسؤولا, ياايها. */
+const foldToSkeleton: Fold = (character) => (/[ؤئ]/.test(character) ? '' : foldSpelling(character).replace(/[اء ]/, ''))
+
+/** How an index and its queries are folded. An index is `everyday`, `uthmani`, `skeleton` or a translation's language. */
+export function foldOf(index: string): Fold {
+  return { skeleton: foldToSkeleton, en: foldEnglish }[index] ?? foldSpelling
+}
 
 export function foldText(text: string, fold: Fold): string {
   return text.split('').map(fold).join('').replace(/ +/g, ' ').trim()

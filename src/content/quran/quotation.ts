@@ -1,5 +1,6 @@
 import type { Lang } from '@/engine/language'
 
+import { withWholeRanges } from '../readingOrder'
 import type { QuranVerse } from './types'
 
 /** The end-of-verse sign, between the verses of a range. */
@@ -12,7 +13,8 @@ export function verseNumbers(verses: readonly QuranVerse[]): string {
 }
 
 export function citation(verses: readonly QuranVerse[], lang: Lang): string {
-  return `${verses[0].surah.name[lang]} ${verseNumbers(verses)}`
+  const cited = `${verses[0].surah.name[lang]} ${verseNumbers(verses)}`
+  return lang === 'ar' ? withWholeRanges(cited) : cited
 }
 
 export function arabicOf(verses: readonly QuranVerse[]): string {

@@ -1,35 +1,9 @@
 import { langOfWord } from '@/engine/language'
-import { foldArabic } from '@/engine/text/arabic'
 
+import { foldArabicScript } from './folding'
 import type { Surah } from './types'
 
-/** Other names by which surahs are known, and spellings that the rules below do not reach. */
-const OTHER_NAMES: Record<number, string[]> = {
-  1: ['Hamd', 'أم الكتاب'],
-  3: ['Imran', 'Aal-e-Imran', 'عمران'],
-  9: ["Bara'ah", 'براءة'],
-  17: ["Bani Isra'il", 'بني إسرائيل'],
-  20: ['طاها'],
-  21: ['Anbya'],
-  36: ['ياسين'],
-  38: ['Suad', 'صاد'],
-  40: ["Mu'min", 'المؤمن'],
-  41: ['Ha Mim Sajdah', 'حم السجدة'],
-  50: ['قاف'],
-  55: ['Rehman', 'الرحمان'],
-  58: ['Mujadalah'],
-  60: ['Mumtahinah'],
-  62: ['Juma'],
-  67: ['Tabarak', 'تبارك'],
-  71: ['Noah'],
-  76: ['Dahr', 'الدهر'],
-  78: ['Amma', 'عم'],
-  94: ['Inshirah', 'Alam Nashrah', 'الانشراح'],
-  96: ['Iqra', 'اقرأ'],
-  99: ['Zilzal', 'الزلزال'],
-  111: ['Lahab', 'اللهب'],
-  112: ['Tawhid', 'التوحيد'],
-}
+type Likeness = (surah: Surah) => boolean
 
 const LATIN_ARTICLE = /^(?:[aeu]l|a[dnrstz]|a[dst]h)[ -]/
 const ARABIC_ARTICLE = /^ال/
@@ -47,12 +21,15 @@ const LATIN_SOUNDS: [RegExp, string][] = [
   [/ah$/, 'a'],
 ]
 
+/** Fewer letters than this are like some surah's name by chance. */
+const MIN_GUESSED_LETTERS = 3
+
 function plain(name: string): string {
-  return foldArabic(name)
+  return foldArabicScript(name)
     .normalize('NFD')
     .replace(/[\p{M}ء'‘’`ʿʾ]/gu, '')
     .toLowerCase()
-    .trim()
+    .replace(/^[ -]+|[ -]+$/g, '')
 }
 
 function soundKey(name: string): string {
@@ -60,27 +37,37 @@ function soundKey(name: string): string {
   return LATIN_SOUNDS.reduce((key, [sound, spelling]) => key.replace(sound, spelling), name)
 }
 
-function withoutArticle(name: string): string {
-  return name.replace(LATIN_ARTICLE, '').replace(ARABIC_ARTICLE, '')
+/** Baqra and Baqarah, or Kahaf and Kahf, differ only in these. */
+const consonantsOf = (key: string) => key.replace(/[aiu]|(?<=k)h|h$/g, '')
+
+/** The keys under which a name is found: with its article, without it, and with Ar- or Ash- written as Al-. */
+export function keysOfName(written: string): string[] {
+  const name = plain(written)
+  const bare = name.replace(LATIN_ARTICLE, '').replace(ARABIC_ARTICLE, '')
+  return [name, bare, ...(LATIN_ARTICLE.test(name) ? [`al${bare}`] : [])].map(soundKey)
 }
 
-/** Finds a surah by its name in either language, with or without the article. */
-export class SurahNames {
-  private readonly byKey = new Map<string, Surah>()
+export function keyOfMeaning(meaning: string): string {
+  return plain(meaning).replace(/^the |[^a-z]/g, '')
+}
 
-  constructor(surahs: readonly Surah[]) {
-    for (const surah of surahs) {
-      for (const name of [surah.name.en, surah.name.ar, ...(OTHER_NAMES[surah.number] ?? [])].map(plain)) {
-        const bare = withoutArticle(name)
-        const spellings = bare === name ? [name] : [name, bare]
-        if (LATIN_ARTICLE.test(name)) spellings.push(`al${bare}`)
-        for (const spelling of spellings) this.byKey.set(soundKey(spelling), surah)
-      }
-    }
-  }
-
-  find(typed: string): Surah | undefined {
-    const name = plain(typed)
-    return this.byKey.get(soundKey(name)) ?? this.byKey.get(soundKey(name.replace(LATIN_ARTICLE, '')))
+/**
+ * The surah of this name, in either language. Text that is surely meant as a name may also be the English meaning,
+ * the consonants or the start of one, if only one surah's is.
+ */
+export function surahNamed(surahs: readonly Surah[], typed: string, isSurelyAName: boolean): Surah | undefined {
+  const name = plain(typed)
+  const [whole, key] = [name, name.replace(LATIN_ARTICLE, '')].map(soundKey)
+  const [meaning, consonants] = [keyOfMeaning(name), consonantsOf(key)]
+  const exact: Likeness[] = [({ nameKeys }) => nameKeys.includes(whole), ({ nameKeys }) => nameKeys.includes(key)]
+  const guessed: Likeness[] = [
+    ({ meaningKey }) => meaningKey === meaning,
+    ({ nameKeys }) =>
+      consonants.length >= MIN_GUESSED_LETTERS && nameKeys.some((each) => consonantsOf(each) === consonants),
+    ({ nameKeys }) => key.length >= MIN_GUESSED_LETTERS && nameKeys.some((each) => each.startsWith(key)),
+  ]
+  for (const isLike of isSurelyAName ? [...exact, ...guessed] : exact) {
+    const alike = surahs.filter(isLike)
+    if (alike.length === 1) return alike[0]
   }
 }

@@ -6,6 +6,9 @@ export interface Surah {
   verseCount: number
   /** The position of its first verse among the 6,236. */
   start: number
+  /** What a typed name is compared with. See `surahNames.ts`. */
+  nameKeys: string[]
+  meaningKey: string
 }
 
 export interface QuranVerse {
@@ -27,8 +30,8 @@ export type ReferenceFault =
   { cause: 'unknownSurah' | 'reversed' | 'tooManyVerses' | 'malformed' } | { cause: 'outsideSurah'; surah: Surah }
 
 export interface FoundVerses {
-  /** A range is consecutive, and can be inserted whole. */
-  kind: 'range' | 'matches'
+  /** A range is consecutive, and can be inserted whole. The closest verses lack some of the query's words. */
+  kind: 'range' | 'matches' | 'closest'
   verses: QuranVerse[]
   /** A surah whose name is the word that was found. */
   namesake?: Surah

@@ -1,4 +1,6 @@
-import { foldEnglish, foldSpelling, foldText, foldToSkeleton } from './folding'
+import { PHRASES } from '../phrases'
+import { inTranslatorsWords, withoutEndings } from './englishForms'
+import { foldOf, foldText } from './folding'
 import type { Edges, SearchIndex } from './SearchIndex'
 
 export const MAX_RESULTS = 20
@@ -15,71 +17,49 @@ const ARABIC_WORD_STARTS: Edges = { prefixes: CLITICS }
 const ANYWHERE: Edges = {}
 
 /** A shorter skeleton turns up by chance, across the ends of unrelated words. */
-const MIN_SKELETON_LETTERS = 4
+const MIN_SKELETON_LETTERS = 5
 
-/** "My Lord" is commonly typed ربي where the Quran has رب, as in رب زدني علما. */
-const MY_LORD = /(^| )ربي(?= )/g
-const POSSESSIVE = /['’]s\b/gi
+/** What people type, folded, and what the Quran has: رب زدني, امرأت فرعون, رءوف, مسئولا, هذا, لكن and لا ريب. */
+const ARABIC_RESPELLINGS: [RegExp, string][] = [
+  [/(^| )ربي(?= )/g, '$1رب'],
+  [/(?<!لل)ه(?= )/g, 'ت'],
+  [/وو/g, 'ءو'],
+  [/وو/g, 'يو'],
+  [/([هلذ])ا(?=ذ|كن|لك)/g, '$1'],
+  [/(^| )([لمي]ا)(?=\S\S)/g, '$1$2 '],
+]
+const ARABIC_ARTICLE = /(^| )ال(?=\S{3})/g
 
-/** How people spell it, and how Saheeh International does. */
-const ENGLISH_SPELLINGS = new Map(
-  Object.entries({
-    ramadan: 'ramadhan',
-    ramzan: 'ramadhan',
-    koran: 'quran',
-    mecca: 'makkah',
-    medina: 'madinah',
-    kaaba: 'kabah',
-    kaba: 'kabah',
-    zakat: 'zakah',
-    salah: 'prayer',
-    salat: 'prayer',
-    jannah: 'paradise',
-    sabr: 'patience',
-    shaytan: 'satan',
-    shaitan: 'satan',
-    iblis: 'iblees',
-    jibril: 'gabriel',
-    mohammed: 'muhammad',
-    ibrahim: 'abraham',
-    ismail: 'ishmael',
-    ishaq: 'isaac',
-    yaqub: 'jacob',
-    yusuf: 'joseph',
-    musa: 'moses',
-    harun: 'aaron',
-    dawud: 'david',
-    sulayman: 'solomon',
-    sulaiman: 'solomon',
-    ayyub: 'job',
-    yunus: 'jonah',
-    nuh: 'noah',
-    isa: 'jesus',
-    maryam: 'mary',
-    firaun: 'pharaoh',
-  }),
-)
+/** Enough of a phrase's romanised opening to mean it: "inna lillahi". */
+const MIN_PHRASE_LETTERS = 9
 
 export interface WordHits {
   /** Positions among the 6,236 verses, best first. */
   verses: number[]
-  /** False if the query was found only inside other words, or scattered. */
-  hasWholeWords: boolean
+  /** `partial` hits hold the query inside other words, scattered or in another form; `close` ones lack some of it. */
+  fit: 'whole' | 'partial' | 'close'
 }
 
-/** The indexes are searched lazily, so the later tiers cost nothing once there are enough results. */
-function collect(whole: Iterable<number>[], partial: Iterable<number>[]): WordHits {
-  const verses = new Set<number>()
-  const takeFrom = (tiers: Iterable<number>[]) => {
-    for (const tier of tiers) {
-      if (verses.size === MAX_RESULTS) return
-      for (const verse of tier) if (verses.add(verse).size === MAX_RESULTS) return
+/** Searches whose results are listed one after another. They are lazy, so those past the last result cost nothing. */
+type Attempt = Partial<Record<WordHits['fit'], Iterable<number>[]>>
+
+/** The results of the first attempt that has any. */
+export function firstHits(...attempts: Iterable<Attempt>[]): WordHits | undefined {
+  for (const series of attempts) {
+    for (const attempt of series) {
+      const verses = new Set<number>()
+      let best: WordHits['fit'] | undefined
+      for (const fit of ['whole', 'partial', 'close'] as const) {
+        for (const search of attempt[fit] ?? []) {
+          for (const verse of search) {
+            best ??= fit
+            if (verses.add(verse).size === MAX_RESULTS) return { verses: [...verses], fit: best }
+          }
+        }
+      }
+      if (best) return { verses: [...verses], fit: best }
     }
   }
-  takeFrom(whole)
-  const hasWholeWords = verses.size > 0
-  takeFrom(partial)
-  return { verses: [...verses], hasWholeWords }
 }
 
 export interface ArabicIndexes {
@@ -88,31 +68,61 @@ export interface ArabicIndexes {
   skeleton: SearchIndex
 }
 
-export function searchArabic({ everyday, uthmani, skeleton }: ArabicIndexes, query: string): WordHits {
+export function* inArabic({ everyday, uthmani, skeleton }: ArabicIndexes, query: string): Generator<Attempt> {
   // The mushaf's spelling is only a fallback, since without its marks مالك reads as ملك.
   for (const index of [everyday, uthmani]) {
-    const hits = collect([index.withPhrase(query, WHOLE_ARABIC_WORDS)], [index.withPhrase(query, ANYWHERE)])
-    if (hits.verses.length > 0) return hits
+    yield { whole: [index.withPhrase(query, WHOLE_ARABIC_WORDS)], partial: [index.withPhrase(query, ANYWHERE)] }
   }
-  const isLongEnough = foldText(query, foldToSkeleton).length >= MIN_SKELETON_LETTERS
-  const loose = isLongEnough ? skeleton.withPhrase(query, ANYWHERE) : []
-  const respelled = everyday.withPhrase(foldText(query, foldSpelling).replace(MY_LORD, '$1رب'), ANYWHERE)
-  return collect([], [loose, respelled, everyday.withAllWords(query, ARABIC_WORD_STARTS)])
+  const folded = foldText(query, foldOf('everyday'))
+  const respellings = ARABIC_RESPELLINGS.map(([typed, written]) => folded.replace(typed, written))
+  yield {
+    partial: respellings
+      .filter((words) => words !== folded)
+      .map((words) => everyday.withPhrase(words, ARABIC_WORD_STARTS)),
+  }
+  const hasSkeleton = foldText(query, foldOf('skeleton')).length >= MIN_SKELETON_LETTERS
+  yield {
+    partial: [
+      hasSkeleton ? skeleton.withPhrase(query, ANYWHERE) : [],
+      everyday.withAllWords(folded, ARABIC_WORD_STARTS),
+    ],
+  }
+  const indefinite = folded.replace(ARABIC_ARTICLE, '$1')
+  if (indefinite !== folded) yield { partial: [everyday.withAllWords(indefinite, ARABIC_WORD_STARTS)] }
 }
 
-export function searchTranslations(indexes: readonly SearchIndex[], query: string): WordHits {
-  const respelled = foldText(query.replace(POSSESSIVE, ''), foldEnglish).replace(
-    /\S+/g,
-    (word) => ENGLISH_SPELLINGS.get(word) ?? word,
-  )
-  const spellings = respelled === foldText(query, foldEnglish) ? [query] : [query, respelled]
-  const tier = (search: (index: SearchIndex, words: string) => Iterable<number>) =>
+export function* inTranslations(indexes: readonly SearchIndex[], query: string): Generator<Attempt> {
+  const respelled = inTranslatorsWords(query)
+  const spellings = respelled === foldText(query, foldOf('en')) ? [query] : [query, respelled]
+  const each = (search: (index: SearchIndex, words: string) => Iterable<number>) =>
     indexes.flatMap((index) => spellings.map((words) => search(index, words)))
-  return collect(
-    tier((index, words) => index.withPhrase(words, WHOLE_WORDS)),
-    [
-      ...tier((index, words) => index.withPhrase(words, WORD_STARTS)),
-      ...tier((index, words) => index.withAllWords(words, WORD_STARTS)),
+  yield {
+    whole: each((index, words) => index.withPhrase(words, WHOLE_WORDS)),
+    partial: [
+      ...each((index, words) => index.withPhrase(words, WORD_STARTS)),
+      ...each((index, words) => index.withAllWords(words, WORD_STARTS)),
     ],
-  )
+  }
+  const stems = withoutEndings(respelled)
+  if (stems === respelled) return
+  // Whole words first, so that "bees" finds "bee" and not "been".
+  for (const edges of [WHOLE_WORDS, WORD_STARTS]) {
+    yield { partial: indexes.map((index) => index.withAllWords(stems, edges)) }
+  }
+}
+
+export function* closeInArabic({ everyday }: ArabicIndexes, query: string): Generator<Attempt> {
+  yield { close: [everyday.closestTo(query, ARABIC_WORD_STARTS)] }
+}
+
+export function* closeInEnglish(english: SearchIndex, query: string): Generator<Attempt> {
+  yield { close: [english.closestTo(withoutEndings(inTranslatorsWords(query)), WORD_STARTS)] }
+}
+
+/** The Arabic of a phrase of the phrase row, such as "alhamdulillah", which no translation spells out. */
+export function arabicOfPhrase(query: string): string | undefined {
+  const lettersOf = (text: string) => text.toLowerCase().replace(/[^a-z]/g, '')
+  const typed = lettersOf(query)
+  if (typed.length < MIN_PHRASE_LETTERS) return undefined
+  return PHRASES.find(({ latin }) => lettersOf(latin).startsWith(typed))?.arabic
 }

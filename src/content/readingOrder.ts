@@ -1,0 +1,25 @@
+// The Unicode bidirectional algorithm reads a number by the letters before it. These invisible marks correct that,
+// and are added only where it would go wrong, since they travel with the message.
+import { type Lang, langOfWord } from '@/engine/language'
+
+const MARKS: Record<Lang, string> = { en: '\u200E', ar: '\u200F' }
+
+const RANGE_START = /\p{Nd}[\p{Nd}:.]*-/gu
+const LAST_LETTER_OF_LINE = /(\p{L})[^\p{L}\n]*$/u
+/** Far enough back to pass any run of emoji and punctuation that a message has. */
+const LOOK_BACK = 200
+
+/** Keeps the ranges in an Arabic text in one piece: otherwise 112:1-4 is drawn as 4-112:1. */
+export function withWholeRanges(arabic: string): string {
+  // A hyphen joins the digits 0–9 by itself, but never Arabic ones.
+  return arabic.replace(
+    RANGE_START,
+    (start) => MARKS.en + (/^\d/.test(start) ? start : start.replace('-', `${MARKS.en}-${MARKS.en}`)),
+  )
+}
+
+/** A date, to be written after `before`. Its day would otherwise go with words of the other language before it. */
+export function dateAfter(before: string, date: string, lang: Lang): string {
+  const langBefore = langOfWord(LAST_LETTER_OF_LINE.exec(before.slice(-LOOK_BACK))?.[1] ?? '')
+  return langBefore && langBefore !== lang && /^\d/.test(date) ? MARKS[lang] + date : date
+}
