@@ -44,9 +44,9 @@ export class Typist {
     for (const lang of LANGS) suggester.load(lang, dictionary(`${lang}.lex`))
     session.configure({ ...DEFAULT_TYPING_SETTINGS, ...setup.settings })
     session.setShortcuts([...DEFAULT_SHORTCUTS, ...shortcuts])
-    if (setup.lang) session.setLanguage(setup.lang)
     this.host.onReport = (report) => session.receive(report)
     this.changeField((target) => target.setText(before))
+    if (setup.lang) session.setLanguage(setup.lang)
   }
 
   /** The whole field, once everything has arrived. */

@@ -8,9 +8,9 @@ import { letterKeys, nearestLetter } from '@/engine/layout/letterRows'
 import { DEFAULT_SHORTCUTS } from '@/engine/shortcuts/defaults'
 
 import { seededRandom } from '../bench/typing/keys'
-import { searchAndTapFirst } from '../data/quranStep'
 import { readAsset } from '../support/assets'
 import { HOSTS_WITH_CONTEXT } from './habits'
+import { searchAndTapFirst } from './quranStep'
 import { Typist } from './Typist'
 
 const messages = readFileSync(path.join(__dirname, 'fixtures/messages.txt'), 'utf8').trim().split('\n')

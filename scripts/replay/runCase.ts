@@ -1,9 +1,9 @@
 import { QuranLibrary } from '@/content/quran/QuranLibrary'
 import { DEFAULT_SETTINGS } from '@/sharing/records'
 
-import { searchAndTapFirst } from '../data/quranStep'
 import { readAsset } from '../support/assets'
 import type { ReplayCase, ReplayResult, Step } from './cases'
+import { searchAndTapFirst } from './quranStep'
 import type { FieldHabits } from './SimulatedField'
 import { Typist } from './Typist'
 
@@ -26,6 +26,7 @@ export async function runCase(replayCase: ReplayCase, habits?: FieldHabits): Pro
   for (const step of replayCase.steps) {
     if (step.quran === undefined) runTypingStep(typist, step)
     else {
+      session.endRestore()
       const translationLang = replayCase.settings?.translationLang ?? DEFAULT_SETTINGS.translationLang
       const { insertion, ...found } = await searchAndTapFirst(quran, step.quran, {
         lang: session.getState().lang,

@@ -1,5 +1,5 @@
 import type { Point } from '../layout/letterRows'
-import { MAX_WORD_LENGTH } from '../text/words'
+import { isLetter, MAX_WORD_LENGTH } from '../text/words'
 
 const REMEMBERED_PLACES = 16
 
@@ -11,12 +11,13 @@ export class Authorship {
   private touches: (Point | null)[] = []
   private insisted: { text: string; end: number }[] = []
 
-  /** Nothing before this offset is known to be the user's. */
+  /** The caret has gone elsewhere, so the remembered offsets mean nothing. */
   reset(caret: number): void {
     this.disown(caret)
     this.insisted = []
   }
 
+  /** Nothing before this offset is known to be the user's. */
   disown(caret: number): void {
     this.ownFrom = caret
     this.touches = []
@@ -43,7 +44,17 @@ export class Authorship {
     this.insisted = [...this.insisted.slice(1 - REMEMBERED_PLACES), { text, end }]
   }
 
+  /** Whether this is an insisted text at its place, or whole words of one. */
   isInsisted(text: string, end: number): boolean {
-    return this.insisted.some((place) => place.end === end && place.text.endsWith(text))
+    return this.insisted.some((place) => {
+      const at = place.text.length - (place.end - end) - text.length
+      if (at < 0 || !place.text.startsWith(text, at)) return false
+      return !isLetter(place.text.charAt(at - 1)) && !isLetter(place.text.charAt(at + text.length))
+    })
+  }
+
+  /** Ends the insistence on any text that ends at this offset. */
+  relent(end: number): void {
+    this.insisted = this.insisted.filter((place) => place.end !== end)
   }
 }

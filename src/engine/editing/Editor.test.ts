@@ -22,15 +22,21 @@ describe('corrections', () => {
     expect(typed('teh').switchLanguage().type(' ').text).toBe('teh ')
   })
 
-  test.each(['pressShift', 'showPage', 'moveCaret'])('%s ends the restore', (action) => {
+  test.each(['pressShift', 'showPage', 'endRestore', 'moveCaret'])('%s ends the restore', (action) => {
     const typist = typed('teh ')
     const { session } = typist.engine
     typist.press(() => {
       if (action === 'pressShift') session.pressShift(0)
       else if (action === 'showPage') session.showPage('symbols')
+      else if (action === 'endRestore') session.endRestore()
       else for (const steps of [-1, 1]) session.moveCaret(steps)
     })
     expect(typist.backspace().text).toBe('the')
+  })
+
+  test('a set phrase sways one only where no comma splits it', () => {
+    expect(typed('high teh ').text).toBe('high tech ')
+    expect(typed('high, teh ').text).toBe('high, the ')
   })
 
   test('an obscenity typed in full is left alone', () => {
@@ -66,6 +72,17 @@ describe('shortcuts', () => {
 
   test.each(['(', '"', '«'])('fire after %s', (opener) => {
     expect(typed(`${opener};ia `).text).toBe(`${opener}إن شاء الله `)
+  })
+
+  test('answer to either set of digits, unless each has its own', () => {
+    const shortcuts = [';a1', ';b٢', ';c3', ';c٣'].map((trigger, at) => ({ trigger, expansion: `e${at}` }))
+    expect(typed(';a١ ;b2 ;c3 ;c٣ ', { shortcuts }).text).toBe('e0 e1 e2 e3 ')
+    expect(typed(';a١', { shortcuts }).bar).toEqual(['e0'])
+  })
+
+  test('fire again when a restored trigger is deleted and typed anew', () => {
+    expect(typed(';ia ').backspace().backspace().type('a ').text).toBe('إن شاء الله ')
+    expect(typed(';ia ').backspace().type(' ').backspace().type(' ').text).toBe(';ia ')
   })
 
   test('never fire in a number field', () => {
@@ -122,6 +139,23 @@ describe('learning', () => {
   test('counts a word kept twice, also as the last of a sent message', () => {
     expect(learns('zorblax', (typist) => typist.type('zorblax '))).toBe(true)
     expect(learns('zorblax', (typist) => typist.type('zorblax'))).toBe(true)
+  })
+
+  test.each(['"zorblax" ', 'zorblax🌙 '])('counts the word in %j once', (keys) => {
+    expect(typed(keys).engine.memory.has('zorblax')).toBe(false)
+    expect(learns('zorblax', (typist) => typist.type(keys))).toBe(true)
+  })
+
+  test('offers a near miss that is not corrected once the user goes back to it, so that a tap can teach it', () => {
+    const typist = new Typist()
+    const { suggester, memory } = typist.engine
+    jest
+      .spyOn(suggester, 'rank')
+      .mockReturnValue({ words: ['year', 'pear', 'par'], correction: null, standing: 'slip' })
+    expect(typist.type('pyar pyar pyar').bar).not.toContain('pyar')
+    expect(memory.has('pyar')).toBe(false)
+    typist.type(' ').backspace().pick('pyar').type('pyar ').backspace().pick('pyar')
+    expect(memory.has('pyar')).toBe(true)
   })
 
   test.each<[string, (typist: Typist) => unknown]>([
@@ -183,6 +217,15 @@ describe('after a swipe', () => {
   ])('a letter starts a new word, with %j after the caret', (after, text) => {
     const typist = new Typist().changeField((field) => field.setText(`in${after}`, 2))
     expect(typist.swipe(THE).type('x').text).toBe(text)
+  })
+
+  test('the word before it is ended as by a space, and backspace gives that back too', () => {
+    expect(typed('ramadan').swipe(THE).text).toBe('Ramadan the ')
+    expect(typed('freind').swipe(THE).backspace().text).toBe('freind')
+  })
+
+  test.each(['off-', 'and/', '#'])('no space comes between it and %j', (keys) => {
+    expect(typed(keys).swipe(THE).text).toBe(`${keys}the `)
   })
 
   test('backspace puts the caret back where it was in the middle of a text', () => {

@@ -1,22 +1,22 @@
 import type { FieldMirror } from '../field/FieldMirror'
 import type { Point } from '../layout/letterRows'
-import { lastCluster } from '../text/clusters'
+import { endsWithEmoji, lastCluster } from '../text/clusters'
 import { isClosingPunctuation, isLetter, isSpace, MAX_WORD_LENGTH, trailingWord } from '../text/words'
 import type { Authorship } from './Authorship'
-import { type Focus, RANKING_CONTEXT } from './focus'
+import { type Focus, RANKING_CONTEXT, respellingOf } from './focus'
+import type { Respelling } from './joinedCapitals'
 import type { Learner } from './Learner'
-import { spacedEdit } from './spacing'
+import { needsSpaceAfter, spacedEdit, swallowsSpace } from './spacing'
 import type { Suggestion } from './state'
+import { isInsideVerse } from './verses'
 
 const DOUBLE_SPACE_MS = 600
 const WORD_THEN_SPACE = /[\p{L}\p{Nd}\u064B-\u0652\u0670] $/u
 const DIGIT = /\p{Nd}/u
 
 /** A change that the keyboard made by itself. One backspace turns `applied` back into `original`. */
-interface AutomaticChange {
-  cause: 'word' | 'shortcut' | 'doubleSpace' | 'swipe'
-  original: string
-  applied: string
+interface AutomaticChange extends Respelling {
+  cause: 'word' | 'shortcut' | 'doubleSpace' | 'insertion'
   ownFrom: number
 }
 
@@ -28,6 +28,8 @@ interface Aftermath {
   /** Words went in with no space after them, so a character typed next needs one first. */
   owesSpace?: boolean
   spaceTime?: number
+  /** Backspace took the separator after a word, so the user has come back to that word. */
+  hasReturnedToWord?: boolean
   /** The other readings of a swipe, and the length of the text that one would replace. */
   alternatives?: { words: readonly string[]; replaces: number }
 }
@@ -44,37 +46,46 @@ export class Editor {
 
   type(text: string, focus: Focus, time: number, touch: Point | null): void {
     const last = this.takeAftermath()
+    const { before } = this.field
     if (text === ' ') this.typeSpace(focus, last, time)
-    else if (!isClosingPunctuation(text)) this.typeCharacter(text, last, touch)
-    else if (last.hasAddedSpace) this.replace(' ', text)
-    else this.endWord(focus, text)
+    else if ((last.hasAddedSpace || last.owesSpace) && swallowsSpace(text, before)) {
+      this.replace(last.hasAddedSpace ? ' ' : '', text)
+    } else if (isClosingPunctuation(text, before)) this.endWord(focus, text)
+    else {
+      if (endsWithEmoji(text)) this.keepAsTyped(focus)
+      this.typeCharacter(text, last, touch)
+    }
   }
 
-  backspace(): void {
+  backspace(focus: Focus): void {
     const { change } = this.takeAftermath()
-    const { field } = this
+    const { field, authorship, learner } = this
     if (change && field.before.endsWith(change.applied)) {
+      const { cause, original } = change
       this.reverse(change, '')
-      this.learner.retractFrom(field.caret - change.original.length + 1)
-      if (change.original) this.authorship.insist(change.original, field.caret)
+      if (cause !== 'doubleSpace') learner.retractFrom(field.caret - original.length)
+      if (cause === 'word' || cause === 'shortcut') authorship.insist(original, field.caret)
       return
     }
     const caret = field.caret
+    // A trigger that is typed anew is meant to fire, though it was once restored here.
+    if (focus.kind === 'trigger') authorship.relent(caret)
     this.retractSelection()
     field.backspace()
-    this.authorship.follow(caret - field.caret, 0, field.caret)
-    this.learner.retractFrom(field.caret)
+    authorship.follow(caret - field.caret, 0, field.caret)
+    learner.retractFrom(field.caret)
+    this.aftermath.hasReturnedToWord = focus.kind === 'gap'
   }
 
   /** Deletes the word or symbol before the caret, with the spaces that follow it. */
-  deleteWord(): void {
+  deleteWord(focus: Focus): void {
     this.aftermath = {}
     const { before, selected } = this.field
     let end = before.length
     while (end > 0 && before.length - end < MAX_WORD_LENGTH && isSpace(before[end - 1])) end--
     const rest = before.slice(0, end)
     const remove = (trailingWord(rest) || lastCluster(rest)) + before.slice(end)
-    if (selected || !remove) return this.backspace()
+    if (selected || !remove) return this.backspace(focus)
     this.replace(remove, '')
     this.learner.retractFrom(this.field.caret)
   }
@@ -82,7 +93,7 @@ export class Editor {
   /** Return applies no change: a message must not leave with one that its writer never saw. */
   enter(focus: Focus): void {
     this.aftermath = {}
-    if (focus.kind === 'word') this.learner.keepTyped(focus, this.field.caret)
+    this.keepAsTyped(focus)
     this.retractSelection()
     this.field.enter()
     this.authorship.disown(this.field.caret)
@@ -94,9 +105,11 @@ export class Editor {
     const before = field.before.slice(0, field.before.length - replaces).slice(-RANKING_CONTEXT)
     const { alternatives } = this.takeAftermath()
     if (alternatives) this.learner.retractFrom(start + 1)
-    const end = this.insertWords(text, replaces, focus.kind === 'word' && !alternatives ? focus.tail : undefined)
+    const word = focus.kind === 'word' && !alternatives ? focus : null
+    const joined = word && kind === 'word' ? respellingOf(word, text) : null
+    const end = this.insertWords(joined?.applied ?? text, joined?.original.length ?? replaces, word?.tail)
     if (kind === 'word') this.learner.keepOffered(text, before, end)
-    else if (kind === 'typed' && focus.kind === 'word') this.learner.keepTyped({ ...focus, isInsisted: true }, end)
+    else if (kind === 'typed' && word) this.learner.keepTyped({ ...word, isInsisted: true }, end)
     else {
       this.learner.retractFrom(start + 1)
       this.authorship.disown(field.caret)
@@ -104,34 +117,57 @@ export class Editor {
     this.authorship.insist(text, end)
   }
 
-  insertPassage(text: string): void {
+  insertPassage(text: string, focus: Focus): void {
+    this.keepAsTyped(focus)
     this.insertWords(text)
     this.authorship.disown(this.field.caret)
   }
 
-  insertSymbol(text: string): void {
-    this.aftermath = {}
-    this.replace('', text)
-    this.authorship.disown(this.field.caret)
-  }
-
-  insertSwiped([word, ...others]: readonly string[]): void {
+  insertPhrase(text: string, focus: Focus): void {
     const { field } = this
     const { ownFrom } = this.authorship
-    const start = field.caret
+    const caret = field.caret
+    this.insertPassage(text, focus)
+    this.aftermath.change = {
+      cause: 'insertion',
+      original: '',
+      applied: field.before.slice(caret - field.caret),
+      ownFrom,
+    }
+  }
+
+  insertSymbol(text: string, focus: Focus): void {
+    this.aftermath = {}
+    this.keepAsTyped(focus)
+    this.replace('', text)
+  }
+
+  /** The space that comes with a swiped word ends the word before it, as the space bar would. */
+  insertSwiped([word, ...others]: readonly string[], focus: Focus): void {
+    const { field } = this
+    const { ownFrom } = this.authorship
+    const caret = field.caret
+    const respelling = needsSpaceAfter(field.before) ? this.finishWord(focus) : null
+    if (respelling) this.replace(respelling.original, respelling.applied)
+    const original = respelling?.original ?? ''
     const end = this.insertWords(word)
-    const applied = field.before.slice(start - field.caret)
+    const applied = field.before.slice(caret - original.length - field.caret)
     const replaces = field.caret - end + word.length
     this.learner.keepOffered(word, field.before.slice(0, -replaces).slice(-RANKING_CONTEXT), end)
     this.authorship.insist(word, end)
-    this.aftermath.change = { cause: 'swipe', original: '', applied, ownFrom }
+    this.aftermath.change = { cause: 'insertion', original, applied, ownFrom }
     this.aftermath.alternatives = { words: others, replaces }
   }
 
   private typeSpace(focus: Focus, last: Aftermath, time: number): void {
     const { before, traits } = this.field
     const isSecondSpace = last.spaceTime !== undefined && time - last.spaceTime <= DOUBLE_SPACE_MS
-    if (isSecondSpace && traits.kind === 'text' && WORD_THEN_SPACE.test(before.slice(-3))) {
+    if (
+      isSecondSpace &&
+      traits.kind === 'text' &&
+      WORD_THEN_SPACE.test(before.slice(-3)) &&
+      !isInsideVerse(this.field)
+    ) {
       return this.applyChange('doubleSpace', ' ', '. ')
     }
     // After a pick or a swipe the space is already there, and it now becomes the user's.
@@ -155,13 +191,26 @@ export class Editor {
       this.applyChange('shortcut', focus.head, focus.change + separator)
       this.authorship.disown(field.caret)
       this.authorship.insist(focus.change, field.caret - 1)
-    } else if (focus.kind === 'word' && focus.change !== null) {
-      this.applyChange('word', focus.head, focus.change + separator)
-      this.learner.keepOffered(focus.change, focus.before, field.caret - 1)
-    } else {
-      if (focus.kind === 'word') this.learner.keepTyped(focus, field.caret)
-      this.replace('', separator)
+      return
     }
+    const respelling = this.finishWord(focus)
+    if (respelling) this.applyChange('word', respelling.original, respelling.applied + separator)
+    else this.replace('', separator)
+  }
+
+  /** Counts the word at the caret as it is going to stand, and returns the change that is due. */
+  private finishWord(focus: Focus): Respelling | null {
+    if (focus.kind === 'trigger') return null
+    if (focus.kind === 'gap' || focus.change === null) {
+      this.keepAsTyped(focus)
+      return focus.joinedCapitals
+    }
+    this.learner.keepOffered(focus.change, focus.before, this.field.caret - focus.head.length + focus.change.length)
+    return respellingOf(focus, focus.change)
+  }
+
+  private keepAsTyped(focus: Focus): void {
+    if (focus.kind === 'word') this.learner.keepTyped(focus, this.field.caret)
   }
 
   private applyChange(cause: AutomaticChange['cause'], original: string, applied: string): void {

@@ -7,6 +7,7 @@ import { TypingSession } from './TypingSession'
 
 const NO_WORDS: WordSource = {
   rank: () => ({ words: [], correction: null, standing: 'unknown' }),
+  isKnown: () => false,
   islamicCapital: () => null,
   transliterate: () => null,
 }

@@ -9,17 +9,18 @@ import { ShortcutIndex } from '../shortcuts/ShortcutIndex'
 import type { TextShortcut } from '../shortcuts/triggers'
 import type { SwipeSource, WordSource } from '../suggest/types'
 import { stepBack, stepForward } from '../text/clusters'
-import { endsAtOpening, isApostrophe } from '../text/words'
+import { isApostrophe } from '../text/words'
 import { Authorship } from './Authorship'
-import { barFor, barOfWords, sameBar } from './bar'
+import { barOfWords, sameBar, shortcutBar, wordBar } from './bar'
 import { Editor } from './Editor'
 import { type Focus, NOTHING_TO_OFFER, RANKING_CONTEXT, readFocus } from './focus'
+import { KeyMode } from './KeyMode'
 import { Learner } from './Learner'
 import { rewriteAroundCaret } from './rewrite'
-import { automaticShift, withShift } from './shift'
-import type { KeyPage, ShiftState, Suggestion, TypingState } from './state'
-
-const DOUBLE_SHIFT_MS = 400
+import { withShift } from './shift'
+import { beforeNextWord } from './spacing'
+import type { KeyPage, Suggestion, TypingState } from './state'
+import { isInsideVerse } from './verses'
 
 export interface SessionParts {
   send(command: FieldCommand): void
@@ -34,16 +35,12 @@ export interface SessionParts {
 export class TypingSession extends Observable<TypingState> {
   private readonly field: FieldMirror
   private readonly authorship = new Authorship()
+  private readonly mode = new KeyMode()
   private readonly learner: Learner
   private readonly editor: Editor
   private settings = DEFAULT_TYPING_SETTINGS
   private shortcuts = new ShortcutIndex([])
   private focus: Focus = NOTHING_TO_OFFER
-  private lang: Lang = 'en'
-  private page: KeyPage = 'letters'
-  /** The user's own choice, which overrides the field's until the next key. A lock stays. */
-  private chosenShift: ShiftState | null = null
-  private shiftTime = -Infinity
 
   constructor(private readonly parts: SessionParts) {
     super({ lang: 'en', shift: 'off', page: 'letters', traits: PLAIN_TEXT_FIELD, bar: [] })
@@ -53,10 +50,9 @@ export class TypingSession extends Observable<TypingState> {
   }
 
   configure(settings: TypingSettings): void {
-    const hasNewDefault = settings.defaultLang !== this.settings.defaultLang
+    if (settings.defaultLang !== this.settings.defaultLang) this.mode.setUsualLang(settings.defaultLang)
     this.settings = settings
-    if (hasNewDefault) this.setLanguage(settings.defaultLang)
-    else this.refresh()
+    this.refresh()
   }
 
   setShortcuts(shortcuts: readonly TextShortcut[]): void {
@@ -65,13 +61,12 @@ export class TypingSession extends Observable<TypingState> {
   }
 
   receive(report: FieldReport): void {
+    const { kind } = this.field.traits
     const news = this.field.receive(report)
     if (news === 'none') return
-    if (news === 'field') {
-      this.page = 'letters'
-      this.chosenShift = null
-      this.learner.settle()
-    } else if (news === 'text' && report.reachesStart && !report.before && !report.selected && !report.after) {
+    if (news === 'field' || report.traits.kind !== kind) this.mode.enterField(report.traits.kind)
+    if (news === 'field') this.learner.settle()
+    else if (news === 'text' && report.reachesStart && !report.before && !report.selected && !report.after) {
       // The app emptied the field, so the message was sent, and its last word was kept.
       if (this.focus.kind === 'word') this.learner.keepTyped(this.focus, 0)
       this.learner.settle()
@@ -85,8 +80,7 @@ export class TypingSession extends Observable<TypingState> {
     this.field.forget()
     this.learner.settle()
     this.leavePlace()
-    this.page = 'letters'
-    this.chosenShift = null
+    this.mode.reset()
     this.refresh()
   }
 
@@ -94,24 +88,24 @@ export class TypingSession extends Observable<TypingState> {
   type(text: string, time: number, touch?: Point): void {
     if (text === '') return
     this.editor.type(withShift(text, this.getState().shift), this.focus, time, touch ?? null)
-    if (text === ' ' || isApostrophe(text)) this.page = 'letters'
+    if (text === ' ' || isApostrophe(text)) this.mode.page = 'letters'
     this.finishKey()
     if (this.focus.kind === 'trigger' && this.focus.head.length === 1) this.showPage('letters')
   }
 
   backspace(): void {
-    this.editor.backspace()
+    this.editor.backspace(this.focus)
     this.finishKey()
   }
 
   deleteWord(): void {
-    this.editor.deleteWord()
+    this.editor.deleteWord(this.focus)
     this.finishKey()
   }
 
   enter(): void {
     this.editor.enter(this.focus)
-    this.page = 'letters'
+    this.mode.page = 'letters'
     this.finishKey()
   }
 
@@ -126,33 +120,32 @@ export class TypingSession extends Observable<TypingState> {
     this.finishKey()
   }
 
-  /** Two quick presses lock it. */
   pressShift(time: number): void {
-    const { shift } = this.getState()
-    const isDoubleTap = shift !== 'locked' && time - this.shiftTime <= DOUBLE_SHIFT_MS
-    this.chosenShift = isDoubleTap ? 'locked' : shift === 'off' ? 'once' : 'off'
-    this.shiftTime = shift === 'locked' ? -Infinity : time
+    this.mode.pressShift(this.getState().shift, time)
     this.endRestore()
-    this.publish()
   }
 
   switchLanguage(): void {
-    this.setLanguage(otherLang(this.lang))
+    this.setLanguage(otherLang(this.mode.lang))
   }
 
   /** A word under way is left as it is. */
   setLanguage(lang: Lang): void {
-    this.lang = lang
-    this.page = 'letters'
-    this.chosenShift = null
-    this.endRestore()
+    this.mode.setLang(lang)
     this.authorship.disown(this.field.caret)
     this.refresh()
+    this.endRestore()
   }
 
   showPage(page: KeyPage): void {
-    this.page = page
+    this.mode.page = page
     this.endRestore()
+  }
+
+  /** For keys that leave the text alone, such as the mosque. The space that a pick added is still ours after them. */
+  endRestore(): void {
+    const { hasAddedSpace, owesSpace } = this.editor.aftermath
+    this.editor.aftermath = { hasAddedSpace, owesSpace }
     this.publish()
   }
 
@@ -161,36 +154,49 @@ export class TypingSession extends Observable<TypingState> {
     const shown = this.getState().bar.find((offer) => offer.text === text && offer.kind === kind)
     if (!shown) return
     this.editor.pick(shown, this.focus)
-    this.page = 'letters'
+    this.mode.page = 'letters'
     this.finishKey()
   }
 
-  /** A phrase, verse, du'a, date or reply: inserted verbatim with sensible spacing, and never corrected or learned. */
+  /** A verse, du'a, date or reply: inserted verbatim with sensible spacing, and never corrected or learned. */
   insertPassage(text: string): void {
-    this.editor.insertPassage(text)
+    this.editor.insertPassage(text, this.focus)
+    this.finishKey()
+  }
+
+  /** A passage that one backspace takes back, since its chip lies against the keys and is easily hit by mistake. */
+  insertPhrase(text: string): void {
+    this.editor.insertPhrase(text, this.focus)
     this.finishKey()
   }
 
   /** An emoji, with no spacing. */
   insertSymbol(text: string): void {
-    this.editor.insertSymbol(text)
+    this.editor.insertSymbol(text, this.focus)
     this.finishKey()
   }
 
   acceptsSwipe(): boolean {
-    return this.settings.swipe && this.field.traits.kind === 'text' && this.page === 'letters'
+    return this.settings.swipe && this.field.traits.kind === 'text' && this.mode.page === 'letters'
   }
 
-  /** Inserts the best reading of a swipe and offers the others. */
+  /** Inserts the best reading of a swipe and offers the others. A stray one never lands inside a verse. */
   swipe(path: readonly PathPoint[]): void {
-    if (!this.acceptsSwipe()) return
-    const { lang, settings } = this
-    const visible = this.field.before.slice(-RANKING_CONTEXT)
-    const before = endsAtOpening(visible) ? visible : `${visible} `
-    const readings = this.parts.swipes.read({ lang, path, before, islamicCapitals: settings.capitaliseIslamic })
+    const { field, mode, settings } = this
+    if (!this.acceptsSwipe() || isInsideVerse(field)) return
+    const before = beforeNextWord(field.before.slice(-RANKING_CONTEXT))
+    const readings = this.parts.swipes.read({
+      lang: mode.lang,
+      path,
+      before,
+      islamicCapitals: settings.capitaliseIslamic,
+    })
     if (readings.length === 0) return
-    const shift = this.shiftAfter(before)
-    this.editor.insertSwiped(readings.map((word) => withShift(word, shift)))
+    const shift = mode.shiftAfter(before, field.traits)
+    this.editor.insertSwiped(
+      readings.map((word) => withShift(word, shift)),
+      this.focus,
+    )
     this.finishKey()
   }
 
@@ -213,21 +219,14 @@ export class TypingSession extends Observable<TypingState> {
 
   /** Works out the bar again, as when a dictionary arrives or a word is forgotten. */
   refresh(): void {
-    const { field, authorship, shortcuts, settings, lang } = this
-    this.focus = readFocus({ field, authorship, shortcuts, settings, lang, words: this.parts.words })
+    const { field, authorship, shortcuts, settings, mode } = this
+    this.focus = readFocus({ field, authorship, shortcuts, settings, lang: mode.lang, words: this.parts.words })
     this.publish()
   }
 
   private finishKey(): void {
-    if (this.chosenShift !== 'locked') this.chosenShift = null
-    this.shiftTime = -Infinity
+    this.mode.releaseShift()
     this.refresh()
-  }
-
-  /** For keys that leave the text alone. The space that a pick added is still ours after them. */
-  private endRestore(): void {
-    const { hasAddedSpace, owesSpace } = this.editor.aftermath
-    this.editor.aftermath = { hasAddedSpace, owesSpace }
   }
 
   private leavePlace(): void {
@@ -236,19 +235,25 @@ export class TypingSession extends Observable<TypingState> {
     this.learner.loseOffsets()
   }
 
-  private shiftAfter(before: string): ShiftState {
-    return this.lang === 'en' ? (this.chosenShift ?? automaticShift(this.field.traits, before)) : 'off'
-  }
-
   private publish(): void {
-    const { lang, page } = this
+    const { mode, focus } = this
+    const { lang, page } = mode
     const { traits, before } = this.field
     const { words, memory } = this.parts
-    const { alternatives } = this.editor.aftermath
-    const shift = this.shiftAfter(before)
-    const bar = alternatives?.words.length
-      ? barOfWords(alternatives.words, alternatives.replaces, memory)
-      : barFor(this.focus, shift, words, memory)
+    const { alternatives, hasReturnedToWord = false } = this.editor.aftermath
+    const shift = mode.shiftAfter(before, traits)
+    let bar: Suggestion[]
+    if (alternatives?.words.length) bar = barOfWords(alternatives.words, alternatives.replaces, memory)
+    else if (focus.kind === 'trigger') bar = shortcutBar(focus)
+    else if (focus.kind === 'word') bar = wordBar(focus, hasReturnedToWord, words, memory)
+    else {
+      const nextShift = mode.shiftAfter(beforeNextWord(before), traits)
+      bar = barOfWords(
+        focus.predictions.map((word) => withShift(word, nextShift)),
+        0,
+        memory,
+      )
+    }
     const last = this.getState()
     const isSameBar = sameBar(bar, last.bar)
     if (isSameBar && lang === last.lang && page === last.page && shift === last.shift && traits === last.traits) return

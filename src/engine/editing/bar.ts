@@ -1,23 +1,11 @@
 import type { TypingMemory } from '../learning/types'
 import type { WordSource } from '../suggest/types'
 import { trailingWord } from '../text/words'
-import type { Focus, TriggerFocus, WordFocus } from './focus'
-import { withShift } from './shift'
-import type { ShiftState, Suggestion } from './state'
+import type { TriggerFocus, WordFocus } from './focus'
+import type { Suggestion } from './state'
 
 const SLOTS = 3
 const LONGEST_TRANSLITERATION = 4
-
-/** The bar for what is at the caret, best first. */
-export function barFor(focus: Focus, shift: ShiftState, words: WordSource, memory: TypingMemory): Suggestion[] {
-  if (focus.kind === 'trigger') return fillSlots(shortcutOffers(focus))
-  if (focus.kind === 'word') return wordBar(focus, words, memory)
-  return barOfWords(
-    focus.predictions.map((word) => withShift(word, shift)),
-    0,
-    memory,
-  )
-}
 
 /** A bar of plain words, each of which replaces the same text. */
 export function barOfWords(words: readonly string[], replaces: number, memory: TypingMemory): Suggestion[] {
@@ -43,27 +31,31 @@ function wordOffer(text: string, replaces: number, memory: TypingMemory): Sugges
   return { text, kind: 'word', isPending: false, isLearned: memory.has(text), replaces }
 }
 
-function shortcutOffers({ head, matches, change }: TriggerFocus): Suggestion[] {
-  return matches.map(({ trigger, expansion }) => ({
-    text: expansion,
-    kind: 'shortcut',
-    trigger,
-    isPending: expansion === change,
-    isLearned: false,
-    replaces: head.length,
-  }))
+export function shortcutBar({ head, matches, change }: TriggerFocus): Suggestion[] {
+  return fillSlots(
+    matches.map(({ trigger, expansion }) => ({
+      text: expansion,
+      kind: 'shortcut',
+      trigger,
+      isPending: expansion === change,
+      isLearned: false,
+      replaces: head.length,
+    })),
+  )
 }
 
-function wordBar(focus: WordFocus, words: WordSource, memory: TypingMemory): Suggestion[] {
-  const { head, tail, ranking, change } = focus
+export function wordBar(focus: WordFocus, isRevisited: boolean, words: WordSource, memory: TypingMemory): Suggestion[] {
+  const { head, tail, ranking, change, isOwn } = focus
   const offer = (text: string) => wordOffer(text, head.length, memory)
   const typed: Suggestion = { ...offer(head + tail), kind: 'typed' }
   // The typed word takes a slot only where tapping it means something: to keep it against a correction.
-  const isContested = focus.isInsisted || (focus.isOwn && ranking.correction !== null)
+  const isContested = focus.isInsisted || (isOwn && ranking.correction !== null)
   const leaders = change !== null ? [{ ...offer(change), isPending: true }, typed] : isContested ? [typed] : []
   const slots = fillSlots([...leaders, ...ranking.words.slice(0, SLOTS + 1).map(offer)])
-  const arabic = transliterationOffer(focus, words)
-  return arabic ? [...slots.slice(0, SLOTS - 1), arabic] : slots
+  // A near miss that is never corrected cannot be restored either, so only a tap can teach it.
+  const awaitsTeaching = isRevisited && isOwn && ranking.standing === 'slip' && leaders.length === 0
+  const last = awaitsTeaching ? typed : transliterationOffer(focus, words)
+  return last ? [...slots.slice(0, SLOTS - 1), last] : slots
 }
 
 /** The Arabic for the longest run of words that ends at the caret and has one. */

@@ -3,10 +3,22 @@ import { type Lang, langOfWord } from '../language'
 import type { TypingSettings } from '../settings'
 import { type ShortcutIndex, trailingTrigger } from '../shortcuts/ShortcutIndex'
 import type { TextShortcut } from '../shortcuts/triggers'
-import type { Ranking, WordSource } from '../suggest/types'
-import { stripArabicMarks } from '../text/arabic'
-import { endsAtBoundary, isApostrophe, leadingWord, MAX_WORD_LENGTH, trailingWord, wordSetting } from '../text/words'
+import type { Ranking, WordQuery, WordSource } from '../suggest/types'
+import {
+  endsAtBoundary,
+  isAddress,
+  isApostrophe,
+  isClosingPunctuation,
+  leadingWord,
+  MAX_WORD_LENGTH,
+  trailingToken,
+  trailingWord,
+  wordSetting,
+} from '../text/words'
 import type { Authorship } from './Authorship'
+import { joinedCapitals, type Respelling } from './joinedCapitals'
+import { beforeNextWord } from './spacing'
+import { isInsideVerse, mayBeOfVerse } from './verses'
 
 /** Enough for the language model and for a four-word transliteration. */
 export const RANKING_CONTEXT = 80
@@ -18,11 +30,12 @@ export interface WordFocus {
   tail: string
   before: string
   ranking: Ranking
-  /** An ordinary, whole word from the user's keys: the only kind that is changed or learned. */
+  /** An ordinary, whole word from the user's keys: the only kind that is corrected or learned. */
   isOwn: boolean
   isInsisted: boolean
   /** What a separator puts in its place. */
   change: string | null
+  joinedCapitals: Respelling | null
 }
 
 export interface TriggerFocus {
@@ -33,12 +46,19 @@ export interface TriggerFocus {
   change: string | null
 }
 
+/** No word ends at the caret. The predictions replace the selection, if there is one. */
+interface GapFocus {
+  kind: 'gap'
+  predictions: string[]
+  joinedCapitals: Respelling | null
+}
+
 /** What is at the caret. It is worked out once for each key, and both the bar and the next separator follow it. */
-export type Focus = WordFocus | TriggerFocus | { kind: 'gap'; predictions: string[] }
+export type Focus = WordFocus | TriggerFocus | GapFocus
 
-export const NOTHING_TO_OFFER: Focus = { kind: 'gap', predictions: [] }
+export const NOTHING_TO_OFFER: GapFocus = { kind: 'gap', predictions: [], joinedCapitals: null }
 
-export interface FocusInputs {
+interface FocusInputs {
   field: FieldMirror
   authorship: Authorship
   words: WordSource
@@ -49,47 +69,90 @@ export interface FocusInputs {
 
 export function readFocus(inputs: FocusInputs): Focus {
   const { traits, selected, before } = inputs.field
-  if (selected || (traits.kind !== 'text' && traits.kind !== 'email' && traits.kind !== 'url')) return NOTHING_TO_OFFER
-  const trigger = trailingTrigger(before)
+  if (traits.kind !== 'text' && traits.kind !== 'email' && traits.kind !== 'url') return NOTHING_TO_OFFER
+  const trigger = selected ? '' : trailingTrigger(before)
   if (trigger) return readTrigger(trigger, inputs)
   if (traits.kind !== 'text') return NOTHING_TO_OFFER
+  if (selected) return readSelection(inputs)
   const head = trailingWord(before)
   return head ? readWord(head, inputs) : readGap(inputs)
 }
 
+/** All that a separator changes if the word at the caret is to be `word`: that word, and any joined to it. */
+export function respellingOf({ head, joinedCapitals: joined }: WordFocus, word: string): Respelling {
+  if (!joined || joined.original.length <= head.length) return { original: head, applied: word }
+  return { original: joined.original, applied: joined.applied.slice(0, -head.length) + word }
+}
+
 function readTrigger(head: string, { field, authorship, shortcuts, lang }: FocusInputs): Focus {
-  const isInert = authorship.isInsisted(head, field.caret) || leadingWord(field.after) !== ''
+  const isOnlyPassedThrough = authorship.ownFrom >= field.caret && leadingWord(field.after) !== ''
+  const isInert = isOnlyPassedThrough || authorship.isInsisted(head, field.caret)
   const change = isInert ? null : (shortcuts.find(head)?.expansion ?? null)
   return { kind: 'trigger', head, matches: shortcuts.startingWith(head, lang), change }
 }
 
-function readGap({ field, words, settings, lang }: FocusInputs): Focus {
-  if (!endsAtBoundary(field.before)) return NOTHING_TO_OFFER
-  const before = field.before.slice(-RANKING_CONTEXT)
-  const query = { lang, typed: '', touches: [], before, islamicCapitals: settings.capitaliseIslamic }
-  return { kind: 'gap', predictions: words.rank(query).words }
+function readGap(inputs: FocusInputs): Focus {
+  const { field, lang } = inputs
+  const { before } = field
+  const followsPunctuation = () =>
+    isClosingPunctuation(before.slice(-1), before.slice(0, -1)) && !isAddress(trailingToken(before))
+  const mayPredict = (endsAtBoundary(before) || followsPunctuation()) && !isInsideVerse(field)
+  const predictions = mayPredict ? rank(lang, '', beforeNextWord(before), inputs).words : []
+  return { kind: 'gap', predictions, joinedCapitals: readJoinedCapitals(inputs) }
 }
 
-function readWord(head: string, { field, authorship, words, settings }: FocusInputs): Focus {
-  const tail = leadingWord(field.after)
+/** A word selected whole gets the words that it might be. */
+function readSelection(inputs: FocusInputs): Focus {
+  const { before, selected, after } = inputs.field
+  const isWholeWord = trailingWord(selected) === selected && endsAtBoundary(before) && leadingWord(after) === ''
+  const lang =
+    isWholeWord && !mayBeOfVerse(selected) && wordSetting(before, after) !== 'address' && langOfWord(selected)
+  return lang ? { ...NOTHING_TO_OFFER, predictions: rank(lang, selected, before, inputs).words } : NOTHING_TO_OFFER
+}
+
+function readWord(head: string, inputs: FocusInputs): Focus {
+  const { field, authorship, words, settings } = inputs
+  const isFromKeys = field.caret - head.length >= authorship.ownFrom
+  const following = leadingWord(field.after)
+  const tail = isFromKeys && areTwoWords(head, following, words) ? '' : following
   const typed = head + tail
   const lang = langOfWord(typed)
   if (!lang || typed.length > MAX_WORD_LENGTH) return NOTHING_TO_OFFER
-  const lead = field.before.slice(0, -head.length)
-  const setting = wordSetting(lead, field.after.slice(tail.length))
-  const isTyped = field.caret - head.length >= authorship.ownFrom && tail === ''
-  // Vowelled text that the user did not type is a verse or a du'a, which a stray tap on the bar must not alter.
-  if (setting === 'address' || (!isTyped && stripArabicMarks(typed) !== typed)) return NOTHING_TO_OFFER
+  const before = field.before.slice(0, -head.length)
+  const setting = wordSetting(before, field.after.slice(tail.length))
+  const isTyped = isFromKeys && tail === ''
+  // A stray tap on the bar must not alter a verse.
+  if (setting === 'address' || (!isTyped && mayBeOfVerse(typed))) return NOTHING_TO_OFFER
 
-  const before = lead.slice(-RANKING_CONTEXT)
-  const touches = authorship.lastTouches(head.length)
-  const ranking = words.rank({ lang, typed, touches, before, islamicCapitals: settings.capitaliseIslamic })
+  const ranking = rank(lang, typed, before, inputs, authorship.lastTouches(head.length))
   const isOwn = isTyped && setting === 'plain' && !isApostrophe(head[head.length - 1])
   const isInsisted = authorship.isInsisted(head, field.caret)
-  const change =
-    isOwn && !isInsisted
-      ? ((settings.capitaliseIslamic ? words.islamicCapital(head) : null) ??
-        (settings.autocorrect ? ranking.correction : null))
-      : null
-  return { kind: 'word', head, tail, before, ranking, isOwn, isInsisted, change: change === head ? null : change }
+  const capital = isTyped && settings.capitaliseIslamic ? words.islamicCapital(head) : null
+  const change = capital ?? (isOwn && settings.autocorrect ? ranking.correction : null)
+  return {
+    kind: 'word',
+    head,
+    tail,
+    before: before.slice(-RANKING_CONTEXT),
+    ranking,
+    isOwn,
+    isInsisted,
+    change: isInsisted || change === head ? null : change,
+    joinedCapitals: readJoinedCapitals(inputs),
+  }
+}
+
+/** Whether letters typed against the front of a word are a new word, whose space is yet to come. */
+function areTwoWords(typed: string, following: string, words: WordSource): boolean {
+  if (following === '') return false
+  return !langOfWord(typed + following) || (words.isKnown(following) && !words.isKnown(typed + following))
+}
+
+function readJoinedCapitals({ field, authorship, words, settings }: FocusInputs): Respelling | null {
+  return settings.capitaliseIslamic ? joinedCapitals(field, authorship, words) : null
+}
+
+function rank(lang: Lang, typed: string, before: string, inputs: FocusInputs, touches: WordQuery['touches'] = []) {
+  const islamicCapitals = inputs.settings.capitaliseIslamic
+  return inputs.words.rank({ lang, typed, touches, before: before.slice(-RANKING_CONTEXT), islamicCapitals })
 }

@@ -1,12 +1,26 @@
 import type { FieldMirror } from '../field/FieldMirror'
 import { endsAtOpening, isClosingPunctuation } from '../text/words'
 
-export interface SpacedEdit {
+/** Signs that join the next word to them, as in `al-Quran`, `and/or` and `#eid`. */
+const ENDS_IN_JOINER = /\p{L}[-/]$|[#@]$/u
+const JOINS_LAST_WORD = /^[:;؛'’/-]$/
+
+interface SpacedEdit {
   remove: string
   removeAfter: string
   insert: string
   /** The edit ends in a space of ours, which closing punctuation may swallow. */
   addsSpace: boolean
+}
+
+/** The text as it will stand before a whole word that is put after it. */
+export function beforeNextWord(before: string): string {
+  return needsSpaceAfter(before) ? `${before} ` : before
+}
+
+/** Whether a sign takes the place of a space that we added. A semicolon does not: it may start a trigger. */
+export function swallowsSpace(sign: string, before: string): boolean {
+  return sign === ':' || isClosingPunctuation(sign, before)
 }
 
 /**
@@ -19,12 +33,16 @@ export function spacedEdit(field: FieldMirror, text: string, removeBefore = 0, t
   const remove = field.before.slice(kept.length)
   if (field.traits.kind !== 'text') return { remove, removeAfter, insert: text, addsSpace: false }
 
-  const lead = removeBefore > 0 || endsAtOpening(kept) ? '' : ' '
+  const lead = removeBefore === 0 && needsSpaceAfter(kept) ? ' ' : ''
   const next = field.after.charAt(removeAfter.length)
   // A space that is already there is not doubled. Replacing a word steps over it; adding one stays before it.
   if (next === ' ' && tail !== undefined) {
     return { remove, removeAfter: `${removeAfter} `, insert: `${lead}${text} `, addsSpace: false }
   }
-  const addsSpace = next !== ' ' && !isClosingPunctuation(next)
+  const addsSpace = next !== ' ' && !JOINS_LAST_WORD.test(next) && !isClosingPunctuation(next, kept + text)
   return { remove, removeAfter, insert: lead + text + (addsSpace ? ' ' : ''), addsSpace }
+}
+
+export function needsSpaceAfter(before: string): boolean {
+  return !endsAtOpening(before) && !ENDS_IN_JOINER.test(before.slice(-2))
 }

@@ -1,4 +1,5 @@
 import { type Lang, langOfWord } from '../language'
+import { toArabicDigits, toLatinDigits } from '../text/arabic'
 import { endsAtBoundary, isSpace } from '../text/words'
 import { type TextShortcut, triggerKey } from './triggers'
 
@@ -34,13 +35,15 @@ export class ShortcutIndex {
     }
   }
 
+  /** Each layout has its own digits, so a trigger saved with one set also answers to the other. */
   find(trigger: string): TextShortcut | undefined {
-    return this.byKey.get(triggerKey(trigger))
+    const key = triggerKey(trigger)
+    return this.byKey.get(key) ?? this.byKey.get(toLatinDigits(key)) ?? this.byKey.get(toArabicDigits(key))
   }
 
   /** Shortcuts whose trigger starts this way, an exact match first. */
   startingWith(prefix: string, lang: Lang): TextShortcut[] {
-    const key = triggerKey(prefix)
+    const key = triggerKey(this.find(prefix)?.trigger ?? prefix)
     if (key === ';') return this.openers[lang]
     let low = 0
     let high = this.sortedKeys.length

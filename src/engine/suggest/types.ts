@@ -29,6 +29,7 @@ export interface WordSource {
    * capitalised words are left alone here. Links, digits and pasted text are the caller's concern.
    */
   rank(query: WordQuery): Ranking
+  isKnown(word: string): boolean
   /** The word with its Islamic capital (`allah's` gives `Allah's`), or null if it is due none. */
   islamicCapital(word: string): string | null
   /** The Arabic for one to four Latin words, whatever their case and usual spelling, or null. */

@@ -6,16 +6,20 @@ export const MAX_WORD_LENGTH = 48
 const MAX_TOKEN_LENGTH = 120
 
 const LETTER_OR_MARK = /[\p{L}\p{Mn}\p{Mc}]/u
-const VARIATION_SELECTOR = /[\uFE00-\uFE0F]/
+/** Unicode counts these as letters or marks, but ﷺ, ﷻ and an emoji's variation selector are no part of a word. */
+const WORDLESS_SIGN = /[\uFDF0-\uFDFD\uFE00-\uFE0F]/
 const SPACE_OR_DIRECTION_MARK = /[\s\u061C\u200B\u200E\u200F\u202A-\u202E\u2066-\u2069]/
 const OPENING_BRACKET = /[([{<«“‘﴿]/
-const CLOSING_PUNCTUATION = /^[.,!?)،؟]$/
+const CLOSING_PUNCTUATION = /^[.,!?…،؟)\]}»”﴾]$/
+/** The same sign opens and closes a quotation, or bold text in a chat. */
+const PAIRED_SIGNS = ['"', '*']
 const SIGN_OF_ADDRESS = /[@#/\\:=_&$%+;؛\p{Nd}]|\.[\p{L}\p{Nd}]|[^.]\.$|^\.$/u
+const FINAL_PUNCTUATION = /[.,!?:;؛)]+$/
 const CONTINUES_AS_ADDRESS = /^(?:[@/\\=_\p{Nd}]|[.:][\p{L}\p{Nd}/])/u
 
 export function isLetter(character: string): boolean {
   if (character < '\u0080') return (character >= 'a' && character <= 'z') || (character >= 'A' && character <= 'Z')
-  return LETTER_OR_MARK.test(character) && !VARIATION_SELECTOR.test(character)
+  return LETTER_OR_MARK.test(character) && !WORDLESS_SIGN.test(character)
 }
 
 export function isApostrophe(character: string): boolean {
@@ -26,9 +30,11 @@ export function isSpace(character: string): boolean {
   return character === ' ' || (!(character > ' ' && character < '\u0080') && SPACE_OR_DIRECTION_MARK.test(character))
 }
 
-/** Punctuation that ends a word as space does, and that sits against the word before it. */
-export function isClosingPunctuation(character: string): boolean {
-  return CLOSING_PUNCTUATION.test(character)
+/** Whether a sign typed after the text ends a word as space does, and sits against that word. */
+export function isClosingPunctuation(sign: string, before: string): boolean {
+  if (!PAIRED_SIGNS.includes(sign)) return CLOSING_PUNCTUATION.test(sign)
+  const last = before.lastIndexOf(sign)
+  return last >= 0 && endsAtOpening(before.slice(0, last)) && /\S/.test(before.charAt(last + 1))
 }
 
 /** The letters at the end of the text, with inner or trailing apostrophes. It stops one past the longest word. */
@@ -62,20 +68,30 @@ export function endsAtBoundary(text: string): boolean {
   return endsAtOpening(text) || endsWithEmoji(text)
 }
 
+/** All that follows the last white space. It stops one past the longest link. */
+export function trailingToken(text: string): string {
+  const limit = Math.max(0, text.length - MAX_TOKEN_LENGTH - 1)
+  let start = text.length
+  while (start > limit && !isSpace(text[start - 1])) start--
+  return text.slice(start)
+}
+
+/** Whether a finished token is a link, address, tag, trigger or something with digits. */
+export function isAddress(token: string): boolean {
+  return leadsAddress(token.replace(FINAL_PUNCTUATION, ''))
+}
+
+function leadsAddress(token: string): boolean {
+  return token.length > MAX_TOKEN_LENGTH || SIGN_OF_ADDRESS.test(token)
+}
+
 /**
  * How a word stands between the text on its two sides. `plain` is an ordinary word; `compound` is joined to
  * another by a hyphen; `address` is part of a link, address, tag, trigger or something with digits.
  */
 export function wordSetting(before: string, after: string): 'plain' | 'compound' | 'address' {
   if (after !== '' && CONTINUES_AS_ADDRESS.test(after.slice(0, 2))) return 'address'
-  let start = before.length
-  while (start > 0 && !isSpace(before[start - 1])) {
-    if (before.length - start === MAX_TOKEN_LENGTH) return 'address'
-    start--
-  }
-  if (start === before.length) return after[0] === '-' ? 'compound' : 'plain'
-  const lead = before.slice(start)
-  if (endsWithEmoji(lead)) return 'plain'
-  if (SIGN_OF_ADDRESS.test(lead)) return 'address'
+  const lead = trailingToken(before)
+  if (lead !== '' && !endsWithEmoji(lead) && leadsAddress(lead)) return 'address'
   return lead.endsWith('-') || after[0] === '-' ? 'compound' : 'plain'
 }
