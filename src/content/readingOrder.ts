@@ -9,10 +9,10 @@ const LAST_LETTER_OF_LINE = /(\p{L})[^\p{L}\n]*$/u
 /** Far enough back to pass any run of emoji and punctuation that a message has. */
 const LOOK_BACK = 200
 
-/** Keeps the ranges in an Arabic text in one piece: otherwise 112:1-4 is drawn as 4-112:1. */
-export function withWholeRanges(arabic: string): string {
+/** Keeps ranges in one piece: after Arabic, or in Arabic digits, 112:1-4 is drawn as 4-112:1. */
+export function withWholeRanges(text: string): string {
   // A hyphen joins the digits 0–9 by itself, but never Arabic ones.
-  return arabic.replace(
+  return text.replace(
     RANGE_START,
     (start) => MARKS.en + (/^\d/.test(start) ? start : start.replace('-', `${MARKS.en}-${MARKS.en}`)),
   )

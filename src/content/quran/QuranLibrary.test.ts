@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs'
 import * as fc from 'fast-check'
 
 import { OTHER_NAMES } from '../../../scripts/data/otherSurahNames'
-import { searchAndTapFirst } from '../../../scripts/data/quranStep'
+import { searchAndTapFirst } from '../../../scripts/replay/quranStep'
 import { readSurahs, readUthmani } from '../../../scripts/data/sources'
 import { readAsset } from '../../../scripts/support/assets'
 import { QuranLibrary } from './QuranLibrary'

@@ -2,8 +2,9 @@ import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'rea
 
 import type { Palette } from '@/theme/palette'
 
+import { useFlow } from './flow'
 import { Label } from './Label'
-import { CORNER, PRESSED } from './metrics'
+import { CORNER, PRESSED, TOUCH_SIZE } from './metrics'
 import { usePalette } from './usePalette'
 
 interface Props<Value> {
@@ -15,11 +16,13 @@ interface Props<Value> {
   style?: StyleProp<ViewStyle>
 }
 
-/** A choice between a few values, side by side. */
+/** A choice between a few values, side by side. Each is a thumb high, though it is drawn slimmer. */
 export function Segments<Value>({ options, value, onChange, track = 'functionKey', style }: Props<Value>) {
   const palette = usePalette()
+  const flow = useFlow()
   return (
-    <View role='tablist' style={[styles.track, { backgroundColor: palette[track] }, style]}>
+    <View role='tablist' style={[styles.segments, flow.row, style]}>
+      <View style={[styles.track, { backgroundColor: palette[track] }]} />
       {options.map((option) => {
         const isChosen = option.value === value
         return (
@@ -27,21 +30,19 @@ export function Segments<Value>({ options, value, onChange, track = 'functionKey
             key={option.label}
             role='tab'
             aria-selected={isChosen}
-            hitSlop={{ top: 7, bottom: 7 }}
             onPress={() => onChange(option.value)}
-            style={({ pressed }) => [
-              styles.segment,
-              isChosen ? { backgroundColor: palette.accent } : pressed && PRESSED,
-            ]}
+            style={({ pressed }) => [styles.segment, pressed && !isChosen && PRESSED]}
           >
-            <Label
-              size={14}
-              weight={isChosen ? 'semibold' : 'medium'}
-              color={isChosen ? 'onAccent' : 'text'}
-              numberOfLines={1}
-            >
-              {option.label}
-            </Label>
+            <View style={[styles.pill, isChosen && { backgroundColor: palette.accent }]}>
+              <Label
+                size={14}
+                weight={isChosen ? 'semibold' : 'medium'}
+                color={isChosen ? 'onAccent' : 'text'}
+                numberOfLines={1}
+              >
+                {option.label}
+              </Label>
+            </View>
           </Pressable>
         )
       })}
@@ -50,6 +51,8 @@ export function Segments<Value>({ options, value, onChange, track = 'functionKey
 }
 
 const styles = StyleSheet.create({
-  track: { height: 34, padding: 2, borderRadius: CORNER + 2, flexDirection: 'row' },
-  segment: { flex: 1, borderRadius: CORNER, alignItems: 'center', justifyContent: 'center' },
+  segments: { height: TOUCH_SIZE, paddingHorizontal: 2 },
+  track: { position: 'absolute', top: 5, bottom: 5, left: 0, right: 0, borderRadius: CORNER + 2 },
+  segment: { flex: 1, paddingVertical: 7 },
+  pill: { flex: 1, borderRadius: CORNER, alignItems: 'center', justifyContent: 'center' },
 })

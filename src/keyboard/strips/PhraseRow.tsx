@@ -4,7 +4,6 @@ import { type Lang, otherLang } from '@/engine/language'
 import type { Phrase } from '@/sharing/records'
 
 import { useKeyboard, useObserved } from '../context'
-import { useInsertPassage } from '../panels/islamic/useInsertPassage'
 import { useIslamicText } from '../panels/islamic/useIslamicText'
 import { Chip, useLang } from '../parts'
 
@@ -12,10 +11,14 @@ const writtenIn = (phrase: Phrase, lang: Lang) => (lang === 'ar' ? phrase.arabic
 
 /** The user's phrases in the layout's script. Holding one inserts it in the other script. */
 export function PhraseRow({ height }: { height: number }) {
-  const phrases = useObserved(useKeyboard().store, (state) => state.phrases)
+  const runtime = useKeyboard()
+  const phrases = useObserved(runtime.store, (state) => state.phrases)
   const lang = useLang()
   const text = useIslamicText().phrases
-  const insert = useInsertPassage()
+  const insert = (written: string) => {
+    runtime.vibrate()
+    runtime.session.insertPhrase(written)
+  }
   // Flipping the row, and each chip back, starts it from the right on every platform, whatever the phone's language.
   const flip = lang === 'ar' && styles.flipped
   return (

@@ -2,11 +2,10 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { Button } from '@/components/Button'
-import { Dialog, DialogActions } from '@/components/Dialog'
+import { Dialog } from '@/components/Dialog'
 import { SwitchRow } from '@/components/Row'
 import { Text } from '@/components/Text'
-import { useToday } from '@/keyboard/panels/islamic/useToday'
+import { useToday } from '@/keyboard/parts/useToday'
 import { DAILY_AI_CHECKS } from '@/sharing/quota'
 import {
   selectKeyboardStatus,
@@ -18,6 +17,8 @@ import {
 } from '@/store'
 
 import { AiDisclosure } from './AiDisclosure'
+
+const HAS_RELAY = Boolean(process.env.EXPO_PUBLIC_RELAY_URL?.trim())
 
 export function AiCheckRow() {
   const { t } = useTranslation('settings')
@@ -45,19 +46,22 @@ export function AiCheckRow() {
         <Text size='small' weight='medium' tone='onTint'>
           {t('ai.remaining', { left, limit: DAILY_AI_CHECKS })}
         </Text>
-        {aiCheckEnabled && !fullAccess && (
+        {aiCheckEnabled && !(HAS_RELAY && fullAccess) && (
           <Text size='small' weight='medium' tone='amber'>
-            {t('ai.needsAccess')}
+            {t(HAS_RELAY ? 'ai.needsAccess' : 'ai.noRelay')}
           </Text>
         )}
       </View>
       {isAsking && (
-        <Dialog title={t('ai.disclosureTitle')} onClose={() => setAsking(false)}>
+        <Dialog
+          title={t('ai.disclosureTitle')}
+          onClose={() => setAsking(false)}
+          actions={[
+            { label: t('ai.keepOff'), variant: 'outlined', onPress: () => setAsking(false) },
+            { label: t('ai.turnOn'), onPress: () => decide(true) },
+          ]}
+        >
           <AiDisclosure />
-          <DialogActions>
-            <Button label={t('ai.keepOff')} variant='outlined' onPress={() => setAsking(false)} />
-            <Button label={t('ai.turnOn')} onPress={() => decide(true)} />
-          </DialogActions>
         </Dialog>
       )}
     </>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import { formatHijri, hijriDateOf } from '@/content/hijri/hijri'
 import { useInterfaceLang } from '@/hooks/useInterfaceLang'
-import { useToday } from '@/keyboard/panels/islamic/useToday'
+import { useToday } from '@/keyboard/parts/useToday'
 import { selectSettings, updateSettings, useAppDispatch, useAppSelector } from '@/store'
 
 import { ChoiceRow } from './SettingRows'

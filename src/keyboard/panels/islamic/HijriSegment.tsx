@@ -1,79 +1,109 @@
 import { ScrollView, StyleSheet, View } from 'react-native'
 
-import { dayAndMonth, formatHijri, hijriDateOf } from '@/content/hijri/hijri'
-import { otherLang } from '@/engine/language'
+import { dayAndMonth, formatHijri, type HijriDate, hijriDateOf, MAX_HIJRI_OFFSET } from '@/content/hijri/hijri'
+import { dateAfter } from '@/content/readingOrder'
+import { type Lang, otherLang } from '@/engine/language'
 
 import { useKeyboard, useObserved } from '../../context'
-import { CORNER, fillIn, Label, Lattice, useLang, usePalette } from '../../parts'
+import { CORNER, flowOf, Label, Lattice, useFlow, useLang, useLocalDigits, usePalette, useToday } from '../../parts'
 import { Card, GUTTER } from './Card'
 import { SmallPrint } from './CardList'
-import { LEFT_TO_RIGHT, RIGHT_TO_LEFT, useFlow } from './flow'
 import { HijriStep } from './HijriStep'
 import { Notice } from './Notice'
+import type { SegmentProps } from './segment'
 import { useInsertPassage } from './useInsertPassage'
 import { useIslamicText } from './useIslamicText'
-import { useLocalDigits } from './useLocalDigits'
-import { useToday } from './useToday'
 
-export function HijriSegment() {
-  const { store } = useKeyboard()
-  const { hijriOffset, arabicDigits } = useObserved(store, (state) => state.settings)
+export function HijriSegment({ isShort, header }: SegmentProps) {
+  const offset = useObserved(useKeyboard().store, (state) => state.settings.hijriOffset)
+  const lang = useLang()
+  const flow = useFlow()
+  const text = useIslamicText().hijri
+  const today = useToday()
+  const date = hijriDateOf(today, offset)
+  return (
+    <>
+      {header()}
+      {date ? (
+        <ScrollView contentContainerStyle={styles.page}>
+          <View style={[styles.parts, isShort && flow.row]}>
+            <View style={isShort ? styles.half : styles.grown}>
+              <Banner today={today} date={date} offset={offset} />
+            </View>
+            <View style={[styles.choices, isShort && styles.half]}>
+              <WrittenDate date={date} lang={lang} />
+              <WrittenDate date={date} lang={otherLang(lang)} />
+            </View>
+          </View>
+          <SmallPrint>{text.note}</SmallPrint>
+        </ScrollView>
+      ) : (
+        <Notice message={text.outOfRange} />
+      )}
+    </>
+  )
+}
+
+function Banner({ today, date, offset }: { today: Date; date: HijriDate; offset: number }) {
   const lang = useLang()
   const flow = useFlow()
   const palette = usePalette()
   const text = useIslamicText().hijri
-  const insert = useInsertPassage()
   const inLocalDigits = useLocalDigits()
-  const today = useToday()
-  const date = hijriDateOf(today, hijriOffset)
-  if (!date) return <Notice message={text.outOfRange} />
-
-  const gregorian = `${text.weekdays[today.getDay()]} ${today.getDate()} ${text.months[today.getMonth()]} ${today.getFullYear()}`
-  const days = `${hijriOffset > 0 ? '+' : '−'}${Math.abs(hijriOffset)}`
-
+  const gregorian = [text.weekdays[today.getDay()], today.getDate(), text.months[today.getMonth()], today.getFullYear()]
   return (
-    <ScrollView contentContainerStyle={styles.page}>
-      <View style={[styles.banner, flow.row, { backgroundColor: palette.banner }]}>
-        <Lattice />
-        <HijriStep days={-1} color='onBanner' />
-        <View aria-live='polite' style={styles.dates}>
-          <Label size={13} weight='medium' color='bannerAmber' style={flow.text}>
-            {inLocalDigits(gregorian)}
-          </Label>
-          <Label size={24} weight='semibold' color='onBanner' numberOfLines={1} style={flow.text}>
-            {inLocalDigits(dayAndMonth(date, lang))}
-          </Label>
-          <Label size={13} color='onBanner' style={flow.text}>
-            {hijriOffset === 0 ? text.calendar : inLocalDigits(fillIn(text.adjusted, { days }))}
-          </Label>
-        </View>
-        <HijriStep days={1} color='onBanner' />
+    <View style={[styles.banner, flow.row, { backgroundColor: palette.banner }]}>
+      <Lattice />
+      <HijriStep days={-1} color='onBanner' />
+      <View aria-live='polite' style={styles.dates}>
+        <Label size={13} weight='medium' color='bannerAmber' style={[styles.line, flow.text]}>
+          {inLocalDigits(gregorian.join(' '))}
+        </Label>
+        <Label size={24} weight='semibold' color='onBanner' style={[styles.day, flow.text]}>
+          {inLocalDigits(dayAndMonth(date, lang))}
+        </Label>
+        <Label size={13} color='onBanner' style={[styles.line, flow.text]}>
+          {text.calendarByOffset[offset + MAX_HIJRI_OFFSET]}
+        </Label>
       </View>
-      {[lang, otherLang(lang)].map((dateLang) => {
-        const written = formatHijri(date, dateLang, arabicDigits)
-        return (
-          <Card
-            key={dateLang}
-            testID={`hijri-${dateLang}`}
-            style={[styles.choice, flow.row]}
-            onPress={() => insert(written)}
-          >
-            <Label style={dateLang === 'ar' ? RIGHT_TO_LEFT.text : LEFT_TO_RIGHT.text}>{written}</Label>
-            <Label size={14} weight='medium' color='onTint' style={[styles.insert, { backgroundColor: palette.chip }]}>
-              {text.insert}
-            </Label>
-          </Card>
-        )
-      })}
-      <SmallPrint>{text.note}</SmallPrint>
-    </ScrollView>
+      <HijriStep days={1} color='onBanner' />
+    </View>
+  )
+}
+
+function WrittenDate({ date, lang }: { date: HijriDate; lang: Lang }) {
+  const { store, session } = useKeyboard()
+  const arabicDigits = useObserved(store, (state) => state.settings.arabicDigits)
+  const flow = useFlow()
+  const palette = usePalette()
+  const text = useIslamicText().hijri
+  const insert = useInsertPassage()
+  const written = formatHijri(date, lang, arabicDigits)
+  return (
+    <Card
+      testID={`hijri-${lang}`}
+      style={[styles.choice, flow.row]}
+      onPress={() => insert(dateAfter(session.visibleText().before, written, lang))}
+    >
+      <Label style={[styles.written, flowOf(lang).text]}>{written}</Label>
+      <Label size={14} weight='medium' color='onTint' style={[styles.insert, { backgroundColor: palette.chip }]}>
+        {text.insert}
+      </Label>
+    </Card>
   )
 }
 
 const styles = StyleSheet.create({
-  page: { flexGrow: 1, gap: GUTTER, paddingHorizontal: GUTTER },
+  page: { flexGrow: 1, paddingHorizontal: GUTTER },
+  parts: { flexGrow: 1, gap: GUTTER },
+  grown: { flexGrow: 1 },
+  half: { flex: 1 },
   banner: { flexGrow: 1, borderRadius: CORNER, overflow: 'hidden' },
-  dates: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, paddingVertical: 6 },
-  choice: { height: 46, alignItems: 'center', justifyContent: 'space-between' },
+  dates: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: 6 },
+  line: { lineHeight: 20 },
+  day: { lineHeight: 34 },
+  choices: { gap: GUTTER },
+  choice: { minHeight: 46, flexGrow: 1, alignItems: 'center', justifyContent: 'space-between', gap: 8 },
+  written: { flexShrink: 1 },
   insert: { lineHeight: 30, paddingHorizontal: 12, borderRadius: CORNER, overflow: 'hidden' },
 })

@@ -1,11 +1,12 @@
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { PanelHeader, Segments } from '../../parts'
+import { PanelHeader, Segments, useFlow } from '../../parts'
+import { GUTTER } from './Card'
 import { DuaSegment } from './DuaSegment'
-import { useFlow } from './flow'
 import { HijriSegment } from './HijriSegment'
 import { QuranSegment } from './QuranSegment'
+import type { SegmentProps } from './segment'
 import { useIslamicText } from './useIslamicText'
 
 const SEGMENTS = ['dua', 'quran', 'hijri'] as const
@@ -19,29 +20,35 @@ export function IslamicPanel({ height, onClose }: { height: number; onClose(): v
   const flow = useFlow()
   const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('dua')
   const isShort = height < SHORT_BELOW
-  const header = (hasBackspace: boolean) => (
-    <PanelHeader onBack={onClose} hasBackspace={hasBackspace}>
-      <Segments
-        options={SEGMENTS.map((value) => ({ value, label: text.segments[value] }))}
-        value={segment}
-        onChange={setSegment}
-        style={[flow.row, !hasBackspace && styles.sameWidth]}
-      />
-    </PanelHeader>
+  const header: SegmentProps['header'] = ({ tools, isTyping = false } = {}) => (
+    <>
+      <PanelHeader onBack={onClose} hasBackspace={!isTyping}>
+        <View style={[styles.middle, flow.row]}>
+          <Segments
+            options={SEGMENTS.map((value) => ({ value, label: text.segments[value] }))}
+            value={segment}
+            onChange={setSegment}
+            style={styles.segments}
+          />
+          {isShort && !isTyping && <View style={styles.toolsBeside}>{tools}</View>}
+        </View>
+      </PanelHeader>
+      {!isShort && tools && <View style={styles.toolsBelow}>{tools}</View>}
+    </>
   )
+  const props = { isShort, header }
   return (
     <View testID='islamic-panel' style={{ height }}>
-      {segment === 'quran' ? (
-        <QuranSegment height={height} isShort={isShort} header={header} onClose={onClose} />
-      ) : (
-        header(true)
-      )}
-      {segment === 'dua' && <DuaSegment isShort={isShort} />}
-      {segment === 'hijri' && <HijriSegment />}
+      {segment === 'dua' && <DuaSegment {...props} />}
+      {segment === 'quran' && <QuranSegment {...props} height={height} onClose={onClose} />}
+      {segment === 'hijri' && <HijriSegment {...props} />}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  sameWidth: { marginRight: 40 },
+  middle: { alignItems: 'center', gap: 2 * GUTTER },
+  segments: { flex: 2 },
+  toolsBeside: { flex: 3 },
+  toolsBelow: { paddingHorizontal: GUTTER, paddingBottom: GUTTER },
 })

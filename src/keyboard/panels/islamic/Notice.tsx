@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 
-import { Chip, Label } from '../../parts'
-import { useFlow } from './flow'
+import { Chip, Label, useFlow } from '../../parts'
 import { useIslamicText } from './useIslamicText'
 import type { Loaded } from './useLoaded'
 

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react'
 import { Pressable, StyleSheet, View } from 'react-native'
 
-import { langOfWord } from '@/engine/language'
+import { withWholeRanges } from '@/content/readingOrder'
 import type { QueryField } from '@/engine/editing/QueryField'
+import { langOfWord } from '@/engine/language'
 
 import { useObserved } from '../../context'
-import { CORNER, Icon, IconButton, Label, useLang, usePalette } from '../../parts'
+import { CORNER, flowOf, Icon, IconButton, Label, useFlow, useLang, usePalette } from '../../parts'
 import { GUTTER } from './Card'
-import { LEFT_TO_RIGHT, RIGHT_TO_LEFT, useFlow } from './flow'
 import { useIslamicText } from './useIslamicText'
 
 interface Props {
@@ -25,7 +25,8 @@ export function QueryBox({ field, isTyping, onStartTyping, children }: Props) {
   const palette = usePalette()
   const flow = useFlow()
   const lang = useLang()
-  const queryFlow = (langOfWord(query) ?? lang) === 'ar' ? RIGHT_TO_LEFT : LEFT_TO_RIGHT
+  // Numbers grow to the right in both languages, and the caret follows them.
+  const queryFlow = flowOf(langOfWord(query) ?? (query === '' ? lang : 'en'))
   const caret = isTyping && <View style={[styles.caret, { backgroundColor: palette.accent }]} />
   const clear = () => {
     field.clear()
@@ -47,7 +48,7 @@ export function QueryBox({ field, isTyping, onStartTyping, children }: Props) {
           style={[styles.input, flow.row]}
           onPress={onStartTyping}
         >
-          <Icon name='search' size={18} color='secondaryText' />
+          {!(isTyping && query) && <Icon name='search' size={18} color='secondaryText' />}
           <View style={[styles.typed, queryFlow.row]}>
             {query === '' && caret}
             <Label
@@ -56,7 +57,7 @@ export function QueryBox({ field, isTyping, onStartTyping, children }: Props) {
               ellipsizeMode='head'
               style={[styles.words, query ? styles.query : styles.placeholder, queryFlow.text]}
             >
-              {query || text.placeholder}
+              {query === '' ? text.placeholder : withWholeRanges(query)}
             </Label>
             {query !== '' && caret}
           </View>
@@ -69,7 +70,7 @@ export function QueryBox({ field, isTyping, onStartTyping, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { gap: GUTTER, paddingHorizontal: GUTTER, paddingBottom: 4, alignItems: 'center' },
+  row: { gap: GUTTER, alignItems: 'center' },
   box: { flex: 1, height: 38, borderWidth: 1, borderRadius: CORNER },
   input: { flex: 1, alignItems: 'center', gap: 8, paddingHorizontal: 10 },
   // A long query runs off at its start, so that the caret stays in view. Browsers ignore `ellipsizeMode`.

@@ -7,7 +7,7 @@ import { MAX_RESULTS } from '@/content/quran/wordSearch'
 
 import { Chip, fillIn, useLang } from '../../parts'
 import { GUTTER } from './Card'
-import { CardList } from './CardList'
+import { CardList, SmallPrint } from './CardList'
 import { LoadNotice, Notice } from './Notice'
 import { useIslamicText } from './useIslamicText'
 import type { Loaded } from './useLoaded'
@@ -49,10 +49,11 @@ export function QuranResults({ found, isShort, onOpenSurah }: Props) {
       key={verses.map((verse) => verseNumbers([verse])).join()}
       data={verses}
       keyExtractor={(verse) => verseNumbers([verse])}
-      renderItem={({ item }) => <VerseCard verse={item} />}
+      renderItem={({ item }) => <VerseCard verse={item} isSkimmed={kind !== 'range'} />}
       ListHeaderComponent={
         <>
           {kind === 'range' && verses.length > 1 && <InsertRange verses={verses} />}
+          {kind === 'closest' && <SmallPrint>{text.notExact}</SmallPrint>}
           {namesake && (
             <Chip
               label={fillIn(text.openSurah, { name: namesake.name[lang] })}

@@ -1,14 +1,15 @@
-import { type ReactNode, useState } from 'react'
+import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import type { Surah } from '@/content/quran/types'
+import type { FoundVerses, Surah } from '@/content/quran/types'
 import { QueryField } from '@/engine/editing/QueryField'
 
 import { KeyArea } from '../../keys/KeyArea'
-import { Chip, fillIn, IconButton, PANEL_HEADER_HEIGHT, useLang } from '../../parts'
-import { useKeyboardText } from '../../parts/useKeyboardText'
+import { BackButton, Chip, fillIn, useFlow, useLang } from '../../parts'
+import { GUTTER } from './Card'
 import { QueryBox } from './QueryBox'
 import { QuranNotice, QuranResults } from './QuranResults'
+import type { SegmentProps } from './segment'
 import { useIslamicText } from './useIslamicText'
 import { useQuranSearch } from './useQuranSearch'
 import { VersePreview } from './VerseCards'
@@ -16,18 +17,15 @@ import { VersePreview } from './VerseCards'
 /** The room over the keys: the best result with the query under it, or beside it in landscape. */
 const OVER_KEYS = { stacked: 120, sideBySide: 74 }
 
-interface Props {
+interface Props extends SegmentProps {
   height: number
-  isShort: boolean
-  /** The panel's header. Its backspace deletes from the chat, so it is left out while a query is being typed. */
-  header(hasBackspace: boolean): ReactNode
   onClose(): void
 }
 
 export function QuranSegment({ height, isShort, header, onClose }: Props) {
   const lang = useLang()
   const text = useIslamicText().quran
-  const backLabel = useKeyboardText().panel.back
+  const flow = useFlow()
   const [field] = useState(() => new QueryField(lang))
   const [isTyping, setTyping] = useState(true)
   const answer = useQuranSearch(field)
@@ -38,6 +36,8 @@ export function QuranSegment({ height, isShort, header, onClose }: Props) {
     field.clear()
     field.session.insertSymbol(fillIn(text.surah, { name: surah.name[lang] }))
   }
+  const resultsLabel = ({ kind, verses: { length: count } }: FoundVerses) =>
+    kind === 'closest' ? fillIn(text.closest, { count }) : count > 1 ? fillIn(text.all, { count }) : text.read
 
   const queryBox = (
     <QueryBox field={field} isTyping={isTyping} onStartTyping={() => setTyping(true)}>
@@ -52,7 +52,7 @@ export function QuranSegment({ height, isShort, header, onClose }: Props) {
       {isTyping && found && (
         <Chip
           icon='chevron-down'
-          label={found.verses.length > 1 ? fillIn(text.all, { count: found.verses.length }) : text.read}
+          label={resultsLabel(found)}
           testID='quran-show-results'
           style={styles.besideQuery}
           onPress={putKeysAway}
@@ -64,8 +64,7 @@ export function QuranSegment({ height, isShort, header, onClose }: Props) {
   if (!isTyping) {
     return (
       <>
-        {header(true)}
-        {queryBox}
+        {header({ tools: queryBox })}
         {found ? (
           <QuranResults found={found} isShort={isShort} onOpenSurah={openSurah} />
         ) : (
@@ -77,17 +76,11 @@ export function QuranSegment({ height, isShort, header, onClose }: Props) {
 
   return (
     <>
-      <View style={[styles.fill, isShort && styles.sideBySide]}>
+      <View style={[styles.fill, isShort && flow.row]}>
         <View style={styles.fill}>
           {found ? (
-            <View style={[styles.fill, styles.sideBySide]}>
-              <IconButton
-                icon='arrow-left'
-                label={backLabel}
-                testID='panel-back'
-                style={styles.back}
-                onPress={onClose}
-              />
+            <View style={[styles.fill, styles.result, flow.row]}>
+              <BackButton onPress={onClose} />
               <VersePreview
                 verses={found.kind === 'range' ? found.verses : found.verses.slice(0, 1)}
                 onInserted={putKeysAway}
@@ -95,12 +88,12 @@ export function QuranSegment({ height, isShort, header, onClose }: Props) {
             </View>
           ) : (
             <>
-              {header(false)}
+              {header({ isTyping })}
               <QuranNotice answer={answer} />
             </>
           )}
         </View>
-        <View style={isShort && styles.besideResult}>{queryBox}</View>
+        <View style={[styles.query, isShort && styles.besideResult]}>{queryBox}</View>
       </View>
       <KeyArea
         session={field.session}
@@ -113,8 +106,8 @@ export function QuranSegment({ height, isShort, header, onClose }: Props) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  sideBySide: { flexDirection: 'row' },
-  back: { height: PANEL_HEADER_HEIGHT, marginLeft: 2 },
+  result: { paddingHorizontal: 2 },
+  query: { paddingHorizontal: GUTTER, paddingBottom: 4 },
   besideResult: { width: '40%', justifyContent: 'center' },
   besideQuery: { height: 38 },
 })

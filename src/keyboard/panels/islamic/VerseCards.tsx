@@ -1,23 +1,26 @@
 import { StyleSheet, View } from 'react-native'
 
-import { arabicOf, citation, quote, quoteWithTranslation, translationOf } from '@/content/quran/quotation'
+import { arabicOf, citation, quote, quoteWithTranslation, translationOf, verseNumbers } from '@/content/quran/quotation'
 import { translationFor } from '@/content/quran/translations'
 import type { QuranVerse } from '@/content/quran/types'
 
 import { useKeyboard, useObserved } from '../../context'
-import { Label, useLang } from '../../parts'
+import { Label, LEFT_TO_RIGHT, RIGHT_TO_LEFT, useFlow, useLang } from '../../parts'
 import { Card, GUTTER } from './Card'
-import { LEFT_TO_RIGHT, RIGHT_TO_LEFT, useFlow } from './flow'
+import { FoldingCard } from './FoldingCard'
 import { useInsertPassage } from './useInsertPassage'
 
-function useTranslation() {
+/** About a line of the mushaf's spelling. */
+const FOLD_ABOVE = 70
+
+function useChosenTranslation() {
   return translationFor(useObserved(useKeyboard().store, (state) => state.settings.translationLang))
 }
 
 /** A tap inserts the verses with their reference, and a long press adds the translation. */
 export function useQuoting(verses: readonly QuranVerse[], onInserted?: () => void) {
   const lang = useLang()
-  const { translator } = useTranslation()
+  const { translator } = useChosenTranslation()
   const insertPassage = useInsertPassage()
   const insert = (passage: string) => {
     insertPassage(passage)
@@ -29,39 +32,57 @@ export function useQuoting(verses: readonly QuranVerse[], onInserted?: () => voi
   }
 }
 
-function Heading({ verses, isStacked }: { verses: readonly QuranVerse[]; isStacked?: boolean }) {
-  const flow = useFlow()
+function Citation({ verses }: { verses: readonly QuranVerse[] }) {
   return (
-    <View style={isStacked ? styles.stacked : [styles.heading, flow.row]}>
-      <Label size={12} weight='semibold' color='amber' style={flow.text}>
-        {citation(verses, useLang())}
-      </Label>
-      <Label size={isStacked ? 11 : 12} color='secondaryText' numberOfLines={1} style={styles.translator}>
-        {useTranslation().translator}
-      </Label>
-    </View>
+    <Label size={12} weight='semibold' color='amber' style={useFlow().text}>
+      {citation(verses, useLang())}
+    </Label>
   )
 }
 
-function Translated({ verses, lines }: { verses: readonly QuranVerse[]; lines?: number }) {
-  const { isRightToLeft } = useTranslation()
-  const flow = isRightToLeft ? RIGHT_TO_LEFT : LEFT_TO_RIGHT
+function Translator({ size }: { size: number }) {
   return (
-    <Label size={lines ? 13 : 14} numberOfLines={lines} style={[{ lineHeight: lines ? 18 : 21 }, flow.text]}>
+    <Label size={size} color='secondaryText' numberOfLines={1} style={styles.translator}>
+      {useChosenTranslation().translator}
+    </Label>
+  )
+}
+
+function Translated({ verses, size, lines }: { verses: readonly QuranVerse[]; size: number; lines?: number }) {
+  const flow = useChosenTranslation().isRightToLeft ? RIGHT_TO_LEFT : LEFT_TO_RIGHT
+  return (
+    <Label size={size} numberOfLines={lines} style={[{ lineHeight: size * 1.5 }, flow.text]}>
       {translationOf(verses)}
     </Label>
   )
 }
 
-export function VerseCard({ verse }: { verse: QuranVerse }) {
+/** A verse that was asked for is shown whole, and one among search results is skimmed. */
+export function VerseCard({ verse, isSkimmed }: { verse: QuranVerse; isSkimmed: boolean }) {
+  const verses = [verse]
+  const flow = useFlow()
   return (
-    <Card testID='quran-result' style={styles.card} {...useQuoting([verse])}>
-      <Heading verses={[verse]} />
-      <Label font='quran' size={21} style={[styles.arabic, RIGHT_TO_LEFT.text]}>
-        {verse.arabic}
-      </Label>
-      <Translated verses={[verse]} />
-    </Card>
+    <FoldingCard
+      itemId={verseNumbers(verses)}
+      testID='quran-result'
+      canFold={isSkimmed && verse.arabic.length > FOLD_ABOVE}
+      {...useQuoting(verses)}
+      heading={() => (
+        <View style={[styles.heading, flow.row]}>
+          <Citation verses={verses} />
+          <Translator size={12} />
+        </View>
+      )}
+    >
+      {(lines) => (
+        <>
+          <Label font='quran' size={21} numberOfLines={lines(1)} style={[styles.arabic, RIGHT_TO_LEFT.text]}>
+            {verse.arabic}
+          </Label>
+          <Translated verses={verses} size={14} lines={lines(2)} />
+        </>
+      )}
+    </FoldingCard>
   )
 }
 
@@ -75,31 +96,33 @@ export function VersePreview({ verses, onInserted }: PreviewProps) {
   return (
     <Card testID='quran-result' style={styles.preview} {...useQuoting(verses, onInserted)}>
       <View style={styles.previewLine}>
-        <Heading verses={verses} isStacked />
+        <View style={styles.stacked}>
+          <Citation verses={verses} />
+          <Translator size={11} />
+        </View>
         <Label font='quran' size={17} numberOfLines={1} style={[styles.previewArabic, RIGHT_TO_LEFT.text]}>
           {arabicOf(verses)}
         </Label>
       </View>
-      <Translated verses={verses} lines={1} />
+      <Translated verses={verses} size={13} lines={1} />
     </Card>
   )
 }
 
 // Amiri's pause marks sit high, so its lines keep the font's own height of 2.45.
 const styles = StyleSheet.create({
-  card: { paddingVertical: 10 },
-  heading: { alignItems: 'center', justifyContent: 'space-between', columnGap: 8 },
+  heading: { flex: 1, height: 20, alignItems: 'center', justifyContent: 'space-between', columnGap: 8 },
   stacked: { alignItems: 'flex-start' },
   translator: { flexShrink: 1 },
-  arabic: { lineHeight: 51, marginVertical: 2 },
+  arabic: { lineHeight: 51 },
   preview: {
     flex: 1,
-    margin: GUTTER,
-    marginLeft: 0,
+    marginTop: GUTTER,
+    marginHorizontal: 4,
     marginBottom: 4,
     paddingHorizontal: 8,
     justifyContent: 'center',
-    paddingBottom: 4,
+    paddingBottom: 2,
   },
   previewLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   previewArabic: { flex: 1, lineHeight: 42 },

@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native'
 
-import { Chip, CORNER, Label, TOUCH_SIZE, useLang, usePalette } from '../../parts'
+import { Chip, CORNER, Label, TOUCH_SIZE, useFlow, usePalette } from '../../parts'
 import { useKeyboardText } from '../../parts/useKeyboardText'
 
 interface Props {
@@ -16,15 +16,15 @@ interface Props {
 export function Question({ explanation, acceptLabel, destroys = false, onAccept, onCancel }: Props) {
   const palette = usePalette()
   const { cancel } = useKeyboardText().settings
-  const isArabic = useLang() === 'ar'
+  const flow = useFlow()
   return (
     <View role='alert' style={[styles.card, { backgroundColor: palette.card }]}>
       <ScrollView>
-        <Label size={15} style={[styles.explanation, isArabic && styles.arabic]}>
+        <Label size={15} style={[styles.explanation, flow.text]}>
           {explanation}
         </Label>
       </ScrollView>
-      <View style={[styles.buttons, isArabic && styles.mirrored]}>
+      <View style={[styles.buttons, flow.row]}>
         <Chip label={cancel} tone={destroys ? 'solid' : 'outline'} style={styles.button} onPress={onCancel} />
         <Chip label={acceptLabel} tone={destroys ? 'danger' : 'solid'} style={styles.button} onPress={onAccept} />
       </View>
@@ -35,8 +35,6 @@ export function Question({ explanation, acceptLabel, destroys = false, onAccept,
 const styles = StyleSheet.create({
   card: { flexShrink: 1, marginHorizontal: 8, marginBottom: 8, padding: 12, gap: 12, borderRadius: CORNER },
   explanation: { lineHeight: 23 },
-  arabic: { textAlign: 'right', writingDirection: 'rtl' },
-  buttons: { flexDirection: 'row', gap: 8 },
-  mirrored: { flexDirection: 'row-reverse' },
+  buttons: { gap: 8 },
   button: { flex: 1, height: TOUCH_SIZE },
 })

@@ -1,15 +1,14 @@
-import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { formatHijri, hijriDateOf } from '@/content/hijri/hijri'
 import { translationFor, TRANSLATIONS } from '@/content/quran/translations'
 import { LANGS } from '@/engine/language'
 import { remainingAiChecks } from '@/sharing/quota'
 
 import { useKeyboard, useObserved } from '../../context'
-import { Chip, fillIn, Label, Segments, useLang } from '../../parts'
+import { Chip, fillIn, Label, Segments, TOUCH_SIZE, useFlow, useLang, useLocalDigits, useToday } from '../../parts'
 import { KEYBOARD_TEXT, useKeyboardText } from '../../parts/useKeyboardText'
 import { HijriStep } from '../islamic/HijriStep'
-import { useLocalDigits } from '../islamic/useLocalDigits'
 import { Row, SwitchRow } from './rows'
 
 const TYPING_SWITCHES = ['autocorrect', 'capitaliseIslamic', 'swipe', 'phraseRowEnabled'] as const
@@ -32,8 +31,8 @@ export function SettingsList({ hasForgotten, onAskAi, onAskForget }: Props) {
   const { settings, aiQuota } = useObserved(store, (state) => state)
   const text = useKeyboardText().settings
   const lang = useLang()
-  const [openedAt] = useState(Date.now)
-
+  const flow = useFlow()
+  const today = useToday()
   const inLocalDigits = useLocalDigits()
   const switchFor = (name: (typeof TYPING_SWITCHES)[number] | 'haptics') => (
     <SwitchRow
@@ -44,6 +43,7 @@ export function SettingsList({ hasForgotten, onAskAi, onAskForget }: Props) {
     />
   )
   const { hijriOffset } = settings
+  const hijriDate = hijriDateOf(today, hijriOffset)
   const translation = translationFor(settings.translationLang)
 
   return (
@@ -73,15 +73,18 @@ export function SettingsList({ hasForgotten, onAskAi, onAskForget }: Props) {
           label={text.aiCheck}
           detail={
             settings.aiCheckEnabled
-              ? inLocalDigits(fillIn(text.aiRemaining, { count: remainingAiChecks(aiQuota, openedAt) }))
+              ? inLocalDigits(fillIn(text.aiRemaining, { count: remainingAiChecks(aiQuota, today.getTime()) }))
               : undefined
           }
           isOn={settings.aiCheckEnabled}
           onChange={(isOn) => (isOn ? onAskAi() : store.updateSettings({ aiCheckEnabled: false }))}
         />
       )}
-      <Row label={text.hijriOffset}>
-        <View style={styles.stepper}>
+      <Row
+        label={text.hijriOffset}
+        detail={hijriDate ? formatHijri(hijriDate, lang, settings.arabicDigits) : undefined}
+      >
+        <View style={[styles.stepper, flow.row]}>
           <HijriStep days={-1} size={18} color='onTint' />
           <Label testID='hijri-offset' weight='semibold' aria-live='polite' style={styles.offset}>
             {inLocalDigits(['−', '', '+'][Math.sign(hijriOffset) + 1] + Math.abs(hijriOffset))}
@@ -94,11 +97,7 @@ export function SettingsList({ hasForgotten, onAskAi, onAskForget }: Props) {
           {translation.translator}
         </Label>
       </Row>
-      <View
-        role='radiogroup'
-        aria-label={text.translationLang}
-        style={[styles.chips, lang === 'ar' && styles.mirrored]}
-      >
+      <View role='radiogroup' aria-label={text.translationLang} style={[styles.chips, flow.row]}>
         {TRANSLATIONS.map((each) => (
           <Chip
             key={each.lang}
@@ -116,6 +115,7 @@ export function SettingsList({ hasForgotten, onAskAi, onAskForget }: Props) {
           label={hasForgotten ? text.forgotAll : text.forgetAll}
           icon={hasForgotten ? 'check' : undefined}
           tone={hasForgotten ? 'tint' : 'danger'}
+          style={styles.forget}
           onPress={onAskForget}
         />
       </Row>
@@ -125,9 +125,9 @@ export function SettingsList({ hasForgotten, onAskAi, onAskForget }: Props) {
 
 const styles = StyleSheet.create({
   segments: { width: 144 },
-  stepper: { height: 44, flexDirection: 'row', alignItems: 'center', marginHorizontal: -8 },
+  stepper: { height: TOUCH_SIZE, alignItems: 'center', marginHorizontal: -8 },
   offset: { width: 30, textAlign: 'center', writingDirection: 'ltr' },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingHorizontal: 12, paddingBottom: 12 },
-  mirrored: { flexDirection: 'row-reverse' },
+  chips: { flexWrap: 'wrap', gap: 8, paddingHorizontal: 12, paddingBottom: 12 },
+  forget: { height: 36 },
   chip: { flexBasis: '30%', flexGrow: 1, height: 36 },
 })

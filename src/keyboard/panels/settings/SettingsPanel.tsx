@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { useKeyboard, useObserved } from '../../context'
-import { Chip, CORNER, Label, PanelHeader, usePalette } from '../../parts'
+import { Chip, CORNER, Label, PanelHeader, useFlow, usePalette } from '../../parts'
 import { useKeyboardText } from '../../parts/useKeyboardText'
 import { Question } from './Question'
 import { SettingsList } from './SettingsList'
@@ -74,10 +74,11 @@ function Footer() {
   const runtime = useKeyboard()
   const text = useKeyboardText().settings
   const fullAccess = useObserved(runtime, (environment) => environment.fullAccess)
+  const flow = useFlow()
   const saveFailed = useObserved(runtime.store, (state) => state.saveFailed)
   if (saveFailed) {
     return (
-      <View role='alert' style={styles.footer}>
+      <View role='alert' style={[styles.footer, flow.row]}>
         <Label size={13} color='error'>
           {text.saveFailed}
         </Label>
@@ -98,7 +99,7 @@ function Footer() {
 
 const styles = StyleSheet.create({
   body: { flex: 1 },
-  unseen: { opacity: 0 },
+  unseen: { opacity: 0, pointerEvents: 'none' },
   card: { marginHorizontal: 8, borderRadius: CORNER },
   footer: { paddingVertical: 7, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 8 },
 })

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { Pressable, StyleSheet, View } from 'react-native'
 
-import { Label, PRESSED, useLang, usePalette } from '../../parts'
+import { Label, PRESSED, useFlow, usePalette } from '../../parts'
 
 interface RowProps {
   label: string
@@ -12,13 +12,15 @@ interface RowProps {
 /** A setting's name with its control at the far end, which is the left in Arabic. */
 export function Row({ label, detail, children }: RowProps) {
   const palette = usePalette()
-  const isMirrored = useLang() === 'ar'
+  const flow = useFlow()
   return (
-    <View style={[styles.row, { borderColor: palette.divider }, isMirrored && styles.mirrored]}>
-      <View style={[styles.words, isMirrored && styles.wordsMirrored]}>
-        <Label size={15}>{label}</Label>
+    <View style={[styles.row, { borderColor: palette.divider }, flow.row]}>
+      <View style={styles.words}>
+        <Label size={15} style={flow.text}>
+          {label}
+        </Label>
         {detail && (
-          <Label size={12} color='secondaryText'>
+          <Label size={12} color='secondaryText' style={flow.text}>
             {detail}
           </Label>
         )}
@@ -36,7 +38,7 @@ interface SwitchRowProps extends Omit<RowProps, 'children'> {
 /** The whole row is the switch. It is drawn here, as Android's own needs an app's theme. */
 export function SwitchRow({ isOn, onChange, ...words }: SwitchRowProps) {
   const palette = usePalette()
-  const isMirrored = useLang() === 'ar'
+  const flow = useFlow()
   return (
     <Pressable
       role='switch'
@@ -50,7 +52,8 @@ export function SwitchRow({ isOn, onChange, ...words }: SwitchRowProps) {
           style={[
             styles.track,
             { backgroundColor: isOn ? palette.accent : palette.outline },
-            isOn !== isMirrored && styles.mirrored,
+            flow.row,
+            isOn && styles.switchedOn,
           ]}
         >
           <View style={[styles.thumb, { backgroundColor: palette.onBanner }]} />
@@ -67,13 +70,11 @@ const styles = StyleSheet.create({
     marginTop: -1,
     marginHorizontal: 12,
     borderTopWidth: 1,
-    flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
   },
-  mirrored: { flexDirection: 'row-reverse' },
-  words: { flex: 1, paddingVertical: 4, alignItems: 'flex-start' },
-  wordsMirrored: { alignItems: 'flex-end' },
-  track: { width: 44, height: 26, padding: 3, borderRadius: 13, flexDirection: 'row' },
+  words: { flex: 1, paddingVertical: 4 },
+  track: { width: 44, height: 26, padding: 3, borderRadius: 13 },
+  switchedOn: { justifyContent: 'flex-end' },
   thumb: { width: 20, height: 20, borderRadius: 10 },
 })

@@ -1,7 +1,7 @@
 import { toArabicDigits } from '@/engine/text/arabic'
 
-import { useKeyboard, useObserved } from '../../context'
-import { useLang } from '../../parts'
+import { useKeyboard, useObserved } from '../context'
+import { useLang } from './useText'
 
 /** Rewrites the numbers in a label in the digits that the current layout types. */
 export function useLocalDigits(): (words: string) => string {

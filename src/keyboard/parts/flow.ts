@@ -1,6 +1,8 @@
 import { StyleSheet } from 'react-native'
 
-import { useLang } from '../../parts'
+import type { Lang } from '@/engine/language'
+
+import { useLang } from './useText'
 
 // The keyboard is always laid out left to right, so each row and text states its own direction.
 export const LEFT_TO_RIGHT = StyleSheet.create({
@@ -13,7 +15,11 @@ export const RIGHT_TO_LEFT = StyleSheet.create({
   text: { textAlign: 'right', writingDirection: 'rtl' },
 })
 
+export function flowOf(lang: Lang) {
+  return lang === 'ar' ? RIGHT_TO_LEFT : LEFT_TO_RIGHT
+}
+
 /** The direction of the current layout's language. */
 export function useFlow() {
-  return useLang() === 'ar' ? RIGHT_TO_LEFT : LEFT_TO_RIGHT
+  return flowOf(useLang())
 }

@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react'
+
+interface HeaderOptions {
+  /** The segment's own controls, which go under the header, or into it in landscape. */
+  tools?: ReactNode
+  /** Leaves out the header's backspace, which deletes from the chat and not from the query. */
+  isTyping?: boolean
+}
+
+export interface SegmentProps {
+  /** The keyboard is in landscape. */
+  isShort: boolean
+  header(options?: HeaderOptions): ReactNode
+}
