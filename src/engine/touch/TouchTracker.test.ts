@@ -56,8 +56,23 @@ describe('tapping', () => {
     hand.down(at('w', 13))
     expect([log, tracker.getState().placed.key.id]).toEqual([[], 'w'])
     hand.up()
-    expect([log, tracker.getState().kind]).toEqual([['w'], 'none'])
+    expect(log).toEqual(['w'])
     expect(touches[0].x).toBeCloseTo(1.5 + 1 / 3)
+  })
+
+  it('shows a lifted key as pressed for a moment, or until the next finger lands', () => {
+    const { tracker, hand, at } = setUp()
+    const shown = () => tracker.getState().placed?.key.id
+    hand.down(at('w'))
+    hand.up()
+    hand.wait(40)
+    expect(shown()).toBe('w')
+    hand.down(at('p'))
+    hand.wait(100)
+    expect(shown()).toBe('p')
+    hand.up()
+    hand.wait(100)
+    expect([shown(), tracker.deadline]).toEqual([undefined, null])
   })
 
   it('gives an overlapping finger the page that the one before it opened', () => {

@@ -8,6 +8,8 @@ import { type Gesture, type KeyTarget, NO_FEEDBACK, type TouchFeedback, type Tou
 
 /** A finger that lands this soon after a tap is part of fast typing. */
 const HURRIED_WITHIN_MS = 250
+/** A key looks pressed this long after its lift, so the briefest tap is seen and the letter's frame has less to draw. */
+const LINGER_MS = 80
 
 /**
  * Turns the fingers on the key area into key presses and gestures. A finger that lands finishes the one before
@@ -23,7 +25,8 @@ export class TouchTracker extends Observable<TouchFeedback> {
 
   /** When the caller must call `wake`, on the clock of the samples. */
   get deadline(): number | null {
-    return this.current?.gesture.deadline ?? null
+    if (this.current) return this.current.gesture.deadline
+    return this.getState() === NO_FEEDBACK ? null : this.lastTapTime + LINGER_MS
   }
 
   down(finger: number, sample: TouchSample): void {
@@ -41,9 +44,10 @@ export class TouchTracker extends Observable<TouchFeedback> {
 
   up(finger: number, sample: TouchSample): void {
     if (this.current?.finger !== finger) return
-    this.current.gesture.move(sample)
+    const { gesture } = this.current
+    gesture.move(sample)
     this.finish(sample.time)
-    this.publish()
+    if (gesture.feedback.kind !== 'pressed') this.publish()
   }
 
   /** The system took this finger away or, with none named, the keys are going: nothing is typed. */
