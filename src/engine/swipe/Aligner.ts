@@ -1,13 +1,14 @@
 import type { LetterKey, Point } from '../layout/letterRows'
 import { paceOf } from './pace'
 import type { EvenPath } from './resample'
-import { SWIPE_WEIGHTS } from './weights'
+import { Stroke, type Track, trackOf } from './Stroke'
+import { GRAIN, missOf, SWIPE_WEIGHTS } from './weights'
 
-/** Costs are held as whole sixteenths, since an interpreter is much quicker with small integers. */
-const GRAIN = 16
 const IMPOSSIBLE = 1 << 24
 /** A way to lay letters on the path is dropped once it is this much worse than the best way for the same letters. */
 const BAND = 70 * GRAIN
+/** Until one is found that is within the limit, the search for a way stops this far beyond it. */
+const SLACK = 25 * GRAIN
 /** The `miss` of a point a key and a half away. */
 const NEAR = 2
 const APOSTROPHE = "'"
@@ -36,26 +37,25 @@ export class Aligner {
   private readonly keyLetters: string
   private readonly keysByLetter: Record<string, number[] | undefined> = {}
   private readonly points: EvenPath['points']
-  private readonly step: number
+  private readonly track: Track
   /** For each key, the cost of its letter at each point. */
   private readonly letterCosts: number[][]
-  /** For each pair of keys, the cost of reaching each point between them. Filled as needed; 0 is unknown. */
-  private readonly travelCosts: (Int32Array | undefined)[]
-  private readonly pauseCosts: number[]
+  /** For each pair of keys, once it is needed. */
+  private readonly strokes: (Stroke | undefined)[]
   /** What the rest of the path is expected to cost, from each point. */
   private readonly restCosts: number[]
 
-  constructor(keys: readonly LetterKey[], { points, step }: EvenPath) {
+  constructor(keys: readonly LetterKey[], path: EvenPath) {
+    const { points, step } = path
     const { rowHeight, passing, lifting, remaining, idlePauses } = SWIPE_WEIGHTS
     this.keys = keys.map((key) => ({ ...key, y: key.y * rowHeight }))
     this.keyLetters = keys.map(({ letter }) => letter).join('')
     this.points = points
-    this.step = step
-    this.travelCosts = new Array(keys.length ** 2)
+    this.strokes = new Array(keys.length ** 2)
 
     const last = points.length - 1
     const { hasteCosts, pauseCosts } = paceOf(points)
-    this.pauseCosts = pauseCosts
+    this.track = trackOf(path, pauseCosts)
     this.restCosts = points.map(() => 0)
     for (let at = last; at > 0; at--) {
       this.restCosts[at - 1] = this.restCosts[at] + Math.round(GRAIN * (remaining * step + idlePauses * pauseCosts[at]))
@@ -76,10 +76,11 @@ export class Aligner {
       .filter((key) => key >= 0))
   }
 
-  /** Whether the finger landed, or lifted, on or beside one of a letter's keys. */
-  isNear(letter: string, place: 'start' | 'end'): boolean {
+  /** The letters on or beside whose keys the finger landed, or lifted. */
+  lettersNear(alphabet: string, place: 'start' | 'end'): string[] {
     const point = this.points[place === 'start' ? 0 : this.points.length - 1]
-    return this.keysOf(letter).some((key) => key !== NO_KEY && miss(this.keys[key], point) < NEAR)
+    const isNear = (key: number) => key !== NO_KEY && miss(this.keys[key], point) < NEAR
+    return [...alphabet].filter((letter) => this.keysOf(letter).some(isNear))
   }
 
   /** One more letter. Null if the outlook would be `limit` or worse. */
@@ -103,22 +104,31 @@ export class Aligner {
   private travel(from: Alignment, key: number, limit: number): Alignment | null {
     const { restCosts } = this
     const count = this.points.length
-    const travelCosts = (this.travelCosts[from.key * this.keys.length + key] ??= new Int32Array(count))
+    const stroke = (this.strokes[from.key * this.keys.length + key] ??= new Stroke(
+      this.keys[from.key],
+      this.keys[key],
+      this.track,
+    ))
+    const travelCosts = stroke.costs
     const letterCosts = this.letterCosts[key]
     const before = from.costs
     const starts = before.length
     let costs: number[] | undefined
     let first = 0
     let best = limit
+    let bound = limit + SLACK
     let moving = IMPOSSIBLE
     for (let index = 0, at = from.first + 1; at < count; index++, at++) {
       if (index < starts && before[index] < moving) moving = before[index]
-      moving += travelCosts[at] || (travelCosts[at] = this.travelCost(from.key, key, at))
+      moving += travelCosts[at] || stroke.costAt(at)
       const left = restCosts[at]
-      if (index >= starts && moving + left > best + BAND) break
+      if (index >= starts && moving + left > bound) break
       const cost = moving + letterCosts[at]
-      if (cost + left >= best + BAND && (at < count - 1 || !costs)) continue
-      if (cost + left < best) best = cost + left
+      if (cost + left >= bound && (at < count - 1 || !costs)) continue
+      if (cost + left < best) {
+        best = cost + left
+        bound = best + BAND
+      }
       if (!costs) {
         costs = []
         first = at
@@ -128,30 +138,8 @@ export class Aligner {
     }
     return costs && best < limit ? { key, costs, first, outlook: best / GRAIN } : null
   }
-
-  private travelCost(fromKey: number, toKey: number, at: number): number {
-    const from = this.keys[fromKey]
-    const to = this.keys[toKey]
-    const point = this.points[at]
-    const previous = this.points[at - 1]
-    const dx = to.x - from.x
-    const dy = to.y - from.y
-    const squaredLength = dx * dx + dy * dy
-    const along = ((point.x - from.x) * dx + (point.y - from.y) * dy) / squaredLength
-    const share = along < 0 ? 0 : along > 1 ? 1 : along
-    const strayed = missBy(from.x + share * dx - point.x, from.y + share * dy - point.y)
-    const gained = ((point.x - previous.x) * dx + (point.y - previous.y) * dy) / Math.sqrt(squaredLength)
-    const { straying, heading } = SWIPE_WEIGHTS
-    return 1 + ((GRAIN * (straying * strayed * this.step + heading * (this.step - gained) + this.pauseCosts[at])) | 0)
-  }
 }
 
 function miss(a: Point, b: Point): number {
-  return missBy(a.x - b.x, a.y - b.y)
-}
-
-/** The squared distance, growing only linearly past a key's width, as wide misses are commoner than a bell curve says. */
-function missBy(dx: number, dy: number): number {
-  const squared = dx * dx + dy * dy
-  return squared < 1 ? squared : 2 * Math.sqrt(squared) - 1
+  return missOf((a.x - b.x) ** 2 + (a.y - b.y) ** 2)
 }

@@ -70,6 +70,16 @@ it.each(['Zorblat', 'أبزوغش'])('offers %s once it is learned, until it is 
   expect(read(word)).not.toContain(word)
 })
 
+it('finds a word that was seldom used among thousands with the same ends', () => {
+  const learn = (word, uses) => {
+    for (let time = 0; time < uses; time++) suggester.memory.record({ word, lang: 'en', before: '', isNew: true, time })
+  }
+  const letters = [...'abcdefghijklm']
+  for (const a of letters) for (const b of letters) for (const c of letters) learn(`z${a}${b}${c}t`, 3)
+  learn('zorblat', 2)
+  expect(read('zorblat')[0]).toBe('zorblat')
+})
+
 it('has no reading without a movement or a dictionary', () => {
   const still = { x: 1, y: 1, time: 0 }
   for (const path of [[], [still], [still, still], [still, { x: NaN, y: Infinity, time: NaN }]]) {

@@ -4,7 +4,7 @@ import { SWIPE_WEIGHTS } from './weights'
 /** A pause is measured against the quickest of this many points on each side. */
 const REACH = 4
 /** Slowing down by more than this factor says no more. */
-const DEEPEST_PAUSE = 1.5
+const DEEPEST_PAUSE = 1.3
 
 /** What the finger's speed says about each point of an evenly spaced path. */
 export interface Pace {
