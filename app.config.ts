@@ -21,6 +21,7 @@ const config: ExpoConfig = {
   slug: 'islamic-arabic-keyboard',
   version: '1.0.0',
   orientation: 'default',
+  // On Android, expo-system-ui applies this.
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   ios: { bundleIdentifier: appId, appleTeamId: process.env.APPLE_TEAM_ID || undefined, supportsTablet: true },

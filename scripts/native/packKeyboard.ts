@@ -13,9 +13,10 @@ export const KEYBOARD_BUNDLE = 'keyboard.jsbundle'
 export const KEYBOARD_FONTS = [...Object.values(FONTS.latin), FONTS.dua, FONTS.quran]
 
 /** Runs Expo's command line offline, and throws its output if it fails. */
-export function expo(args: string[], env: Record<string, string> = {}): string {
+export function expo(args: string[], env: Record<string, string>, cwd = '.'): string {
   return execFileSync(process.execPath, ['node_modules/expo/bin/cli', ...args], {
     env: { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+    cwd,
     encoding: 'utf8',
     stdio: 'pipe',
   })

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto'
-import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, statSync, symlinkSync } from 'node:fs'
+import { cpSync, existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, statSync, symlinkSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
 
@@ -12,13 +12,21 @@ const read = (file) => readFileSync(path.join(root, file), 'utf8')
 
 /** Returns a fingerprint of every file that it wrote. */
 function prebuild() {
-  expo(['prebuild', root, '--no-install'], { CI: '1', APP_ID: 'org.test.keys', APP_GROUP: '', APPLE_TEAM_ID: 'TEAM' })
+  expo(['prebuild', '--no-install'], { CI: '1', APP_ID: 'org.test.keys', APP_GROUP: '', APPLE_TEAM_ID: 'TEAM' }, root)
   return ['ios', 'android', 'targets']
     .flatMap((folder) =>
       readdirSync(path.join(root, folder), { recursive: true }).map((name) => path.join(root, folder, name)),
     )
     .filter((file) => statSync(file).isFile())
     .map((file) => `${file} ${createHash('sha1').update(readFileSync(file)).digest('hex')}`)
+}
+
+/** The manifest of every installed package that has Android code. */
+function libraryManifests() {
+  return [...Object.keys(JSON.parse(readFileSync('package-lock.json', 'utf8')).packages), 'modules/keyboard']
+    .map((folder) => path.join(folder, 'android/src/main/AndroidManifest.xml'))
+    .filter((file) => existsSync(file))
+    .map((file) => readFileSync(file, 'utf8'))
 }
 
 let first
@@ -43,6 +51,7 @@ test('the Xcode project embeds the extension, which packs the keyboard', () => {
     PRODUCT_BUNDLE_IDENTIFIER: 'org.test.keys.keyboard',
     APP_GROUP: 'group.org.test.keys',
     DEVELOPMENT_TEAM: 'TEAM',
+    INFOPLIST_FILE: '../targets/Keyboard/Info.plist',
     IPHONEOS_DEPLOYMENT_TARGET: 16.4,
   })
 })
@@ -66,12 +75,14 @@ test('both iOS targets share the group, and only the expected access is asked fo
 
 test('Android asks only for the network and vibration, and backs nothing up', () => {
   const manifest = read('android/app/src/main/AndroidManifest.xml')
-  const granted = [...manifest.matchAll(/<uses-permission android:name="android.permission.(\w+)"(?![^>]*"remove")/g)]
-  expect(granted.map((match) => match[1])).toEqual(['INTERNET', 'VIBRATE'])
   // Libraries merge their own permissions in at build time, unless the app's manifest removes them.
-  for (const name of ['CAMERA', 'RECORD_AUDIO', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE']) {
-    expect(manifest).toMatch(new RegExp(`android.permission.${name}"[^>]*tools:node="remove"`))
-  }
+  const requests = [manifest, ...libraryManifests()].join().match(/<uses-permission[^>]*>/g)
+  const nameOf = (request) => /android:name="(?:android\.permission\.)?([^"]+)"/.exec(request)[1]
+  const removed = manifest.match(/<uses-permission[^>]*tools:node="remove"/g).map(nameOf)
+  expect(requests.filter((request) => nameOf(request) === 'CAMERA').length).toBeGreaterThan(1)
+  expect(new Set(requests.map(nameOf).filter((name) => !removed.includes(name)))).toEqual(
+    new Set(['INTERNET', 'VIBRATE']),
+  )
   expect(manifest).toContain('android:allowBackup="false"')
   expect(manifest).toContain('android:dataExtractionRules="@xml/keyboard_extraction_rules"')
 })
