@@ -1,3 +1,6 @@
+const { readdirSync } = require('node:fs')
+const path = require('node:path')
+
 const { getDefaultConfig } = require('expo/metro-config')
 
 /** @typedef {import('expo/metro-config').MetroConfig} MetroConfig */
@@ -19,15 +22,26 @@ const config = { ...defaults, cacheVersion }
 /** Expo runs this polyfill at the start of every bundle, for a `fetch` that the keyboard does not have. */
 const WEB_STREAMS = /expo[\\/]virtual[\\/]streams\.js$/
 
+/**
+ * A module runs when it is first used, so panels cost nothing until they open. Each use is then a call to `require`,
+ * which the engine's inner loops cannot afford, so its files load their imports at once.
+ */
+function inlineRequires() {
+  const engine = path.join(__dirname, 'src/engine')
+  const files = readdirSync(engine, { recursive: true, encoding: 'utf8' })
+  return { blockList: Object.fromEntries(files.map((file) => [path.join(engine, file), /** @type {true} */ (true)])) }
+}
+
 /** @type {MetroConfig} */
 const keyboardConfig = {
   ...config,
   transformer: {
     ...config.transformer,
-    // A module runs when it is first used, so panels cost nothing until they open.
-    getTransformOptions: async () => ({ transform: { experimentalImportSupport: true, inlineRequires: true } }),
+    getTransformOptions: async () => ({
+      transform: { experimentalImportSupport: true, inlineRequires: inlineRequires() },
+    }),
   },
-  serializer: { ...config.serializer, processModuleFilter: ({ path }) => !WEB_STREAMS.test(path) },
+  serializer: { ...config.serializer, processModuleFilter: (module) => !WEB_STREAMS.test(module.path) },
 }
 
 module.exports = isKeyboard ? keyboardConfig : withNativeWind(config, { input: './src/global.css' })
