@@ -51,12 +51,12 @@ export class ModelFabric {
     return this.views().find((node) => node.props.testID === testID)
   }
 
-  /** Lands and lifts one finger on the view, at a point measured from its top left. */
-  touch(node: ViewNode, x: number, y: number, time: number): void {
+  /** Lands one finger on the view, at a point measured from its top left. The result lifts it. */
+  land(node: ViewNode, x: number, y: number, time: number): () => void {
     const finger = { identifier: 0, target: node.tag, pageX: x, pageY: y, locationX: x, locationY: y, timestamp: time }
     this.handler?.(node.handle, 'topTouchStart', { ...finger, touches: [finger], changedTouches: [finger] })
     const lifted = { ...finger, timestamp: time + 50 }
-    this.handler?.(node.handle, 'topTouchEnd', { ...lifted, touches: [], changedTouches: [lifted] })
+    return () => this.handler?.(node.handle, 'topTouchEnd', { ...lifted, touches: [], changedTouches: [lifted] })
   }
 
   private layOut(): void {

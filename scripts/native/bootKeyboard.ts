@@ -19,7 +19,6 @@ const CORE_CONSTANTS = {
     [
       'ImageLoader',
       'KeyboardObserver',
-      'Networking',
       'SoundManager',
       'StatusBarManager',
       'NativeAnimatedModule',
@@ -30,6 +29,8 @@ const CORE_CONSTANTS = {
   ),
 }
 
+const LISTENABLE = { addListener() {}, removeListeners() {} }
+
 const inertModule = (constants: object) =>
   new Proxy({}, { get: (_, method) => (method === 'getConstants' ? () => constants : () => undefined) })
 
@@ -37,14 +38,18 @@ const inertModule = (constants: object) =>
 export function bootKeyboard(platform: Platform, script: vm.Script, shell: ModelShell) {
   const fabric = new ModelFabric()
   const errors: string[] = []
+  /** The arguments of each network request, none of which is answered. */
+  const requests: unknown[][] = []
   const modules: Record<string, object> = {
     ...Object.fromEntries(Object.entries(CORE_CONSTANTS).map(([name, constants]) => [name, inertModule(constants)])),
-    ExceptionsManager: { reportException: ({ message }: Error) => errors.push(message) },
+    ExceptionsManager: { reportException: (report: object) => errors.push(JSON.stringify(report)) },
+    Networking: { ...LISTENABLE, sendRequest: (...request: unknown[]) => void requests.push(request) },
     NativeDOMCxx: inertModule({}),
     NativeReactNativeFeatureFlagsCxx: inertModule({}),
     NativeMicrotasksCxx: { queueMicrotask },
   }
-  const context = vm.createContext({
+  // An ordinary global object: Node's usual one for a context makes each use of `Math` or `Object` a slow call.
+  const context = Object.assign(vm.createContext(vm.constants.DONT_CONTEXTIFY), {
     RN$Bridgeless: true,
     RN$registerCallableModule() {},
     nativeModuleProxy: modules,
@@ -93,16 +98,32 @@ export function bootKeyboard(platform: Platform, script: vm.Script, shell: Model
     }
   }
 
+  /** Finds a key. The result lands a finger on it, and that result lifts the finger. */
+  async function aim(key: string) {
+    const { props } = await waitFor(`key-${key === ' ' ? 'space' : key}`)
+    const { left, top, width, height } = props as Record<string, number>
+    const surface = await waitFor('key-surface')
+    return () => fabric.land(surface, left + width / 2, top + height / 2, (clock += 400))
+  }
+
   async function tap(...keys: string[]) {
     for (const key of keys) {
-      const { left, top, width, height } = (await waitFor(`key-${key === ' ' ? 'space' : key}`)).props as Record<
-        string,
-        number
-      >
-      fabric.touch(await waitFor('key-surface'), left + width / 2, top + height / 2, (clock += 400))
+      const land = await aim(key)
+      const lift = land()
+      lift()
       await settle()
     }
   }
 
-  return { fabric, errors, settle, waitFor, tap }
+  /** Presses a button outside the keys. */
+  async function press(testID: string) {
+    const lift = fabric.land(await waitFor(testID), 1, 1, (clock += 400))
+    lift()
+    await settle()
+  }
+
+  /** What React Native does with an error that escapes a handler or a timer. */
+  const throwUncaught = (message: string) => context.ErrorUtils.reportFatalError(new context.Error(message))
+
+  return { fabric, errors, requests, settle, waitFor, aim, tap, press, throwUncaught }
 }
