@@ -42,6 +42,8 @@ const caseSchema = object({
   trace: boolean(),
   steps: array(stepSchema).required(),
 })
+  .required()
+  .label('A case')
 
 export type Step = InferType<typeof stepSchema>
 export type ReplayCase = InferType<typeof caseSchema>

@@ -7,7 +7,8 @@ import { runCase } from './runCase'
 async function answer(line: string): Promise<ReplayResult> {
   let id: string | null = null
   try {
-    const value = JSON.parse(line)
+    // Other languages write a missing field as null.
+    const value = JSON.parse(line, (_name, field) => field ?? undefined)
     id = value?.id ?? null
     return await runCase(validateCase(value))
   } catch (error) {

@@ -121,6 +121,11 @@ describe('the bar', () => {
     expect(bar.filter(({ kind }) => kind === 'transliteration')).toEqual([])
   })
 
+  test('transliterates a hyphenated word whole or not at all', () => {
+    expect(typed('in-sha-allah').pick('إن شاء الله').text).toBe('إن شاء الله ')
+    expect(typed('zorb-allah').bar).not.toContain('الله')
+  })
+
   test('a space that the user typed is never swallowed', () => {
     expect(typed('tomorr').pick('tomorrow').type(' ?').text).toBe('tomorrow ?')
   })
@@ -168,12 +173,33 @@ describe('learning', () => {
           .changeField((field) => field.select(0, 8))
           .backspace(),
     ],
+    [
+      'gone back to and cut',
+      (typist) =>
+        typist
+          .type('zorblax ')
+          .changeField((field) => field.select(7))
+          .backspace(),
+    ],
+    [
+      'gone back to and deleted',
+      (typist) =>
+        typist
+          .type('zorblax ok')
+          .changeField((field) => field.select(8))
+          .press(() => typist.engine.session.deleteWord()),
+    ],
     ['pasted', (typist) => typist.changeField((field) => field.setText('zorblax')).type(' ')],
     ['expanded', (typist) => typist.type(';z ')],
     ['part of a link', (typist) => typist.type('zorblax.com ')],
     ['part of an address', (typist) => typist.type('zorblax@example.org ')],
   ])('does not count a word that was %s', (_how, write) => {
     expect(learns('zorblax', write, { shortcuts: [{ trigger: ';z', expansion: 'zorblax' }] })).toBe(false)
+  })
+
+  test('deleting one use of a word leaves the others counted', () => {
+    const typist = typed('zorblax zorblax zorblax ').changeField((field) => field.select(0, 8))
+    expect(typist.backspace().engine.memory.has('zorblax')).toBe(true)
   })
 
   test('counts a near miss only when the user insists', () => {

@@ -1,7 +1,7 @@
 import type { FieldMirror } from '../field/FieldMirror'
 import type { Point } from '../layout/letterRows'
-import { endsWithEmoji, lastCluster } from '../text/clusters'
-import { isClosingPunctuation, isLetter, isSpace, MAX_WORD_LENGTH, trailingWord } from '../text/words'
+import { endsWithEmoji } from '../text/clusters'
+import { isClosingPunctuation, isLetter, lastPiece } from '../text/words'
 import type { Authorship } from './Authorship'
 import { type Focus, RANKING_CONTEXT, respellingOf } from './focus'
 import type { Respelling } from './joinedCapitals'
@@ -70,6 +70,7 @@ export class Editor {
     const caret = field.caret
     // A trigger that is typed anew is meant to fire, though it was once restored here.
     if (focus.kind === 'trigger') authorship.relent(caret)
+    this.retractRevisited(focus)
     this.retractSelection()
     field.backspace()
     authorship.follow(caret - field.caret, 0, field.caret)
@@ -77,15 +78,11 @@ export class Editor {
     this.aftermath.hasReturnedToWord = focus.kind === 'gap'
   }
 
-  /** Deletes the word or symbol before the caret, with the spaces that follow it. */
   deleteWord(focus: Focus): void {
     this.aftermath = {}
-    const { before, selected } = this.field
-    let end = before.length
-    while (end > 0 && before.length - end < MAX_WORD_LENGTH && isSpace(before[end - 1])) end--
-    const rest = before.slice(0, end)
-    const remove = (trailingWord(rest) || lastCluster(rest)) + before.slice(end)
-    if (selected || !remove) return this.backspace(focus)
+    const remove = this.field.selected ? '' : lastPiece(this.field.before)
+    if (!remove) return this.backspace(focus)
+    this.learner.retractUnplaced(remove)
     this.replace(remove, '')
     this.learner.retractFrom(this.field.caret)
   }
@@ -106,6 +103,7 @@ export class Editor {
     const { alternatives } = this.takeAftermath()
     if (alternatives) this.learner.retractFrom(start + 1)
     const word = focus.kind === 'word' && !alternatives ? focus : null
+    if (word && kind !== 'typed') this.retractRevisited(word)
     const joined = word && kind === 'word' ? respellingOf(word, text) : null
     const end = this.insertWords(joined?.applied ?? text, joined?.original.length ?? replaces, word?.tail)
     if (kind === 'word') this.learner.keepOffered(text, before, end)
@@ -240,7 +238,11 @@ export class Editor {
   }
 
   private retractSelection(): void {
-    if (this.field.selected) this.learner.retractWithin(this.field.selected)
+    if (this.field.selected) this.learner.retractUnplaced(this.field.selected)
+  }
+
+  private retractRevisited(focus: Focus): void {
+    if (focus.kind === 'word' && !focus.isOwn) this.learner.retractUnplaced(focus.head + focus.tail)
   }
 
   private takeAftermath(): Aftermath {

@@ -5,6 +5,8 @@ import type { WordFocus } from './focus'
 
 /** A word counts as kept once this many have followed it. */
 const OPEN_TO_RETRACTION = 40
+const UNPLACED = -Infinity
+const BETWEEN_WORDS = /[^\p{L}\p{M}'’]+/u
 
 /** Decides which words count as kept, and takes them back when they turn out to be deleted. */
 export class Learner {
@@ -36,14 +38,17 @@ export class Learner {
     this.retract(({ end }) => end >= offset)
   }
 
-  retractWithin(deleted: string): void {
-    const words = new Set(deleted.split(/[^\p{L}\p{M}'’]+/u))
-    this.retract(({ word }) => words.has(word))
+  /** Takes back one use of each word of a deleted text, from among those whose offsets are lost. */
+  retractUnplaced(deleted: string): void {
+    for (const word of deleted.split(BETWEEN_WORDS)) {
+      const use = this.recent.find((entry) => entry.end === UNPLACED && entry.word === word)
+      if (use) this.retract((entry) => entry === use)
+    }
   }
 
   /** The caret has gone elsewhere, so the words can no longer be found by offset. */
   loseOffsets(): void {
-    for (const entry of this.recent) entry.end = -Infinity
+    for (const entry of this.recent) entry.end = UNPLACED
   }
 
   /** The message is gone, and with it any chance of deleting its words. */

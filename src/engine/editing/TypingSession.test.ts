@@ -4,8 +4,22 @@ import { HOSTS_WITH_CONTEXT } from '../../../scripts/replay/habits'
 import { Typist } from '../../../scripts/replay/Typist'
 
 const FAMILY = '👨‍👩‍👧‍👦'
-const WORDS = ['teh', 'Freind', 'i', 'dont', 'ramadan', "allah's", ';ia', '؛سع', 'المستشقى', 'الى', 'alot', 'رَبِّ']
-const SIGNS = [' ', ' ', '  ', '.', ',', '؟', '\n', "'", '-', '@', '5', '(', FAMILY, '🇪🇬', '\ud83d', '\udc00']
+const WORDS = [
+  'teh',
+  'Freind',
+  'i',
+  'dont',
+  'ramadan',
+  "allah's",
+  'eid-ul-fitr',
+  ';ia',
+  '؛سع',
+  'المستشقى',
+  'الى',
+  'alot',
+  'رَبِّ',
+]
+const SIGNS = [' ', ' ', '  ', '.', ',', '؟', '\n', "'", '-', '@', '5', '(', '"', ':', FAMILY, '🇪🇬', '\ud83d', '\udc00']
 const piece = fc.constantFrom(...WORDS, ...SIGNS)
 const text = fc.array(piece, { maxLength: 8 }).map((pieces) => pieces.join(''))
 const host = fc.constantFrom(...Object.values(HOSTS_WITH_CONTEXT))
@@ -25,6 +39,25 @@ test('one backspace after any automatic change gives back what was typed, and it
     { seed: 1, numRuns: 300 },
   )
   expect(changes).toBeGreaterThan(75)
+})
+
+test('one backspace after a swipe or a phrase gives back the text as it was', () => {
+  const path = [
+    [4.5, 0.5, 0],
+    [6, 1.5, 100],
+    [2.5, 0.5, 200],
+  ]
+  fc.assert(
+    fc.property(host, text, text, fc.boolean(), (habits, opening, ending, isSwipe) => {
+      const typist = new Typist({}, habits).changeField((field) => field.setText(ending, 0)).type(opening)
+      const asTyped = typist.text
+      if (isSwipe) typist.swipe(path)
+      else typist.press(() => typist.engine.session.insertPhrase('Eid Mubarak'))
+      fc.pre(typist.text !== asTyped)
+      expect(typist.backspace().text).toBe(asTyped)
+    }),
+    { seed: 3, numRuns: 300 },
+  )
 })
 
 test('no keys, caret moves or host edits alter text away from the caret, or leave a false copy of it', () => {

@@ -6,6 +6,7 @@ import type { Suggestion } from './state'
 
 const SLOTS = 3
 const LONGEST_TRANSLITERATION = 4
+const HYPHENATED = /\p{L}-/u
 
 /** A bar of plain words, each of which replaces the same text. */
 export function barOfWords(words: readonly string[], replaces: number, memory: TypingMemory): Suggestion[] {
@@ -58,16 +59,17 @@ export function wordBar(focus: WordFocus, isRevisited: boolean, words: WordSourc
   return last ? [...slots.slice(0, SLOTS - 1), last] : slots
 }
 
-/** The Arabic for the longest run of words that ends at the caret and has one. */
+/** The Arabic for the longest run of words that ends at the caret and has one. It never splits a hyphenated word. */
 function transliterationOffer({ head, tail, before }: WordFocus, words: WordSource): Suggestion | null {
   let offer: Suggestion | null = null
   let phrase = head
   let rest = before
   for (let count = 0; count < LONGEST_TRANSLITERATION; count++) {
-    const text = words.transliterate(phrase + tail)
+    const isJoined = HYPHENATED.test(rest.slice(-2))
+    const text = isJoined ? null : words.transliterate(phrase + tail)
     if (text && text !== phrase + tail)
       offer = { text, kind: 'transliteration', isPending: false, isLearned: false, replaces: phrase.length }
-    const previous = rest.endsWith(' ') ? trailingWord(rest.slice(0, -1)) : ''
+    const previous = isJoined || rest.endsWith(' ') ? trailingWord(rest.slice(0, -1)) : ''
     if (!previous) break
     phrase = `${previous} ${phrase}`
     rest = rest.slice(0, -previous.length - 1)

@@ -1,4 +1,4 @@
-import { endsWithEmoji } from './clusters'
+import { endsWithEmoji, lastCluster } from './clusters'
 
 /** No word of either language is longer, so longer runs of letters get no help and cost nothing. */
 export const MAX_WORD_LENGTH = 48
@@ -44,6 +44,14 @@ export function trailingWord(text: string): string {
   while (start > limit && (isLetter(text[start - 1]) || isApostrophe(text[start - 1]))) start--
   while (start < text.length && isApostrophe(text[start])) start++
   return text.slice(start)
+}
+
+/** The word or symbol that ends the text, with the spaces after it. */
+export function lastPiece(text: string): string {
+  let end = text.length
+  while (end > 0 && text.length - end < MAX_WORD_LENGTH && isSpace(text[end - 1])) end--
+  const rest = text.slice(0, end)
+  return (trailingWord(rest) || lastCluster(rest)) + text.slice(end)
 }
 
 /** The letters at the start of the text, with the apostrophes before or between them. */
