@@ -3,6 +3,7 @@ import { type Lang, langOfWord } from '../language'
 import type { TypingSettings } from '../settings'
 import { type ShortcutIndex, trailingTrigger } from '../shortcuts/ShortcutIndex'
 import type { TextShortcut } from '../shortcuts/triggers'
+import { hasCapital } from '../suggest/casing'
 import type { Ranking, WordQuery, WordSource } from '../suggest/types'
 import {
   endsAtBoundary,
@@ -138,14 +139,15 @@ function readWord(head: string, inputs: FocusInputs): Focus {
     isOwn,
     isInsisted,
     change: isInsisted || change === head ? null : change,
-    joinedCapitals: readJoinedCapitals(inputs),
+    joinedCapitals: tail === '' ? readJoinedCapitals(inputs) : null,
   }
 }
 
 /** Whether letters typed against the front of a word are a new word, whose space is yet to come. */
 function areTwoWords(typed: string, following: string, words: WordSource): boolean {
   if (following === '') return false
-  return !langOfWord(typed + following) || (words.isKnown(following) && !words.isKnown(typed + following))
+  const standsAlone = !langOfWord(typed + following) || hasCapital(following[0]) || words.isKnown(following)
+  return standsAlone && !words.isKnown(typed + following)
 }
 
 function readJoinedCapitals({ field, authorship, words, settings }: FocusInputs): Respelling | null {

@@ -17,8 +17,7 @@ const SIGN_AFTER_LETTER = /[a-z][^a-z]/i
  */
 export function joinedCapitals(field: FieldMirror, authorship: Authorship, words: WordSource): Respelling | null {
   const token = trailingToken(field.before)
-  if (!SIGN_AFTER_LETTER.test(token) || isAddress(token)) return null
-  if (leadingWord(field.after) !== '' || wordSetting('', field.after) === 'address') return null
+  if (!SIGN_AFTER_LETTER.test(token) || isAddress(token) || wordSetting('', field.after) === 'address') return null
 
   const start = field.caret - token.length
   let applied = token

@@ -44,10 +44,15 @@ describe('in front of another word', () => {
   test.each([
     ['teh ', 'see the you'],
     ['ramadan ', 'see Ramadan you'],
+    ['eid-ul-fitr ', 'see Eid-ul-Fitr you'],
     [';ia ', 'see إن شاء الله you'],
     ['المستشقى ', 'see المستشفى you'],
   ])('%j is a word of its own', (keys, text) => {
     expect(at('see |you').type(keys).text).toBe(text)
+  })
+
+  test('a name counts as such a word', () => {
+    expect(at('see |Zorblax').type('teh ').text).toBe('see the Zorblax')
   })
 
   test('a pick leaves that word', () => {
