@@ -4,6 +4,7 @@ import * as fc from 'fast-check'
 
 import { langOfWord, LANGS } from '../language'
 import { suggestReplies, TEMPLATES } from './suggestReplies'
+import wording from './templates/wording.json'
 
 const MESSAGES = readFileSync(`${__dirname}/messages.fixture.txt`, 'utf8')
   .split('\n')
@@ -42,6 +43,16 @@ it('offers only condolences for a death, whatever cheerful message it comes with
     const notice = lang === 'en' ? 'My uncle passed away today' : 'توفي عمي اليوم'
     expect(suggestReplies(`${message}. ${notice}`, lang).replies).toEqual(repliesOf('death', lang))
   }
+})
+
+it.each([
+  ['Eid Mubarak! It is not the same this year', 'Eid Mubarak. May Allah accept from us all.'],
+  ['We had a baby girl but she came far too soon', undefined],
+  ['Salam, they took him through the big doors an hour ago', 'Wa alaikum assalam'],
+  ['صباح الخير، وصلنا خبر من البلد قبل قليل عن الشيخ', 'صباح النور'],
+])('answers soberly when the news may be bad: %s', (message, opening) => {
+  const { lang, replies } = suggestReplies(message, 'en')
+  expect(replies).toEqual([...(opening ? [opening] : []), ...wording.neutral[lang]])
 })
 
 it('offers both genders in Arabic', () => {

@@ -14,12 +14,14 @@ export interface ReplyTemplate {
   id: string
   /** One of greeting, eid, condolence and everyday. */
   category: string
-  /** A cheerful situation does not count when it is denied: "we are not getting married". */
+  /** A cheerful situation does not count in a message that shows any unease: a denial, a "but", a "without". */
   isCheerful: boolean
   /** Both languages, since an English notice often holds Arabic. The syntax is that of `compilePatterns`. */
   triggerPatterns: string[]
   /** Where Arabic wording depends on gender, both forms are listed. */
   replies: Record<Lang, string[]>
+  /** A sober way to return this greeting when the message is about something else, which may be sad. */
+  opening?: Record<Lang, string>
 }
 
 export interface ReplyIdeas {
@@ -43,22 +45,44 @@ export const TEMPLATES: ReplyTemplate[] = [
   ...smallTalk,
 ]
 
+/** Greetings that open a message on any subject. Each is the situation only if little else is said. */
+const OPENERS = TEMPLATES.filter(({ id }) => ['salam-returned', 'salam', 'morning', 'evening'].includes(id))
+const WORDS_BESIDE_GREETING = 2
+
 /** How much of a clipboard is looked at, which keeps a huge one cheap. */
 const READ_LIMIT = 3000
 const MOST_REPLIES = 5
 const LINK = /(?:https?:\/\/|www\.)\S+/gi
 
 const HARMLESS = compilePatterns(wording.harmless)
-const NEGATION = compilePatterns([wording.negation])
+const UNEASE = compilePatterns(wording.unease)
+const GREETING_WORDS = compilePatterns([wording.greetingWords])
 const FORMULA_WORDS = new Set(normaliseMessage(wording.formulaWords).split(' '))
 
 const triggers = new Map<ReplyTemplate, RegExp>()
 
-function fits(template: ReplyTemplate, text: string): boolean {
+function triggerOf(template: ReplyTemplate): RegExp {
   const trigger = triggers.get(template) ?? compilePatterns(template.triggerPatterns)
   triggers.set(template, trigger)
-  const at = text.search(trigger)
-  return at >= 0 && !(template.isCheerful && text.slice(0, at + 1).search(NEGATION) >= 0)
+  return trigger
+}
+
+function mentions(template: ReplyTemplate, text: string): boolean {
+  return text.search(triggerOf(template)) >= 0
+}
+
+/** Whether a message goes on from its greeting to news that no pattern knows, and that may be bad. */
+function saysMore(text: string): boolean {
+  const rest = [...OPENERS.map(triggerOf), GREETING_WORDS].reduce((left, words) => left.replace(words, ''), text)
+  return rest.split(' ').filter(langOfWord).length > WORDS_BESIDE_GREETING
+}
+
+function situationOf(text: string): ReplyTemplate | undefined {
+  const isUneasy = text.search(UNEASE) >= 0
+  return TEMPLATES.find(
+    (template) =>
+      !(template.isCheerful && isUneasy) && mentions(template, text) && !(OPENERS.includes(template) && saysMore(text)),
+  )
 }
 
 /** English writers quote Arabic formulas and Arabic writers borrow English words, so formulas carry no vote. */
@@ -70,10 +94,14 @@ function languageOf(text: string): Lang | null {
   return english > Math.max(1, arabic.filter((word) => !FORMULA_WORDS.has(word)).length) ? 'en' : 'ar'
 }
 
-/** A salam is returned first, except with sad news, where only comfort is offered. */
-function owesSalam(template: ReplyTemplate | undefined, text: string): boolean {
-  if (template && (SAD_TEMPLATES.includes(template) || template === salam)) return false
-  return fits(salam, text) && !fits(salamReturned, text)
+/** The greetings to return before the rest is answered. Sad news gets comfort only. */
+function greetingsOwed(situation: ReplyTemplate | undefined, text: string): ReplyTemplate[] {
+  if (situation && SAD_TEMPLATES.includes(situation)) return []
+  const owesSalam = situation !== salam && mentions(salam, text) && !mentions(salamReturned, text)
+  const other = situation?.isCheerful
+    ? undefined
+    : TEMPLATES.find((template) => template.opening && template !== salam && mentions(template, text))
+  return [...(owesSalam ? [salam] : []), ...(other ? [other] : [])]
 }
 
 /** Three to five replies in the message's language, or in `fallbackLang` if it has no words. */
@@ -81,8 +109,8 @@ export function suggestReplies(message: string, fallbackLang: Lang): ReplyIdeas 
   const whole = normaliseMessage(message.slice(0, READ_LIMIT).replace(LINK, ' '))
   const lang = languageOf(whole) ?? fallbackLang
   const text = whole.replace(HARMLESS, ' _')
-  const template = TEMPLATES.find((candidate) => fits(candidate, text))
-  const opening = owesSalam(template, text) ? salam.replies[lang].slice(0, 1) : []
-  const replies = [...opening, ...(template?.replies ?? wording.neutral)[lang]].slice(0, MOST_REPLIES)
+  const template = situationOf(text)
+  const openings = greetingsOwed(template, text).flatMap(({ opening }) => opening?.[lang] ?? [])
+  const replies = [...openings, ...(template?.replies ?? wording.neutral)[lang]].slice(0, MOST_REPLIES)
   return { situation: template?.id ?? 'neutral', lang, replies }
 }
