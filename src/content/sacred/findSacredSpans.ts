@@ -1,3 +1,4 @@
+import { type Span, spansOf, tokensOf } from '@/engine/check/spans'
 import { langOfWord } from '@/engine/language'
 
 import { ASSETS, type LoadAsset } from '../assets'
@@ -7,14 +8,15 @@ import { QuranLibrary } from '../quran/QuranLibrary'
 import { translationOf, translatorCredit } from '../quran/quotation'
 import { TRANSLATIONS } from '../quran/translations'
 import { ARABIC_RUN, readFingerprints } from './fingerprints'
-import { knownRuns, runsOf, wordsOf, type Span, type Word } from './words'
+import { knownRuns, runsOf, wordsOf, type Word } from './words'
 
 /** Translations are made of everyday words, so it takes more of them in a row to be sure. */
 const LATIN_RUN = 5
 
 /** Alef wasla, the dagger alef and the small signs of recitation, which only the mushaf's spelling has. */
 const MUSHAF_SIGN = /[\u0670\u0671\u06D6-\u06ED]/
-const UNSPACED = /\S+/g
+/** Verses are set in ornate brackets, or in braces where a keyboard lacks those. */
+const BRACKETED = /[﴿﴾][^﴿﴾]+[﴿﴾]|\{[^{}A-Za-z]*[\u0621-\u064A][^{}A-Za-z]*\}/g
 const MARK = /\p{M}/u
 const LETTER_OR_MARK = /[\p{L}\p{M}]/u
 
@@ -22,10 +24,6 @@ const LETTER_OR_MARK = /[\p{L}\p{M}]/u
 const CITATION = /[([]\p{L}[\p{L}'’ ,-]{0,30} \u200E?\p{Nd}{1,3}:\p{Nd}{1,3}(?:[-–]\p{Nd}{1,3})?[)\]]/gu
 /** A message that cites more than this still has its Arabic recognised, and its credited translations. */
 const MAX_CITATIONS = 20
-
-function matchesOf(text: string, pattern: RegExp): Span[] {
-  return Array.from(text.matchAll(pattern), ({ 0: match, index }) => ({ start: index, end: index + match.length }))
-}
 
 function occurrences(text: string, wanted: string): Span[] {
   const spans: Span[] = []
@@ -59,7 +57,7 @@ async function citedSpans(text: string, words: readonly Word[], loadAsset: LoadA
   const library = new QuranLibrary(loadAsset)
   const spans: Span[] = []
   const translations: string[] = []
-  for (const span of matchesOf(text, CITATION).slice(0, MAX_CITATIONS)) {
+  for (const span of spansOf(text, CITATION).slice(0, MAX_CITATIONS)) {
     const answer = await library.search(text.slice(span.start, span.end), 'en')
     if (answer.kind !== 'range') continue
     spans.push(span)
@@ -91,13 +89,13 @@ async function duaSpans(text: string, words: readonly Word[], loadAsset: LoadAss
   ]
 }
 
-/** Joins spans that overlap or have only spaces between them. */
+/** Joins spans that overlap or have no word between them, such as verses with commas or their numbers. */
 function merged(text: string, spans: Span[]): Span[] {
   const joined: Span[] = []
   for (const span of spans.sort((a, b) => a.start - b.start)) {
     const last = joined[joined.length - 1]
-    if (last && text.slice(last.end, span.start).trim() === '') last.end = Math.max(last.end, span.end)
-    else joined.push({ ...span })
+    if (last && !LETTER_OR_MARK.test(text.slice(last.end, span.start))) last.end = Math.max(last.end, span.end)
+    else joined.push({ start: span.start, end: span.end })
   }
   return joined
 }
@@ -113,7 +111,8 @@ export async function findSacredSpans(text: string, loadAsset: LoadAsset): Promi
   const found = await Promise.all([
     phraseSpans(text),
     creditedSpans(text),
-    matchesOf(text, UNSPACED).filter(({ start, end }) => MUSHAF_SIGN.test(text.slice(start, end))),
+    spansOf(text, BRACKETED),
+    tokensOf(text).filter(({ typed }) => MUSHAF_SIGN.test(typed)),
     citedSpans(text, words, loadAsset),
     hasArabic ? verseSpans(text, words, loadAsset) : [],
     mayHoldDua ? duaSpans(text, words, loadAsset) : [],

@@ -1,23 +1,19 @@
+import { type Span, spansOf } from '@/engine/check/spans'
 import { foldArabic } from '@/engine/text/arabic'
-
-export interface Span {
-  start: number
-  /** Exclusive. */
-  end: number
-}
 
 export interface Word extends Span {
   /** The same for the spellings that a word has in the mushaf, in print and in chats. */
   key: string
 }
 
-const WORD = /[\p{L}][\p{L}\p{M}]*/gu
+/** Many people type a space after the و that joins a word. */
+const WORD = /(?:و\p{M}* +)?\p{L}[\p{L}\p{M}]*/gu
 
 export function wordsOf(text: string): Word[] {
-  return Array.from(text.matchAll(WORD), ({ 0: word, index }) => ({
-    start: index,
-    end: index + word.length,
-    key: foldArabic(word).replace(/[اء]/g, '').toLowerCase(),
+  return spansOf(text, WORD).map(({ start, end, typed }) => ({
+    start,
+    end,
+    key: foldArabic(typed).replace(/[اء ]/g, '').toLowerCase(),
   }))
 }
 

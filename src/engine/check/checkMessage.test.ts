@@ -4,7 +4,8 @@ import { readAsset } from '../../../scripts/support/assets'
 import { LANGS } from '../language'
 import { UserMemory } from '../learning/UserMemory'
 import { Suggester } from '../suggest/Suggester'
-import { checkMessage, edgeSpans, screenFixes } from './checkMessage'
+import { checkMessage, screenFixes } from './checkMessage'
+import { cutWords } from './edges'
 import { applyFixes } from './issues'
 
 const suggester = new Suggester(new UserMemory(), 'android')
@@ -19,19 +20,33 @@ describe.each([
       'I will definately come tomorow': 'I will definitely come tomorrow',
       'teh end': 'The end',
       'ذهبت إلى المدرسه': 'ذهبت إلى المدرسة',
+      'سوف أذهب الى الجامعة غدا مع أخي': 'سوف أذهب إلى الجامعة غدا مع أخي',
+      'انشاء الله نراكم': 'إن شاء الله نراكم',
+      'Salam akhi, see you tomorow inshaAllah': 'Salam akhi, see you tomorrow inshaAllah',
     },
     [
       'I met Kowalczyk and Tomorow',
       'See www.tomorow.com/teh?a,bc or teh@mail.org #tomorow',
       'Make wudu, akhi',
       'That is sooo good',
+      'La ilaha illa anta subhanaka inni kuntu minaz zalimin',
+      'Kya haal hai bhai, sab theek hai?',
+      'ازيك يا باشا عامل ايه؟ انا هاجي بكره',
+      'تأمل إنشاء الله للكون',
     ],
   ],
   ['islamicCapital', { 'See you in ramadan': 'See you in Ramadan' }, ['See you in Ramadan']],
   [
     'doubledWord',
     { 'Go to the the shop': 'Go to the shop', 'هو في في البيت': 'هو في البيت' },
-    ['He had had a very very long day', 'I know that that is so', 'Log in in the morning', 'شوي شوي'],
+    [
+      'He had had a very very long day',
+      'I know that that is so',
+      'Log in in the morning',
+      'The man I spoke to to book it',
+      'من من الإخوة سيحضر؟',
+      'شوي شوي',
+    ],
   ],
   [
     'article',
@@ -40,14 +55,26 @@ describe.each([
   ],
   [
     'capital',
-    { 'yes. we can': 'Yes. We can', "So i think i'm late": "So I think I'm late" },
-    ['Ask Dr. who', 'Well... maybe', 'Fruit, e.g. apples', 'iPhone is here'],
+    {
+      'yes. we can': 'Yes. We can',
+      'On friday in london': 'On Friday in London',
+      "So i think i'm late": "So I think I'm late",
+    },
+    [
+      'Ask Dr. who',
+      'Well... maybe',
+      'Fruit, e.g. apples',
+      'iPhone is here',
+      'Come on Sat. and stay',
+      'We may march with turkey',
+    ],
   ],
   [
     'spacing',
     {
       'Yes , please': 'Yes, please',
       'Yes,please': 'Yes, please',
+      'At 5 , by the cafe .Thanks': 'At 5, by the cafe. Thanks',
       'Two  spaces': 'Two spaces',
       'نعم ، شكرا': 'نعم، شكرا',
     },
@@ -63,10 +90,18 @@ describe.each([
     {
       'Your welcome!': "You're welcome!",
       'I think its a cat': "I think it's a cat",
+      'Your welcome to come if its raining': "You're welcome to come if it's raining",
       "On it's own": 'On its own',
       "Bring you're own": 'Bring your own',
     },
-    ['Your welcome was warm', 'Use your right hand', 'Its tail is long', "You're family"],
+    [
+      'Your welcome was warm',
+      'Use your right hand',
+      'Its tail is long',
+      'Your so called help',
+      'The school and its a level results',
+      "You're family",
+    ],
   ],
   ['arabicPunctuation', { 'كيف حالك?': 'كيف حالك؟', 'نعم,شكرا': 'نعم، شكرا' }, ['How are you?', 'السعر 1,500 ريال']],
   ['detachedWaw', { 'الخبز و الحليب': 'الخبز والحليب' }, ['الخبز والحليب', 'بين 3 و 4', 'حرف و مهم']],
@@ -79,18 +114,24 @@ describe.each([
   it.each(sound)('leaves %s', (text) => expect(check(text)).toEqual([]))
 })
 
-it('fixes a word and the punctuation beside it together', () => {
-  for (const [text, fixed] of [
-    ['Come tomorow , please', 'Come tomorrow, please'],
-    ['البيت و المدرسه?', 'البيت والمدرسة؟'],
-  ]) {
-    expect(applyFixes(text, check(text))).toBe(fixed)
-  }
+it.each([
+  ['Come tomorow , please', 'tomorrow,'],
+  ['البيت و المدرسه?', 'والمدرسة؟'],
+  ['Hello!how are you', '! How'],
+])('offers one fix for a word and the punctuation beside it in %s', (text, replacement) => {
+  expect(check(text)).toMatchObject([{ replacement }])
 })
 
-it('leaves words that the edges of the visible text may have cut', () => {
-  const text = 'teh end of teh tomorow'
-  expect(applyFixes(text, check(text, edgeSpans(text, false, false)))).toBe('teh end of the tomorow')
+const LONG = 'boy went down the road to see his friend at'
+it.each([
+  ['a long context', { before: `teh ${LONG} teh`, after: '' }, `teh ${LONG} the`],
+  ['a long context after the caret', { before: '', after: `teh ${LONG} teh` }, `The ${LONG} teh`],
+  ['a short context', { before: 'teh boy', after: ' tomorow' }, 'The boy tomorrow'],
+  ['a first word with its capital', { before: `Teh ${LONG}`, after: '' }, `The ${LONG}`],
+  ['the whole field', { before: `teh ${LONG}`, after: ` ${LONG} teh`, reachesStart: true }, `The ${LONG} ${LONG} the`],
+])('leaves only the words that may be cut, given %s', (_, visible, fixed) => {
+  const text = visible.before + visible.after
+  expect(applyFixes(text, check(text, cutWords({ reachesStart: false, ...visible })))).toBe(fixed)
 })
 
 it('never changes locked text, and gives fixes that are apart', () => {

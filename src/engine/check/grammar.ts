@@ -25,10 +25,16 @@ const becomes = (fixed: string) => (match: RegExpMatchArray) => inCaseOf(match[0
 const NEVER_DOUBLED =
   'the|a|an|to|of|and|for|with|at|from|i|we|they|he|she|are|was|were|will|have|has|be|your|our|their|is|in|' +
   'في|من|على|إلى|الى|عن|مع|أن|هذا|هذه|التي|الذي'
+/** Up to the first of the two: "what it is is", "log in in the morning", "who I spoke to to ask", "مَن مِن". */
+const SOUND_DOUBLE =
+  /\b(?:it (?:is|was)|(?:log|sign|check|come|came|hand|drop) in|(?:spoke|spoken|talked|listened) to)$|(?:^|[.،؟!\n] ?)من$/i
 const VOWEL_SOUND = /^(?:hour|honest|hono|heir|[ai]|e(?![uw])|o(?!ne|nce|ui)|u(?:n(?![ai])|[bcglmprs][^aeiou]))/
 const CONSONANT_SOUND = /^(?:[bcdfgj-np-tv-z][a-z]*[aeiouy]|h(?:a|i(?!st)|u|ou[^r])|uni[fqtv]|us[eu]|eu|one$)/
 /** After these, "a" is a letter or a label, as in "plan a is" or "a and b". */
 const NEVER_AFTER_ARTICLE = /^(?:and|or|is|in|if|it|its|on|of|at|as|are|an|i|up|out|about|after|again|all)$/
+/** Nobody owns these, so "your" or "its" before one is short for "you are" or "it is". */
+const NOT_OWNED = 'a(?![ -]level)|an|the|not|so(?![ -]called)|too|gonna|going to'
+const CLAUSE_END = '(?= *(?:[.,!?]|$))'
 const ARABIC_FORM: Record<string, string> = { ',': '،', '?': '؟', ';': '؛' }
 
 function fixArticle([, article, next]: RegExpMatchArray, before: string): string | null {
@@ -44,9 +50,7 @@ const RULES: Rule[] = [
   {
     reason: 'doubledWord',
     pattern: words(`(${NEVER_DOUBLED}) +\\1`),
-    // "What it is is" and "log in in the morning" are sound.
-    fix: ([, word], before) =>
-      /\b(?:it|log|sign|check|come|came|hand|drop) $/i.test(before) && /^i[sn]$/.test(word) ? null : word,
+    fix: ([, word], before) => (SOUND_DOUBLE.test(`${before}${word}`) ? null : word),
   },
   {
     reason: 'modalOf',
@@ -59,7 +63,7 @@ const RULES: Rule[] = [
     reason: 'confusedWord',
     pattern: followedBy(
       'your',
-      'a(?! level)|an|the|not|so|too|always|never|gonna|going to|(?:welcome|right|wrong|late)(?= *(?:[.,!?]|$))',
+      `${NOT_OWNED}|always|never|welcome to|late again|(?:welcome|right|wrong|late|ready|coming)${CLAUSE_END}`,
     ),
     fix: becomes("you're"),
   },
@@ -67,7 +71,7 @@ const RULES: Rule[] = [
     reason: 'confusedWord',
     pattern: followedBy(
       "you['’]re",
-      'own|(?:name|house|phone|car|mum|mom|dad|mother|father|brother|sister|family) (?:is|was|has)',
+      'own|message|letter|email|address|(?:name|house|phone|car|mum|mom|dad|mother|father|brother|sister|family) (?:is|was|has)',
     ),
     fix: becomes('your'),
   },
@@ -75,7 +79,8 @@ const RULES: Rule[] = [
     reason: 'confusedWord',
     pattern: followedBy(
       'its',
-      'a|an|the|not|been|so|too|my|your|going to|gonna|time to|(?:ok|okay|fine|me)(?= *(?:[.,!?]|$))',
+      `${NOT_OWNED}|been|my|your|time to|because|raining|snowing|getting|just (?:a|an|the|that)|` +
+        `(?:important|good|nice|hard|easy|better|possible) (?:to|that)|(?:ok|okay|fine|me|cold|hot|late|ready|done)(?:${CLAUSE_END}| today| outside)`,
     ),
     fix: becomes("it's"),
   },
@@ -87,6 +92,7 @@ const RULES: Rule[] = [
     fix: ([word]) => capitalise(word),
   },
   { reason: 'spelling', pattern: words('alot'), fix: becomes('a lot') },
+  { reason: 'spelling', pattern: words('[اإ]نشاء(?= الله(?! لل))'), fix: () => 'إن شاء' },
   // The rest cover no word, so that the word beside them can have a fix of its own.
   {
     reason: 'arabicPunctuation',
@@ -96,7 +102,7 @@ const RULES: Rule[] = [
   { reason: 'detachedWaw', pattern: new RegExp(`${START}(?<!حرف )و +(?=${ARABIC}{2})`, 'g'), fix: () => 'و' },
   {
     reason: 'spacing',
-    pattern: new RegExp(`(?<=${LETTER}) +([,!?،؟]|\\.(?![.\\w]))(?=(${LETTER})?)`, 'g'),
+    pattern: new RegExp(`(?<=${LETTER}|\\d) +([,!?،؟]|\\.(?![.\\w])|\\.(?=[A-Z][a-z]))(?=(${LETTER})?)`, 'g'),
     fix: ([, mark, next]) => mark + (next ? ' ' : ''),
   },
   {

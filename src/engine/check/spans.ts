@@ -4,6 +4,20 @@ export interface Span {
   end: number
 }
 
+/** Where a global pattern matches, with what it matched. */
+export function spansOf(text: string, pattern: RegExp): (Span & { typed: string })[] {
+  return Array.from(text.matchAll(pattern), ({ 0: typed, index }) => ({
+    typed,
+    start: index,
+    end: index + typed.length,
+  }))
+}
+
+/** The runs of text between spaces. */
+export function tokensOf(text: string): (Span & { typed: string })[] {
+  return spansOf(text, /\S+/g)
+}
+
 export function overlaps(a: Span, b: Span): boolean {
   return a.start < b.end && b.start < a.end
 }

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { applyFixes, type CheckIssue } from '@/engine/check/issues'
+import type { CheckIssue } from '@/engine/check/issues'
 import { langOfWord } from '@/engine/language'
 import { leadingWord, trailingWord } from '@/engine/text/words'
 
@@ -14,6 +14,8 @@ import { IssuePreview } from './IssuePreview'
 import { MessageCheck } from './MessageCheck'
 
 const MOST_CHIPS = 30
+/** A lower strip, as in landscape, has no room for a third line and shows its note at the side. */
+const THREE_LINES = 72
 
 /** Checks the message once, when it opens, and gives the bar back when the user types on. */
 export function CheckStrip({ height, onClose }: { height: number; onClose(): void }) {
@@ -28,11 +30,26 @@ export function CheckStrip({ height, onClose }: { height: number; onClose(): voi
   useEffect(() => runtime.session.subscribe(() => check.isStale() && onClose()), [runtime, check, onClose])
 
   const { phase, ai, text, open, accepted } = state
-  const isRtl = (langOfWord(/\p{L}/u.exec(text)?.[0] ?? '') ?? layoutLang) === 'ar'
+  const isTextRtl = (langOfWord(/\p{L}/u.exec(text)?.[0] ?? '') ?? layoutLang) === 'ar'
   const hasIssues = phase === 'ready' && open.length > 0
-  const status = phase === 'ready' ? (accepted.length > 0 ? 'fixed' : 'clean') : phase
-  const aiNote = ai === 'off' || ai === 'answered' ? null : strings.ai[ai]
-  const note = aiNote ?? (hasIssues ? open[0].message : null)
+  // Until the AI has answered, the message is not known to be clean.
+  const isDone = phase === 'ready' && ai !== 'waiting'
+  const verdict = isDone ? strings.check[accepted.length > 0 ? 'fixed' : 'clean'] : strings.ai.waiting
+  const isWarning = ai === 'limit' || ai === 'unavailable'
+  const aboutIssues = ai === 'waiting' ? strings.ai.waiting : open[0]?.message
+  const noteText = isWarning ? strings.ai[ai] : hasIssues && aboutIssues
+  const isNoteBelow = height >= THREE_LINES
+  const note = !!noteText && (
+    <Label
+      role='status'
+      size={11}
+      color={isWarning ? 'amber' : 'secondaryText'}
+      numberOfLines={isNoteBelow ? 1 : 3}
+      style={[styles.note, isNoteBelow ? styles.noteBelow : styles.noteBeside]}
+    >
+      {noteText}
+    </Label>
+  )
 
   const accept = (issues: readonly CheckIssue[]) => {
     runtime.vibrate()
@@ -41,59 +58,47 @@ export function CheckStrip({ height, onClose }: { height: number; onClose(): voi
   const labelOf = ({ start, end, replacement }: CheckIssue) => {
     if (replacement === '') return fillIn(strings.check.remove, { text: text.slice(start, end).trim() })
     // A comma or a space means little alone, so it is shown with the words that it touches.
-    const earlier = [...accepted, ...open].filter((fix) => fix.end <= start)
-    return (trailingWord(applyFixes(text.slice(0, start), earlier)) + replacement + leadingWord(text.slice(end))).trim()
+    return (trailingWord(text.slice(0, start)) + replacement + leadingWord(text.slice(end))).trim()
   }
 
   return (
     <View
       testID='check-strip'
-      {...flowing(isRtl, [styles.card, { height: height - 4, backgroundColor: palette.card }])}
+      {...flowing(layoutLang === 'ar', [styles.card, { height: height - 4, backgroundColor: palette.card }])}
     >
       <View style={styles.row}>
-        <View style={styles.body}>
-          {hasIssues ? (
-            <>
-              <IssuePreview state={state} isRtl={isRtl} onAccept={(issue) => accept([issue])} />
-              <ChipRow>
-                {open.slice(0, MOST_CHIPS).map((issue) => (
-                  <Chip
-                    key={issue.start}
-                    testID='check-fix'
-                    label={labelOf(issue)}
-                    aria-label={`${labelOf(issue)}: ${issue.message}`}
-                    icon={issue.source === 'ai' ? 'sparkles' : undefined}
-                    style={styles.fix}
-                    onPress={() => accept([issue])}
-                  />
-                ))}
-              </ChipRow>
-            </>
-          ) : (
-            <View style={styles.status}>
-              {phase === 'ready' && <Icon name='check' size={18} color='accent' />}
-              <Label role='status' size={14} weight='medium'>
-                {strings.check[status]}
-              </Label>
-            </View>
-          )}
-        </View>
+        {hasIssues ? (
+          <View {...flowing(isTextRtl, styles.body)}>
+            <IssuePreview state={state} isRtl={isTextRtl} onAccept={(issue) => accept([issue])} />
+            <ChipRow>
+              {open.slice(0, MOST_CHIPS).map((issue) => (
+                <Chip
+                  key={issue.start}
+                  testID='check-fix'
+                  label={labelOf(issue)}
+                  aria-label={`${labelOf(issue)}: ${issue.message}`}
+                  icon={issue.source === 'ai' ? 'sparkles' : undefined}
+                  style={styles.fix}
+                  onPress={() => accept([issue])}
+                />
+              ))}
+            </ChipRow>
+          </View>
+        ) : (
+          <View style={[styles.body, styles.status]}>
+            {isDone && <Icon name='check' size={18} color='accent' />}
+            <Label role='status' size={14} weight='medium' numberOfLines={2} style={styles.shrinks}>
+              {phase === 'ready' ? verdict : strings.check[phase]}
+            </Label>
+          </View>
+        )}
+        {!isNoteBelow && note}
         {hasIssues && (
           <Chip label={strings.check.fixAll} tone='solid' style={styles.fixAll} onPress={() => accept(open)} />
         )}
         <IconButton icon='x' size={18} color='secondaryText' label={strings.close} onPress={onClose} />
       </View>
-      {note && (
-        <Label
-          role='status'
-          size={11}
-          color={aiNote && ai !== 'waiting' ? 'amber' : 'secondaryText'}
-          numberOfLines={1}
-          style={styles.note}
-        >
-          {note}
-        </Label>
-      )}
+      {isNoteBelow && note}
     </View>
   )
 }
@@ -101,9 +106,12 @@ export function CheckStrip({ height, onClose }: { height: number; onClose(): voi
 const styles = StyleSheet.create({
   card: { marginVertical: 2, marginHorizontal: 4, borderRadius: CORNER, justifyContent: 'center' },
   row: { minHeight: 44, flexDirection: 'row', alignItems: 'center' },
-  body: { flex: 1, marginStart: 10, marginEnd: 6 },
+  body: { flex: 1, marginHorizontal: 10 },
   status: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   fix: { height: 25 },
-  note: { alignSelf: 'flex-start', maxWidth: '100%', paddingHorizontal: 10, lineHeight: 17 },
+  shrinks: { flexShrink: 1 },
+  note: { paddingHorizontal: 10, lineHeight: 17 },
+  noteBelow: { alignSelf: 'flex-start', maxWidth: '100%' },
+  noteBeside: { maxWidth: 180 },
   fixAll: { height: 38 },
 })

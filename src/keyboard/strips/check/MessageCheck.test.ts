@@ -90,6 +90,48 @@ it('cannot be tapped past the quota', async () => {
   expect([ai.calls.length, saved.aiQuota.used]).toEqual([2, 20])
 })
 
+it('has checks again after local midnight', async () => {
+  const midnight = new Date(2027, 2, 10).getTime()
+  const { run, saved } = setUp({ used: 20, date: '2027-03-09' })
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(midnight - 1)
+  const late = await run()
+  clock.mockReturnValue(midnight)
+  const early = await run()
+  clock.mockRestore()
+  expect([late.getState().ai, early.getState().ai]).toEqual(['limit', 'answered'])
+  expect(saved.aiQuota).toEqual({ date: '2027-03-10', used: 1 })
+})
+
+it('drops AI issues that are out of range, reversed, inside a word or over another', async () => {
+  const { ai, run } = setUp()
+  const spans = [
+    [-4, 3],
+    [21, 99],
+    [20, 16],
+    [17, 19],
+    [NaN, 3],
+    [4, 11],
+    [16, 20],
+    [16, 24],
+  ]
+  ai.issues = spans.map(([start, end]) => ({ ...MEET, start, end, replacement: `${start} to ${end}` }))
+  expect(offered(await run())).toEqual(['the', '16 to 20'])
+})
+
+it('applies no AI fix to text that changed while it waited', async () => {
+  const { ai, open, session, field } = setUp()
+  let answer
+  ai.delay = new Promise((resolve) => (answer = resolve))
+  const check = open()
+  const running = check.run()
+  await new Promise((resolve) => check.subscribe(resolve))
+  session.type('s', 0)
+  answer()
+  await running
+  check.accept(check.getState().open)
+  expect([check.getState().phase, field()]).toEqual(['stale', `${TEXT}s`])
+})
+
 it('keeps the local results and the quota when the AI fails', async () => {
   const { ai, run, saved } = setUp({ used: 19 })
   ai.failure = new Error('timeout')

@@ -1,8 +1,8 @@
 import { findSacredSpans } from '@/content/sacred/findSacredSpans'
-import { checkMessage, edgeSpans, screenFixes } from '@/engine/check/checkMessage'
+import { checkMessage, screenFixes } from '@/engine/check/checkMessage'
+import { cutWords } from '@/engine/check/edges'
 import { applyFixes, type CheckIssue, type Reason } from '@/engine/check/issues'
 import { withoutOverlaps } from '@/engine/check/spans'
-import { CONTEXT_LIMIT } from '@/engine/field/protocol'
 import { Observable } from '@/engine/Observable'
 
 import type { AiService } from '../../ai/AiService'
@@ -38,12 +38,12 @@ export class MessageCheck extends Observable<CheckState> {
     const { session, suggester, store, host } = this.runtime
     const { text, phase } = this.getState()
     if (phase !== 'checking') return
-    const { before, after, reachesStart } = session.visibleText()
+    const visible = session.visibleText()
     const sacred = await findSacredSpans(text, (name) => host.loadAsset(name)).catch(() => null)
     // Without knowing where the verses are, no fix is safe.
     if (!sacred) return this.update({ phase: 'failed' })
 
-    const message = { text, locked: [...sacred, ...edgeSpans(text, reachesStart, after.length < CONTEXT_LIMIT)] }
+    const message = { text, locked: [...sacred, ...cutWords(visible)] }
     const local = checkMessage(message, suggester, store.getState().settings.capitaliseIslamic).map(
       ({ reason, ...fix }): CheckIssue => ({ ...fix, message: this.messages[reason], source: 'local' }),
     )
@@ -51,7 +51,7 @@ export class MessageCheck extends Observable<CheckState> {
     this.update({ phase: 'ready', open: local, ai: asksAi ? 'waiting' : 'off' })
     if (!asksAi) return
 
-    const { status, issues } = await askAi(this.runtime, this.service, text, before.length)
+    const { status, issues } = await askAi(this.runtime, this.service, text, visible.before.length)
     const fromAi = screenFixes(message, suggester, issues).map((issue): CheckIssue => ({ ...issue, source: 'ai' }))
     const { accepted } = this.getState()
     this.update({

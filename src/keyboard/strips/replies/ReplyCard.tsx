@@ -56,7 +56,7 @@ export function ReplyCard({ height, onClose }: { height: number; onClose(): void
 
   const ideas = pasted?.ideas
   return (
-    <View testID='reply-card' {...flowing((ideas?.lang ?? lang) === 'ar', [styles.card, { height }])}>
+    <View testID='reply-card' {...flowing(lang === 'ar', [styles.card, { height }])}>
       <View style={styles.heading}>
         <Icon name='clipboard' size={16} color='secondaryText' />
         <Label size={14} weight={ideas ? 'regular' : 'medium'} color={ideas ? 'secondaryText' : 'text'}>
@@ -69,27 +69,37 @@ export function ReplyCard({ height, onClose }: { height: number; onClose(): void
         </View>
         <IconButton icon='x' size={18} color='secondaryText' label={close} onPress={onClose} />
       </View>
-      <ChipRow>
-        {ideas ? (
-          ideas.replies.map((reply) => (
-            <Chip key={reply} testID='reply-idea' label={reply} onPress={() => insert(reply)} />
-          ))
-        ) : (
-          <>
-            <Chip label={strings.paste} tone='solid' onPress={paste} />
-            <Label role='status' size={12} color={pasted ? 'amber' : 'secondaryText'}>
-              {pasted ? strings.nothing : strings.privacy}
-            </Label>
-          </>
-        )}
-      </ChipRow>
+      {ideas ? (
+        <View {...flowing(ideas.lang === 'ar', styles.replies)}>
+          <ChipRow>
+            {ideas.replies.map((reply) => (
+              <Chip key={reply} testID='reply-idea' label={reply} onPress={() => insert(reply)} />
+            ))}
+          </ChipRow>
+        </View>
+      ) : (
+        <View style={styles.offer}>
+          <Chip label={strings.paste} tone='solid' onPress={paste} />
+          <Label
+            role='status'
+            size={12}
+            color={pasted ? 'amber' : 'secondaryText'}
+            numberOfLines={1}
+            style={styles.shrinks}
+          >
+            {pasted ? strings.nothing : strings.privacy}
+          </Label>
+        </View>
+      )}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  card: { paddingStart: 6, paddingBottom: 4 },
-  heading: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6, paddingStart: 6 },
+  card: { paddingBottom: 4 },
+  replies: { paddingStart: 6 },
+  offer: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: 6 },
+  heading: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6, paddingStart: 12 },
   excerpt: { flex: 1, flexDirection: 'row' },
   shrinks: { flexShrink: 1 },
 })
