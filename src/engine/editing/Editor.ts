@@ -6,12 +6,10 @@ import type { Authorship } from './Authorship'
 import { type Focus, RANKING_CONTEXT, respellingOf } from './focus'
 import type { Respelling } from './joinedCapitals'
 import type { Learner } from './Learner'
-import { needsSpaceAfter, spacedEdit, swallowsSpace } from './spacing'
+import { needsSpaceAfter, spacedEdit, swallowsSpace, takesPeriod } from './spacing'
 import type { Suggestion } from './state'
-import { isInsideVerse } from './verses'
 
 const DOUBLE_SPACE_MS = 600
-const WORD_THEN_SPACE = /[\p{L}\p{Nd}\u064B-\u0652\u0670] $/u
 const DIGIT = /\p{Nd}/u
 
 /** A change that the keyboard made by itself. One backspace turns `applied` back into `original`. */
@@ -158,16 +156,8 @@ export class Editor {
   }
 
   private typeSpace(focus: Focus, last: Aftermath, time: number): void {
-    const { before, traits } = this.field
     const isSecondSpace = last.spaceTime !== undefined && time - last.spaceTime <= DOUBLE_SPACE_MS
-    if (
-      isSecondSpace &&
-      traits.kind === 'text' &&
-      WORD_THEN_SPACE.test(before.slice(-3)) &&
-      !isInsideVerse(this.field)
-    ) {
-      return this.applyChange('doubleSpace', ' ', '. ')
-    }
+    if (isSecondSpace && takesPeriod(this.field)) return this.applyChange('doubleSpace', ' ', '. ')
     // After a pick or a swipe the space is already there, and it now becomes the user's.
     if (!last.hasAddedSpace) this.endWord(focus, ' ')
     this.aftermath.spaceTime = time

@@ -22,6 +22,8 @@ describe.each(['""', '“”', '«»', '[]', '()', '**'])('between %s', ([open, 
 
 test.each([
   ['', ':', 'tomorrow:'],
+  ['', "'s ", "tomorrow's "],
+  ['', " 'ok'", "tomorrow 'ok'"],
   ['', '…', 'tomorrow…'],
   ['', '"', 'tomorrow "'],
   ['"yes" ', '"', '"yes" tomorrow "'],

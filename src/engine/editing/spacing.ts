@@ -1,9 +1,11 @@
 import type { FieldMirror } from '../field/FieldMirror'
-import { endsAtOpening, isClosingPunctuation } from '../text/words'
+import { endsAtOpening, isApostrophe, isClosingPunctuation } from '../text/words'
+import { isInsideVerse } from './verses'
 
 /** Signs that join the next word to them, as in `al-Quran`, `and/or` and `#eid`. */
 const ENDS_IN_JOINER = /\p{L}[-/]$|[#@]$/u
 const JOINS_LAST_WORD = /^[:;؛'’/-]$/
+const WORD_THEN_SPACE = /[\p{L}\p{Nd}\u064B-\u0652\u0670] $/u
 
 interface SpacedEdit {
   remove: string
@@ -18,9 +20,17 @@ export function beforeNextWord(before: string): string {
   return needsSpaceAfter(before) ? `${before} ` : before
 }
 
-/** Whether a sign takes the place of a space that we added. A semicolon does not: it may start a trigger. */
+/**
+ * Whether a sign takes the place of a space that we added. An apostrophe does, as it makes a possessive more often than
+ * it opens a quotation. A semicolon does not, as it may start a trigger.
+ */
 export function swallowsSpace(sign: string, before: string): boolean {
-  return sign === ':' || isClosingPunctuation(sign, before)
+  return sign === ':' || isApostrophe(sign) || isClosingPunctuation(sign, before)
+}
+
+/** Whether a second space here ends the sentence. */
+export function takesPeriod(field: FieldMirror): boolean {
+  return field.traits.kind === 'text' && WORD_THEN_SPACE.test(field.before.slice(-3)) && !isInsideVerse(field)
 }
 
 /**

@@ -12,7 +12,7 @@ import {
  * What a report meant. `none`: it told us nothing new. `detail`: it agreed with our copy and added to it.
  * `text`: something else changed the text or moved the caret. `field`: the focus is in another field.
  */
-export type FieldNews = 'none' | 'detail' | 'text' | 'field'
+type FieldNews = 'none' | 'detail' | 'text' | 'field'
 
 /** The keyboard's own copy of the text near the caret. It runs ahead of the host and is corrected by its reports. */
 export class FieldMirror {
