@@ -4,11 +4,11 @@ import { Platform, Pressable, View } from 'react-native'
 
 import { useInterfaceLang } from '@/hooks/useInterfaceLang'
 import { isolate } from '@/i18n/direction'
-import { KeyboardView } from '@/keyboard/KeyboardView'
 
 import { Icon } from '../Icon'
 import { IconButton } from '../IconButton'
 import { TRYOUT_KINDS } from './fieldKinds'
+import { HostedKeyboard } from './HostedKeyboard'
 import { KindChooser } from './KindChooser'
 import { TryoutInput, type TryoutInputProps } from './TryoutInput'
 import { useTryout } from './useTryout'
@@ -26,7 +26,7 @@ export function KeyboardTryout() {
   const emptyLang = isOpen && layoutLang === 'ar' ? 'ar' : ui.lang
 
   return (
-    <View className='border-t border-divider bg-card'>
+    <View className='border-t border-divider bg-page'>
       {isChoosing && (
         <KindChooser
           kind={kind}
@@ -48,7 +48,7 @@ export function KeyboardTryout() {
           <Icon name={TRYOUT_KINDS[kind].icon} tone='secondaryText' />
           <Icon name={isChoosing ? 'chevron-down' : 'chevron-up'} tone='secondaryText' size={12} />
         </Pressable>
-        <View className={`my-px flex-1 flex-row rounded border ${isOpen ? 'border-accent' : 'border-outline'}`}>
+        <View className={`my-px flex-1 flex-row rounded border bg-card ${isOpen ? 'border-accent' : 'border-outline'}`}>
           <TryoutInput
             field={field}
             keyboard={keyboard}
@@ -69,7 +69,7 @@ export function KeyboardTryout() {
       </View>
       {isOpen && (
         <View className='bg-tray pb-1'>
-          <KeyboardView runtime={runtime} />
+          <HostedKeyboard runtime={runtime} />
         </View>
       )}
     </View>

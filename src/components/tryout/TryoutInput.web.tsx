@@ -10,6 +10,9 @@ type TextBox = HTMLInputElement & HTMLTextAreaElement
 
 const MOST_HEIGHT = 88
 
+/** React's `onSelect` misses a caret that moves with no click or key, as a dragged handle does. */
+const DIRECT_CHANGES = ['input', 'selectionchange']
+
 const FRAME: CSSProperties = { position: 'relative', flex: 1, minHeight: '2.75rem', maxHeight: '15vh' }
 
 const TEXT_BOX: CSSProperties = {
@@ -62,14 +65,16 @@ export function TryoutInput({ field, label, placeholder, emptyLang, keyboard }: 
       if (isFromKeys && document.activeElement !== box) box.focus({ preventScroll: true })
       requestAnimationFrame(fit)
     }
-    show()
-    return field.subscribe(show)
-  }, [field, kind, emptyLang, keyboard])
+    const takeChange = () => field.changeDirectly(box.value, box.selectionStart ?? 0, box.selectionEnd ?? 0)
 
-  const takeChange = () => {
-    const box = boxRef.current
-    if (box) field.changeDirectly(box.value, box.selectionStart ?? 0, box.selectionEnd ?? 0)
-  }
+    show()
+    const unsubscribe = field.subscribe(show)
+    DIRECT_CHANGES.forEach((name) => box.addEventListener(name, takeChange))
+    return () => {
+      unsubscribe()
+      DIRECT_CHANGES.forEach((name) => box.removeEventListener(name, takeChange))
+    }
+  }, [field, kind, emptyLang, keyboard])
 
   const Box = kind === 'password' ? 'input' : 'textarea'
   return (
@@ -87,8 +92,6 @@ export function TryoutInput({ field, label, placeholder, emptyLang, keyboard }: 
         inputMode={keyboard === 'ours' ? 'none' : 'text'}
         className='placeholder:text-secondaryText'
         style={{ ...TEXT_BOX, color: palette.text, caretColor: palette.accent }}
-        onInput={takeChange}
-        onSelect={takeChange}
       />
     </div>
   )

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native'
-import { useEffect, useState, useSyncExternalStore } from 'react'
+import { useDeferredValue, useEffect, useState, useSyncExternalStore } from 'react'
 import { AppState, useColorScheme, useWindowDimensions } from 'react-native'
 
 import { KeyboardRuntime } from '@/keyboard/KeyboardRuntime'
@@ -16,7 +16,9 @@ function onAppStateChange(listener: () => void): () => void {
 /** A running keyboard joined to a test field. Only the first `onLeave` is used. */
 export function useTryout(isOpen: boolean, onLeave: (reason: LeaveReason) => void) {
   const isInBackground = useSyncExternalStore(onAppStateChange, () => AppState.currentState === 'background')
-  const visible = useIsFocused() && isOpen && !isInBackground
+  // Putting the keyboard to rest can wait until the next tab has been drawn.
+  const isFocused = useDeferredValue(useIsFocused())
+  const visible = isFocused && isOpen && !isInBackground
   const { fullAccess } = useAppSelector(selectKeyboardStatus)
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light'
   const screenHeight = useWindowDimensions().height

@@ -1,0 +1,1 @@
+export { KeyboardView as HostedKeyboard } from '@/keyboard/KeyboardView'
