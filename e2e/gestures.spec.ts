@@ -35,6 +35,19 @@ test('a pressed key shows a preview, and types when the finger lifts', async ({ 
   await expect(keyboard.field).toHaveValue('K')
 })
 
+test('a touch just above the top row is a letter in mid-flow, and a phrase after a pause', async ({ page }) => {
+  const keyboard = await Keyboard.open(page)
+  const { y } = await page.getByTestId('key-surface').boundingBox()
+  const tooHigh = { x: (await keyboard.centreOf('w')).x, y: y - 8 }
+  await keyboard.tap(...'no')
+  await keyboard.fingers.tap(tooHigh)
+  await expect(keyboard.field).toHaveValue('Now')
+  await expect(page.getByTestId('high-touches')).toHaveCSS('pointer-events', 'none')
+  const phrase = await page.getByTestId('phrase-row').getByRole('button').first().innerText()
+  await keyboard.fingers.tap(tooHigh)
+  await expect(keyboard.field).toHaveValue(`Now ${phrase} `)
+})
+
 test('long presses give the semicolon, hamza, lam-alef and vowel marks', async ({ page }) => {
   const keyboard = await Keyboard.open(page)
   await keyboard.longPress(',')

@@ -71,6 +71,21 @@ test('typing goes where the caret was put, and replaces a selection', async ({ p
   await expect(keyboard.field).toHaveValue('a good dad')
 })
 
+test('typing follows a caret that moved with no click or key, as by its handle', async ({ page }) => {
+  const keyboard = await Keyboard.open(page)
+  await keyboard.setText('a day')
+  await keyboard.field.evaluate((box: HTMLTextAreaElement) => box.setSelectionRange(2, 2))
+  await keyboard.type('good ')
+  await expect(keyboard.field).toHaveValue('a good day')
+})
+
+test('a visit to a panel ends the chance to restore a correction', async ({ page }) => {
+  const keyboard = await Keyboard.open(page)
+  await keyboard.type('teh ')
+  await keyboard.tap('settings', page.getByTestId('panel-back'), 'backspace')
+  await expect(keyboard.field).toHaveValue('the')
+})
+
 test('each kind of field gets its own keys and no unwanted help', async ({ page }) => {
   const keyboard = await Keyboard.open(page)
   const { height } = await keyboard.view.boundingBox()

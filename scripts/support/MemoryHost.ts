@@ -7,7 +7,6 @@ import { readAsset } from './assets'
 
 /** A host for Node, with a field, files and a clipboard in memory, and the real packed data. */
 export class MemoryHost implements KeyboardHost {
-  readonly platform = 'android'
   readonly field = new MemoryField()
   readonly files = new Map<string, string>()
   readonly loadedAssets: string[] = []
@@ -22,6 +21,8 @@ export class MemoryHost implements KeyboardHost {
     clipboardStamp: 0,
   }
   private listener: HostListener | null = null
+
+  constructor(readonly platform: KeyboardHost['platform'] = 'android') {}
 
   connect(listener: HostListener): () => void {
     this.listener = listener

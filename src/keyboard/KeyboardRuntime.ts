@@ -1,7 +1,7 @@
 import { createTypingEngine } from '@/engine/createTypingEngine'
 import type { TypingSession } from '@/engine/editing/TypingSession'
 import { type Lang, LANGS } from '@/engine/language'
-import type { PathPoint, RowStyle } from '@/engine/layout/letterRows'
+import type { RowStyle } from '@/engine/layout/letterRows'
 import type { UserMemory } from '@/engine/learning/UserMemory'
 import { Observable } from '@/engine/Observable'
 import type { Suggester } from '@/engine/suggest/Suggester'
@@ -61,10 +61,6 @@ export class KeyboardRuntime extends Observable<HostEnvironment> {
 
   vibrate(): void {
     if (this.getState().fullAccess && this.store.getState().settings.haptics) this.host.vibrate()
-  }
-
-  swipe(path: readonly PathPoint[]): void {
-    this.session.swipe(path)
   }
 
   forgetWord(word: string): void {

@@ -1,8 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import { StyleSheet } from 'react-native'
 
-import { MemoryField } from '@/engine/field/MemoryField'
-
+import { MemoryHost } from '../../scripts/support/MemoryHost'
 import { KeyboardRuntime } from './KeyboardRuntime'
 import { KeyboardView } from './KeyboardView'
 import { keyLook } from './keys/appearance'
@@ -24,43 +23,20 @@ jest.mock('./strips/check/CheckStrip', () => ({
 
 /** Where the keys begin on the page, under the bar and the phrases. */
 const KEYS_TOP = 74
-const ENVIRONMENT = {
-  visible: true,
-  fullAccess: false,
-  needsNextKeyboardKey: false,
-  scheme: 'light',
-  screenHeight: 844,
-  clipboardStamp: 0,
-}
 
-/** The keyboard as an iPhone hosts it, with no dictionaries. */
-async function show(environment = {}) {
-  const field = new MemoryField()
-  let listener
-  const host = {
-    platform: 'ios',
-    connect(connected) {
-      listener = connected
-      listener.onEnvironment({ ...ENVIRONMENT, ...environment })
-      listener.onField(field.report())
-      return () => {}
-    },
-    send: (command) => field.apply(command),
-    setHeight: jest.fn(),
-    nextKeyboard: jest.fn(),
-    vibrate: jest.fn(),
-    loadAsset: () => Promise.reject(new Error('missing')),
-    readFile: async () => null,
-    writeFile: async () => {},
-  }
+/** The keyboard as an iPhone without Full Access hosts it. */
+async function show() {
+  const host = new MemoryHost('ios')
+  host.environment.fullAccess = false
+  for (const method of ['setHeight', 'nextKeyboard', 'vibrate']) jest.spyOn(host, method)
   const runtime = new KeyboardRuntime(host)
   runtime.start()
   render(<KeyboardView runtime={runtime} />)
   await act(async () =>
     fireEvent(screen.getByTestId('keyboard'), 'layout', { nativeEvent: { layout: { width: 390 } } }),
   )
-  const change = (changed) => act(async () => listener.onEnvironment({ ...runtime.getState(), ...changed }))
-  return { field, host, change }
+  const change = (changed) => act(async () => host.changeEnvironment(changed))
+  return { field: host.field, host, change }
 }
 
 /** Sends a native touch event for a finger on a key, while `others` more fingers are down. */

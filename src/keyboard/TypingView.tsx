@@ -11,6 +11,7 @@ import { SuggestionBar } from './bar/SuggestionBar'
 import { Boundary } from './Boundary'
 import { useKeyboard, useObserved } from './context'
 import { KeyGrid } from './keys/KeyGrid'
+import { useFlow } from './parts'
 import { CheckStrip } from './strips/check/CheckStrip'
 import { PhraseRow } from './strips/PhraseRow'
 import { ReplyCard } from './strips/replies/ReplyCard'
@@ -42,6 +43,7 @@ export function TypingView({ width, frame, onOpenPanel }: Props) {
   const visible = useObserved(runtime, (environment) => environment.visible)
   const fieldKind = useObserved(runtime.session, (state) => state.traits.kind)
   const hasPhrases = useObserved(runtime.store, (state) => state.settings.phraseRowEnabled)
+  const flow = useFlow()
   const reply = useReplyOffer()
   const [isChecking, setChecking] = useState(false)
 
@@ -52,10 +54,11 @@ export function TypingView({ width, frame, onOpenPanel }: Props) {
 
   const { isLandscape, phraseRowHeight, stripHeight, slimRowHeight } = frame
   const barHeight = frame.barHeight + (hasPhrases || isLandscape ? 0 : LONE_BAR_BONUS)
-  const topHeight = strip || (hasPhrases && !isLandscape) ? stripHeight : barHeight
+  const hasTwoRows = hasPhrases && !isLandscape
+  const topHeight = strip || hasTwoRows ? stripHeight : barHeight
 
   const bar = (
-    <View style={isLandscape && styles.sideBySide}>
+    <View style={isLandscape && [flow.row, styles.sideBySide]}>
       <View style={isLandscape && styles.half}>
         <SuggestionBar height={barHeight} onCheck={takesMessages ? () => setChecking(true) : undefined} />
       </View>
@@ -87,6 +90,7 @@ export function TypingView({ width, frame, onOpenPanel }: Props) {
       <KeyGrid
         session={runtime.session}
         size={{ width, height: frame.height - topHeight, slimRowHeight, headroom: topHeight }}
+        catchesHighTouches={hasTwoRows && !strip}
         onOpenPanel={onOpenPanel}
       />
     </>
@@ -94,6 +98,6 @@ export function TypingView({ width, frame, onOpenPanel }: Props) {
 }
 
 const styles = StyleSheet.create({
-  sideBySide: { flexDirection: 'row', alignItems: 'center' },
+  sideBySide: { alignItems: 'center' },
   half: { flex: 1 },
 })

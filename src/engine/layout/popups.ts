@@ -32,7 +32,9 @@ export function alternativesMenu(layout: KeyLayout, { face }: PlacedKey, texts: 
   const rows = Math.ceil(texts.length / MOST_COLUMNS)
   const columns = Math.ceil(texts.length / rows)
   const width = texts.some((text) => text.length > 2) ? 56 : clamp(layout.keyWidth, 38, 52)
-  const height = rows > 1 ? 48 : clamp(layout.rowHeight - 7, 34, 52)
+  // Lower cells keep a menu of the top row clear of the finger.
+  const room = (face.top + layout.size.headroom - EDGE - 3 * PADDING) / rows
+  const height = clamp(Math.floor(Math.min(room, rows > 1 ? 48 : layout.rowHeight - 7)), 36, 52)
   const { x } = centreOf(face)
   const left = x - (Math.floor((columns - 1) / 2) + 0.5) * width - PADDING
   const box = above(layout, face, left, columns * width + 2 * PADDING, rows * height + 2 * PADDING)

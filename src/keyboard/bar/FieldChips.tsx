@@ -17,7 +17,13 @@ export function FieldChips({ pieces }: Props) {
   return (
     <View style={styles.row}>
       {pieces.map((piece) => (
-        <Chip key={piece} label={piece} style={styles.chip} onPress={() => insert(piece)} />
+        <Chip
+          key={piece}
+          label={piece}
+          size={piece.length === 1 ? 20 : undefined}
+          style={styles.chip}
+          onPress={() => insert(piece)}
+        />
       ))}
     </View>
   )

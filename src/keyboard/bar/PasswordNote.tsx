@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native'
 
-import { Icon, Label } from '../parts'
+import { Icon, Label, useFlow } from '../parts'
 import { useKeyboardText } from '../parts/useKeyboardText'
 
 /** Takes the bar's place in a password field, so that the keys stay where the fingers expect them. */
 export function PasswordNote() {
   const text = useKeyboardText()
   return (
-    <View style={styles.note}>
+    <View style={[useFlow().row, styles.note]}>
       <Icon name='lock' size={15} color='secondaryText' />
       <Label size={13} color='secondaryText'>
         {text.bar.password}
@@ -17,5 +17,5 @@ export function PasswordNote() {
 }
 
 const styles = StyleSheet.create({
-  note: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
+  note: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 6 },
 })

@@ -68,6 +68,7 @@ export class KeyController implements KeyTarget {
       case 'nextKeyboard':
         return this.runtime.host.nextKeyboard()
       default:
+        session.endRestore()
         return handlers.onOpenPanel?.(key.id)
     }
   }
@@ -89,7 +90,7 @@ export class KeyController implements KeyTarget {
   }
 
   swipe(path: PathPoint[]): void {
-    this.runtime.swipe(path)
+    this.session.swipe(path)
   }
 
   vibrate(): void {

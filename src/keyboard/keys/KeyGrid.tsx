@@ -9,6 +9,7 @@ import { useKeyboard, useObserved } from '../context'
 import { KEYBOARD_TEXT } from '../parts/useKeyboardText'
 import { keyLook } from './appearance'
 import { Feedback } from './Feedback'
+import { HighTouches } from './HighTouches'
 import { KeyCap } from './KeyCap'
 import { KeyController, type KeyHandlers } from './KeyController'
 import { TouchSurface } from './TouchSurface'
@@ -18,10 +19,12 @@ interface Props extends KeyHandlers {
   /** The same one for as long as the keys are mounted. */
   session: TypingSession
   size: KeyAreaSize
+  /** Whether something that is seldom tapped in mid-flow lies right above the keys. */
+  catchesHighTouches?: boolean
 }
 
 /** The keys of a session, at a known size. */
-export function KeyGrid({ session, size, ...handlers }: Props) {
+export function KeyGrid({ session, size, catchesHighTouches, ...handlers }: Props) {
   const runtime = useKeyboard()
   const [controller] = useState(() => new KeyController(runtime, session, size, handlers))
   useLayoutEffect(() => controller.setHandlers(handlers))
@@ -37,7 +40,7 @@ export function KeyGrid({ session, size, ...handlers }: Props) {
 
   return (
     <View style={[styles.keys, { height: size.height }]}>
-      <TouchSurface listener={listener}>
+      <TouchSurface listener={listener} testID='key-surface'>
         {layout.keys.map((placed, index) => (
           // By position, so that a change of page or language reuses the views.
           <KeyCap
@@ -48,6 +51,7 @@ export function KeyGrid({ session, size, ...handlers }: Props) {
           />
         ))}
       </TouchSurface>
+      {catchesHighTouches && <HighTouches tracker={tracker} listener={listener} />}
       <Feedback tracker={tracker} layout={layout} shift={shift} />
     </View>
   )

@@ -5,14 +5,15 @@ import type { FingerListener } from './useTouches'
 
 export interface TouchSurfaceProps {
   listener: FingerListener
-  children: ReactNode
+  testID: string
+  children?: ReactNode
 }
 
 /**
  * One view takes every finger, because Android sends later fingers to the first one's view. It lies over the keys
  * rather than around them: a key that leaves the page under a finger would take the finger's events with it.
  */
-export function TouchSurface({ listener, children }: TouchSurfaceProps) {
+export function TouchSurface({ listener, testID, children }: TouchSurfaceProps) {
   const origin = useRef({ x: 0, y: 0 })
 
   const report = (phase: 'down' | 'move' | 'up', { nativeEvent }: GestureResponderEvent) => {
@@ -33,7 +34,7 @@ export function TouchSurface({ listener, children }: TouchSurfaceProps) {
     <View style={StyleSheet.absoluteFill}>
       {children}
       <View
-        testID='key-surface'
+        testID={testID}
         collapsable={false}
         importantForAccessibility='no'
         style={StyleSheet.absoluteFill}

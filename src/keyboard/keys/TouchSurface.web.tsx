@@ -60,11 +60,11 @@ function takeEvents(surface: HTMLElement, listener: FingerListener): () => void 
 }
 
 /** In a browser, pointer events bring fingers, pens and the mouse alike. */
-export function TouchSurface({ listener, children }: TouchSurfaceProps) {
+export function TouchSurface({ listener, testID, children }: TouchSurfaceProps) {
   const surface = useRef<HTMLDivElement>(null)
   useLayoutEffect(() => (surface.current ? takeEvents(surface.current, listener) : undefined), [listener])
   return (
-    <div ref={surface} data-testid='key-surface' style={SURFACE}>
+    <div ref={surface} data-testid={testID} style={SURFACE}>
       {children}
     </div>
   )

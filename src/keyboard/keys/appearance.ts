@@ -1,5 +1,4 @@
 import type { ShiftState } from '@/engine/editing/state'
-import type { FieldAction } from '@/engine/field/protocol'
 import { standalone } from '@/engine/layout/characters'
 import type { KeyLayout } from '@/engine/layout/geometry'
 import type { CommandKey, Key } from '@/engine/layout/keys'
@@ -24,7 +23,6 @@ export interface KeyLook {
 
 const SHIFT_ICONS = { off: 'shift-off', once: 'shift-on', locked: 'shift-locked' } as const
 const ICON_SIZE = 22
-const WORD_SIZE = 15
 
 /** A character as its key, preview or menu shows it. */
 export function shownAs(text: string, shift: ShiftState): string {
@@ -37,11 +35,17 @@ export function characterSize({ choice, keyWidth, rowHeight }: KeyLayout): numbe
   return Math.round(Math.min(keyWidth * (hasArabicLetters ? 0.55 : 0.62), rowHeight * 0.52, rowHeight > 60 ? 25 : 22))
 }
 
-function returnLook(action: FieldAction, text: KeyboardText): KeyLook {
+/** For a key that is captioned with a word. */
+function wordSize({ size }: KeyLayout): number {
+  return size.width < 360 ? 13 : 15
+}
+
+function returnLook(layout: KeyLayout, text: KeyboardText): KeyLook {
+  const { action } = layout.choice
   const look = { spoken: text.actions[action], ink: 'onAccent', fill: 'accent' } as const
   return action === 'newline'
     ? { ...look, icon: 'corner-down-left', size: ICON_SIZE }
-    : { ...look, caption: look.spoken, size: WORD_SIZE, isBold: true }
+    : { ...look, caption: look.spoken, size: wordSize(layout), isBold: true }
 }
 
 function commandLook(id: CommandKey['id'], layout: KeyLayout, shift: ShiftState, text: KeyboardText): KeyLook {
@@ -57,7 +61,7 @@ function commandLook(id: CommandKey['id'], layout: KeyLayout, shift: ShiftState,
       return { spoken: text.keys.space, caption, size: 14, ink: 'secondaryText', fill: 'letterKey' }
     }
     case 'enter':
-      return returnLook(choice.action, text)
+      return returnLook(layout, text)
     case 'language':
       return choice.hasNextKeyboardKey
         ? { ...plain, spoken: text.keys.language, caption: choice.lang === 'en' ? 'ع' : 'EN', size: 17, isBold: true }
@@ -87,7 +91,7 @@ export function keyLook(key: Key, layout: KeyLayout, shift: ShiftState, text: Ke
     return {
       spoken: text.keys[key.id],
       caption: key.label,
-      size: layout.size.width < 360 ? WORD_SIZE - 2 : WORD_SIZE,
+      size: wordSize(layout),
       isBold: true,
       ink: 'text',
       fill: 'functionKey',

@@ -21,11 +21,12 @@ interface Props extends Omit<PressableProps, 'style' | 'children'> {
   label: string
   tone?: keyof typeof TONES
   icon?: KeyboardIconName
+  size?: number
   style?: StyleProp<ViewStyle>
 }
 
 /** A small text button, 30 high. One of a set of choices is `selected`, and the others `outline`. */
-export function Chip({ label, tone = 'tint', icon, style, ...rest }: Props) {
+export function Chip({ label, tone = 'tint', icon, size = 14, style, ...rest }: Props) {
   const palette = usePalette()
   const { fill, edge, text } = TONES[tone]
   const colors = { backgroundColor: fill ? palette[fill] : undefined, borderColor: palette[edge] }
@@ -38,7 +39,7 @@ export function Chip({ label, tone = 'tint', icon, style, ...rest }: Props) {
     >
       {icon && <Icon name={icon} size={16} color={text} />}
       <Label
-        size={14}
+        size={size}
         weight={tone === 'tint' || tone === 'outline' ? 'medium' : 'semibold'}
         color={text}
         numberOfLines={1}
