@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { retrySave, selectLoadFailed, selectSaveFailed, useAppDispatch, useAppSelector } from '@/store'
+import { saveChanges, selectLoadFailed, selectSaveFailed, useAppDispatch, useAppSelector } from '@/store'
 
 import { Button } from './Button'
 import { Icon } from './Icon'
@@ -23,7 +23,7 @@ export function StorageAlert() {
         <Text size='small' className='min-w-[50%] flex-1'>
           {t(loadFailed ? 'loadFailed' : 'saveFailed')}
         </Text>
-        <Button label={t('retry')} variant='outlined' compact onPress={() => void dispatch(retrySave())} />
+        <Button label={t('retry')} variant='outlined' compact onPress={() => void dispatch(saveChanges())} />
       </Column>
     </View>
   )

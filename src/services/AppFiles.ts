@@ -12,6 +12,7 @@ export class AppFiles {
   private readonly own: StoredFile
   private readonly mirror: StoredFile
   private readonly keyboards: StoredFile[]
+  private hasLoaded = false
   // Memoised, because a file skips encoding when it is given the very sections that it last saved.
   private readonly withoutStrokes = lruMemoize(withoutStrokes)
   private readonly deletionsOf = lruMemoize((clearedAt: number, deletions: Learned['deletions']): Learned => ({
@@ -31,17 +32,17 @@ export class AppFiles {
     this.keyboards = KEYBOARD_WRITERS.map((writer) => new StoredFile(files, 'shared', fileOf(writer)))
   }
 
-  /** True while saved records exist and neither copy of them could be used. */
+  /** True while saved records exist and neither copy of them has been usable. */
   get loadFailed(): boolean {
     const conditions = [this.own.condition, this.mirror.condition]
-    return !conditions.includes('good') && conditions.some((found) => found === 'unreadable' || found === 'damaged')
+    return !this.hasLoaded && !conditions.includes('good') && !conditions.every((found) => found === 'missing')
   }
 
-  /** Reads whichever of the app's two copies has not been read yet. Each restores the other. */
+  /** Reads what is new in the app's two copies. Each restores the other, and a second browser tab writes both. */
   async readOwn(): Promise<Snapshot[]> {
-    const own = this.own.isRead ? null : await this.own.read()
-    const mirror = this.mirror.isRead ? null : await this.mirror.read(this.own)
-    return [own, mirror].filter((snapshot) => snapshot !== null)
+    const found = [await this.own.read(), await this.mirror.read(this.own)]
+    this.hasLoaded = !this.loadFailed
+    return found.filter((snapshot) => snapshot !== null)
   }
 
   async readKeyboards(): Promise<Snapshot[]> {

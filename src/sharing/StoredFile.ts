@@ -6,7 +6,10 @@ const NOTHING_TO_SAVE = encode({})
 
 type Condition = 'unread' | 'unreadable' | 'missing' | 'damaged' | 'good'
 
-/** One file in the shared format. It is never overwritten until it has been read, and neither method rejects. */
+/**
+ * One file in the shared format. Read it and merge before each write: another instance of its writer may have changed
+ * it, or the last write may have been cut short. Neither method rejects.
+ */
 export class StoredFile {
   condition: Condition = 'unread'
   private text: string | null = null
@@ -53,8 +56,6 @@ export class StoredFile {
       try {
         await this.files.writeFile(this.area, this.name, text)
       } catch {
-        // The write may have been cut short, so the next one must not be skipped.
-        this.text = this.saved = null
         return false
       }
       this.found('good', text)

@@ -1,5 +1,5 @@
 /** A value and when it was set. Of two copies, the later one wins. */
-export interface Stamped<Value> {
+interface Stamped<Value> {
   at: number
   value: Value
 }

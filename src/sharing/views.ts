@@ -5,7 +5,7 @@ import { triggerKey } from '@/engine/shortcuts/triggers'
 
 import { DEFAULT_SETTINGS, type Phrase, type Settings, type Shortcut, type Sticker } from './records'
 import type { Collection, Snapshot } from './snapshot'
-import { valuesOf } from './stamped'
+import { stampAfter, valuesOf } from './stamped'
 
 /** A built-in shortcut's id comes from its first trigger, so that it is the same on every install. */
 export const BUILT_IN_SHORTCUTS: readonly Shortcut[] = DEFAULT_SHORTCUTS.map((shortcut) => ({
@@ -44,6 +44,11 @@ export function phrasesOf(stored: Snapshot['phrases']): Phrase[] {
 
 export function stickersOf(stored: Snapshot['stickers']): Sticker[] {
   return newestFirst<Sticker>(stored)
+}
+
+/** The time that puts a new item at the head of its list, even after the clock has been set back. */
+export function creationTime([newest]: readonly { createdAt: number }[], now: number): number {
+  return stampAfter(newest?.createdAt ?? 0, now)
 }
 
 function newestFirst<Item extends { id: string; createdAt: number }>(stored: Collection<Item>): Item[] {

@@ -114,11 +114,40 @@ test('a write that fails half-way is shown, and a retry saves everything', async
 test("with both of the app's copies damaged, it says so and the keyboard keeps its shortcuts", async () => {
   const device = await usedDevice()
   device.disk.set('async/app.json', '{').set('shared/app.json', '{')
-  device.disk.delete('shared/keyboard.json')
   const app = await device.openApp()
   expect(selectLoadFailed(app.getState())).toBe(true)
   expect(device.disk.get('async/app.json')).toBe('{')
   app.dispatch(addShortcut({ trigger: ';new', expansion: 'added' }))
   await settle()
   expect(ownTriggers((await device.openKeyboard()).store.getState().shortcuts)).toEqual([';new', ';old'])
+})
+
+test('a file that becomes unreadable after the start is a failed save, not a failed load', async () => {
+  const device = await usedDevice()
+  const app = await device.openApp()
+  device.onAccess = () => Promise.reject(new Error('Locked'))
+  app.dispatch(addShortcut({ trigger: ';new', expansion: 'added' }))
+  await settle()
+  expect([selectSaveFailed(app.getState()), selectLoadFailed(app.getState())]).toEqual([true, false])
+})
+
+test('two instances of the app and of one keyboard, as in two browser tabs, lose none of their edits', async () => {
+  await fc.assert(
+    fc.asyncProperty(fc.boolean(), fc.array(fc.nat(1), { maxLength: 6 }), async (fullAccess, turns) => {
+      const device = Object.assign(new Device(), { fullAccess })
+      const openTab = async () => ({ app: await device.openApp(), keyboard: await device.openKeyboard('preview') })
+      const tabs = [await openTab(), await openTab()]
+      const names = turns.map((_, turn) => `zorb${'abcdef'[turn]}`)
+      for (const [turn, name] of names.entries()) {
+        const { app, keyboard } = tabs[turns[turn]]
+        app.dispatch(addShortcut({ trigger: `;${name}`, expansion: 'text' }))
+        keyboard.learn(name)
+        await Promise.all([settle(), keyboard.store.flush()])
+      }
+      const { app, keyboard } = await openTab()
+      expect(ownTriggers(selectShortcuts(app.getState()))).toEqual(names.map((name) => `;${name}`))
+      expect(names.filter((name) => !keyboard.memory.has(name))).toEqual([])
+    }),
+    { seed: 4, numRuns: 50 },
+  )
 })

@@ -38,8 +38,10 @@ export function refreshFromKeyboard(): AppThunk<Promise<void>> {
       ])
       dispatch(absorb([...own, ...keyboards]))
       dispatch(keyboardStatusSlice.actions.found(status))
+      dispatch(storageErrorsSlice.actions.found({ loadFailed: files.loadFailed }))
     })
-    await dispatch(saveChanges())
+    // Saving what the keyboards hold would replace the damaged files before the user has heard of them.
+    if (!files.loadFailed) await dispatch(saveChanges())
   }
 }
 

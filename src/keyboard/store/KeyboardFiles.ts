@@ -31,11 +31,10 @@ export class KeyboardFiles {
     return !this.fullAccess && this.shared.condition === 'missing' && ['good', 'missing'].includes(this.local.condition)
   }
 
-  /** Reads those of the keyboard's own files that have not been read yet. */
+  /** Reads what is new in the keyboard's own files, which a second instance of it may have written. */
   async readOwn(): Promise<Snapshot[]> {
-    const unread = [this.local, this.synced, this.personal].filter((file) => !file.isRead)
-    const found = await Promise.all(unread.map((file) => file.read()))
-    if (!this.shared.isRead) found.push(await this.shared.read(this.local))
+    const found = await Promise.all([this.local, this.synced, this.personal].map((file) => file.read()))
+    found.push(await this.shared.read(this.local))
     return found.filter((snapshot) => snapshot !== null)
   }
 

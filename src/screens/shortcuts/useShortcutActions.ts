@@ -5,14 +5,7 @@ import { showToast } from '@/components/Toasts'
 import type { TextShortcut } from '@/engine/shortcuts/triggers'
 import { isolate } from '@/i18n/direction'
 import type { Shortcut } from '@/sharing/records'
-import {
-  addShortcut,
-  deleteShortcut,
-  editShortcut,
-  restoreDefaultShortcuts,
-  undoDeleteShortcut,
-  useAppDispatch,
-} from '@/store'
+import { addShortcut, deleteShortcut, putShortcut, restoreDefaultShortcuts, useAppDispatch } from '@/store'
 
 /** The store's edits, each with the message that follows it. */
 export function useShortcutActions() {
@@ -23,7 +16,7 @@ export function useShortcutActions() {
     () => ({
       /** Returns false if the store refused it. */
       save(values: TextShortcut, edited: Shortcut | null): boolean {
-        return dispatch(edited ? editShortcut({ ...values, id: edited.id }) : addShortcut(values))
+        return dispatch(edited ? putShortcut({ ...edited, ...values }) : addShortcut(values))
       },
       remove(shortcut: Shortcut): void {
         const trigger = isolate(shortcut.trigger)
@@ -31,7 +24,7 @@ export function useShortcutActions() {
         showToast(t('deleted', { trigger }), {
           label: t('common:undo'),
           onPress: () => {
-            if (!dispatch(undoDeleteShortcut(shortcut))) showToast(t('undoClash', { trigger }))
+            if (!dispatch(putShortcut(shortcut))) showToast(t('undoClash', { trigger }))
           },
         })
       },

@@ -10,7 +10,10 @@ import type { Picture } from './types'
 export type StickerSource = Pick<Sticker, 'kind' | 'text' | 'strokes' | 'animation' | 'color'>
 
 /** Writes a picture's two files and returns the record that names them. A failure leaves neither behind. */
-export async function storePicture({ extension, bytes, thumbnail }: Picture, source: StickerSource): Promise<Sticker> {
+export async function storePicture(
+  { extension, bytes, thumbnail }: Picture,
+  source: StickerSource,
+): Promise<Omit<Sticker, 'createdAt'>> {
   const id = uuid.v4()
   const files = { filePath: `sticker-${id}.${extension}`, thumbnailPath: `sticker-${id}-small.${extension}` }
   try {
@@ -20,5 +23,5 @@ export async function storePicture({ extension, bytes, thumbnail }: Picture, sou
     await removeStickerFiles(files)
     throw error
   }
-  return { id, ...source, ...files, createdAt: Date.now() }
+  return { id, ...source, ...files }
 }

@@ -3,7 +3,7 @@ import { createSelector } from '@reduxjs/toolkit'
 import { type TextShortcut, triggerKey } from '@/engine/shortcuts/triggers'
 import type { Shortcut } from '@/sharing/records'
 import { withValues } from '@/sharing/stamped'
-import { BUILT_IN_SHORTCUTS, shortcutsOf } from '@/sharing/views'
+import { BUILT_IN_SHORTCUTS, creationTime, shortcutsOf } from '@/sharing/views'
 
 import type { AppThunk, RootState } from '../types'
 import { createSavedSlice } from './savedSlice'
@@ -18,8 +18,8 @@ function storeShortcuts(byId: Record<string, Omit<Shortcut, 'id'> | null>): AppT
   }
 }
 
-/** Returns false, and changes nothing, if another shortcut has the trigger. */
-function putShortcut({ id, ...shortcut }: Shortcut): AppThunk<boolean> {
+/** Saves an edit, or brings back a deleted shortcut. Returns false, and changes nothing, if another has its trigger. */
+export function putShortcut({ id, ...shortcut }: Shortcut): AppThunk<boolean> {
   return (dispatch, getState) => {
     const key = triggerKey(shortcut.trigger)
     if (selectShortcuts(getState()).some((other) => other.id !== id && triggerKey(other.trigger) === key)) return false
@@ -29,23 +29,15 @@ function putShortcut({ id, ...shortcut }: Shortcut): AppThunk<boolean> {
 }
 
 export function addShortcut({ trigger, expansion }: TextShortcut): AppThunk<boolean> {
-  return (dispatch, _, { now, newId }) =>
-    dispatch(putShortcut({ id: newId(), trigger, expansion, isDefault: false, createdAt: now() }))
-}
-
-export function editShortcut({ id, trigger, expansion }: TextShortcut & { id: string }): AppThunk<boolean> {
-  return (dispatch, getState) => {
-    const shortcut = selectShortcuts(getState()).find((other) => other.id === id)
-    return shortcut !== undefined && dispatch(putShortcut({ ...shortcut, trigger, expansion }))
+  return (dispatch, getState, { now, newId }) => {
+    const createdAt = creationTime(selectShortcuts(getState()), now())
+    return dispatch(putShortcut({ id: newId(), trigger, expansion, isDefault: false, createdAt }))
   }
 }
 
 export function deleteShortcut(id: string): AppThunk {
   return storeShortcuts({ [id]: null })
 }
-
-/** Takes the shortcut as it was, and puts it back in its place. */
-export const undoDeleteShortcut = putShortcut
 
 /** Brings back each built-in shortcut as it first was, unless one of the user's own has taken its trigger. */
 export function restoreDefaultShortcuts(): AppThunk {

@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit'
 
 import type { Sticker } from '@/sharing/records'
 import { withValues } from '@/sharing/stamped'
-import { stickersOf } from '@/sharing/views'
+import { creationTime, stickersOf } from '@/sharing/views'
 
 import { saveChanges } from '../sync'
 import type { AppThunk, RootState } from '../types'
@@ -13,9 +13,10 @@ export const stickersSlice = createSavedSlice('stickers')
 export const selectStickers = createSelector((state: RootState) => state.stickers, stickersOf)
 
 /** Takes a sticker whose pictures are already in the shared container. */
-export function addSticker({ id, ...sticker }: Sticker): AppThunk {
+export function addSticker({ id, ...sticker }: Omit<Sticker, 'createdAt'>): AppThunk {
   return (dispatch, getState, { now }) => {
-    dispatch(stickersSlice.edited(withValues(getState().stickers, { [id]: sticker }, now())))
+    const createdAt = creationTime(selectStickers(getState()), now())
+    dispatch(stickersSlice.edited(withValues(getState().stickers, { [id]: { ...sticker, createdAt } }, now())))
   }
 }
 
