@@ -79,6 +79,22 @@ test('My Words shows language and count, searches loosely, and keeps all on Canc
   await expect(page.getByText('Words: 2')).toBeVisible()
 })
 
+test('a long list scrolls to its last word, and a search reaches words far down', async ({ page }) => {
+  await openWithWords(
+    page,
+    Array.from({ length: 300 }, (_, index) => ({ word: `word${index}x`, lang: 'en', count: 400 - index })),
+  )
+  await openTab(page, 'My Words')
+  await page.getByRole('searchbox').fill('word250')
+  await expect(page.getByText('word250x')).toBeVisible()
+  await button(page, 'Clear search').tap()
+  await page.getByText('word0x').hover()
+  await expect(async () => {
+    await page.mouse.wheel(0, 5000)
+    await expect(page.getByText('word299x')).toBeInViewport({ timeout: 500 })
+  }).toPass()
+})
+
 test('without Full Access, My Words says that it cannot see the words', async ({ page }) => {
   await page.goto('/')
   await openTab(page, 'My Words')

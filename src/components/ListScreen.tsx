@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native'
-import { FlashList, type FlashListProps } from '@shopify/flash-list'
-import type { ReactElement, ReactNode } from 'react'
+import { FlashList } from '@shopify/flash-list'
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -10,7 +10,9 @@ import { excerpt } from '@/validation/characters'
 import { EmptyState } from './EmptyState'
 import { Column, ScreenFrame } from './Screen'
 
-interface ListScreenProps<Item> extends Pick<FlashListProps<Item>, 'data' | 'keyExtractor' | 'getItemType'> {
+interface ListScreenProps<Item> {
+  data: readonly Item[]
+  keyExtractor: (item: Item) => string
   /** Scrolls with the list, so that large text and a phone on its side leave room for rows. */
   header: ReactNode
   footer?: ReactNode
@@ -21,13 +23,28 @@ interface ListScreenProps<Item> extends Pick<FlashListProps<Item>, 'data' | 'key
   renderItem: (item: Item, index: number) => ReactNode
 }
 
-/** Two rows. Each row drawn beyond the screen makes a search slower to answer. */
-const DRAW_AHEAD = 120
+/** More than any screen shows. */
+const FIRST_ROWS = 60
+/** A screenful in one pass, in place of two rows at a time. */
+const FIRST_DRAW = { initialDrawBatchSize: 16 }
+const DRAW_AHEAD = 250
 const KEEP_SCROLL_OFFSET = { disabled: true }
 
 /** A page that is one long, searchable list. */
-export function ListScreen<Item>({ header, footer, empty, query, renderItem, ...list }: ListScreenProps<Item>) {
+export function ListScreen<Item>({
+  data,
+  keyExtractor,
+  header,
+  footer,
+  empty,
+  query,
+  renderItem,
+}: ListScreenProps<Item>) {
   const { t } = useTranslation()
+  // The list places every row that it is given. Until it is scrolled, it gets only its first and draws none ahead.
+  const [scrolledQuery, setScrolledQuery] = useState<string | null>(null)
+  const isScrolled = scrolledQuery === query
+  const rows = useMemo(() => (isScrolled ? data : data.slice(0, FIRST_ROWS)), [data, isScrolled])
   // A hidden list measures its rows as empty, and then draws every one of them.
   if (!useIsFocused()) return null
 
@@ -42,8 +59,11 @@ export function ListScreen<Item>({ header, footer, empty, query, renderItem, ...
   return (
     <ScreenFrame>
       <FlashList
-        {...list}
-        drawDistance={DRAW_AHEAD}
+        data={rows}
+        keyExtractor={keyExtractor}
+        onScroll={() => setScrolledQuery(query)}
+        drawDistance={isScrolled ? DRAW_AHEAD : 0}
+        overrideProps={FIRST_DRAW}
         keyboardShouldPersistTaps='handled'
         keyboardDismissMode='interactive'
         automaticallyAdjustKeyboardInsets

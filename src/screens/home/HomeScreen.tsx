@@ -13,16 +13,20 @@ import { Banner } from './Banner'
 import { DonationCard } from './DonationCard'
 import { SetupSteps } from './SetupSteps'
 
+/** A component of its own, so that a change of tab does not redraw all of Home. */
+function BannerStatusBar() {
+  return useIsFocused() && <StatusBar style='light' />
+}
+
 export function HomeScreen() {
   const { keyboardAdded } = useAppSelector(selectKeyboardStatus)
   const { top, left, right } = useSafeAreaInsets()
   const clearOfNotch = { paddingHorizontal: Math.max(left, right) }
-  const isFocused = useIsFocused()
   const isShort = useIsShortWindow()
 
   return (
     <KeyboardAvoidingView role='main' behavior='padding' style={{ flex: 1 }}>
-      {isFocused && <StatusBar style='light' />}
+      <BannerStatusBar />
       <View className='bg-banner' style={{ height: top }} />
       <ScrollView keyboardShouldPersistTaps='handled' className='flex-1'>
         <Banner isReady={keyboardAdded} />
