@@ -23,8 +23,11 @@ function layoutFaults(page: Page) {
         return left < 0 || right > document.documentElement.clientWidth || text.scrollWidth > text.clientWidth + 1
       })
       .map((text) => `Clipped: ${text.textContent}`)
+    const outOfSight = shown('[data-testid=dialog-actions] button')
+      .filter((action) => action.getBoundingClientRect().bottom > innerHeight)
+      .map((action) => `Out of sight: ${action.textContent}`)
     const { scrollWidth, clientWidth } = document.documentElement
-    return [...small, ...clipped, ...(scrollWidth > clientWidth ? ['The page scrolls sideways'] : [])]
+    return [...small, ...clipped, ...outOfSight, ...(scrollWidth > clientWidth ? ['The page scrolls sideways'] : [])]
   }, THUMB)
 }
 

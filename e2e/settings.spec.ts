@@ -78,8 +78,9 @@ test('the AI check turns on only after its disclosure is accepted', async ({ pag
   await expect(page.getByText('It runs only with Full Access, which is off.')).toBeVisible()
   await button(page, 'What leaves this device').tap()
   await expect(page.getByText('Only a message that you check')).toBeVisible()
-  await button(page, 'Back').tap()
   await ai.tap()
+  await expect(page.getByText('Nothing you type')).toBeVisible()
+  await button(page, 'Back').tap()
   await expect(ai).not.toBeChecked()
 })
 

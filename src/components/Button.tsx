@@ -9,10 +9,10 @@ const VARIANTS = {
   solid: { box: 'border-accent bg-accent', tone: 'onAccent' },
   outlined: { box: 'border-outline', tone: 'text' },
   danger: { box: 'border-error', tone: 'error' },
-  plain: { box: 'border-transparent', tone: 'onTint' },
+  quietDanger: { box: 'border-transparent', tone: 'error' },
 } as const
 
-interface ButtonProps {
+export interface ButtonProps {
   label: string
   onPress: () => void
   variant?: keyof typeof VARIANTS

@@ -1,35 +1,31 @@
 import { useTranslation } from 'react-i18next'
 
-import { Button } from './Button'
-import { Dialog, DialogActions } from './Dialog'
+import { Dialog, type DialogProps } from './Dialog'
 import { Text } from './Text'
 
-interface ConfirmationProps {
+interface Question {
+  title: string
   message: string
+  cancelLabel: string
   confirmLabel: string
-  cancelLabel?: string
-  onConfirm: () => void
   onCancel: () => void
+  onConfirm: () => void
 }
 
-/** Asks before data is destroyed, so the safe choice is the solid one. */
-export function Confirmation({ message, confirmLabel, cancelLabel, onConfirm, onCancel }: ConfirmationProps) {
+/** A dialog's contents when it asks before data is destroyed, so the safe choice is the solid one. */
+export function asking({ title, message, cancelLabel, confirmLabel, onCancel, onConfirm }: Question): DialogProps {
+  return {
+    title,
+    onClose: onCancel,
+    actions: [
+      { label: cancelLabel, onPress: onCancel },
+      { label: confirmLabel, variant: 'danger', onPress: onConfirm },
+    ],
+    children: <Text>{message}</Text>,
+  }
+}
+
+export function ConfirmDialog(question: Omit<Question, 'cancelLabel'>) {
   const { t } = useTranslation()
-  return (
-    <>
-      <Text>{message}</Text>
-      <DialogActions>
-        <Button label={cancelLabel ?? t('cancel')} onPress={onCancel} />
-        <Button label={confirmLabel} variant='danger' onPress={onConfirm} />
-      </DialogActions>
-    </>
-  )
-}
-
-export function ConfirmDialog({ title, ...confirmation }: ConfirmationProps & { title: string }) {
-  return (
-    <Dialog title={title} onClose={confirmation.onCancel}>
-      <Confirmation {...confirmation} />
-    </Dialog>
-  )
+  return <Dialog {...asking({ ...question, cancelLabel: t('cancel') })} />
 }

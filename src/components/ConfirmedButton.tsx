@@ -1,9 +1,9 @@
-import { type ComponentProps, useState } from 'react'
+import { useState } from 'react'
 
-import { Button } from './Button'
+import { Button, type ButtonProps } from './Button'
 import { ConfirmDialog } from './ConfirmDialog'
 
-interface ConfirmedButtonProps extends Omit<ComponentProps<typeof Button>, 'onPress'> {
+interface ConfirmedButtonProps extends Omit<ButtonProps, 'onPress'> {
   question: string
   message: string
   /** The button's own label, unless given. */

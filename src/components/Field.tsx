@@ -1,11 +1,13 @@
 import { type Ref, useId, useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { TextInput, type TextInputProps, View } from 'react-native'
 
 import { useInterfaceLang } from '@/hooks/useInterfaceLang'
 import { usePalette } from '@/hooks/usePalette'
 import { DIRECTIONS, leadingLang } from '@/i18n/direction'
+import { countCharacters } from '@/validation/characters'
 
-import { Icon } from './Icon'
+import { Failure } from './Failure'
 import { Text } from './Text'
 import { typeFace } from './typography'
 
@@ -36,8 +38,23 @@ interface FieldProps extends InputProps {
   error?: string
   /** Under the field at its start, until there is an error. */
   hint?: string
-  /** Under the field at its end, such as "13 / 500". */
-  counter?: string
+  /** Under the field at its end: how much of its limit a text takes. */
+  counter?: CounterProps
+}
+
+interface CounterProps {
+  text: string
+  limit: number
+}
+
+function Counter({ text, limit }: CounterProps) {
+  const { t } = useTranslation()
+  const length = countCharacters(text, limit)
+  return (
+    <Text size='caption' tone={length > limit ? 'error' : 'secondaryText'}>
+      {Number.isFinite(length) ? t('counter', { length, limit }) : t('counterOver', { limit })}
+    </Text>
+  )
 }
 
 export function Field({ label, error, hint, counter, onFocus, onBlur, ...input }: FieldProps) {
@@ -70,15 +87,16 @@ export function Field({ label, error, hint, counter, onFocus, onBlur, ...input }
       </View>
       {Boolean(error ?? hint ?? counter) && (
         <View id={noteId} className='flex-row items-center gap-2'>
-          {error && <Icon name='circle-alert' tone='error' size={16} />}
-          <Text size='small' tone={error ? 'error' : 'secondaryText'} aria-live='polite' className='flex-1'>
-            {error ?? hint}
-          </Text>
-          {counter && (
-            <Text size='caption' tone='secondaryText'>
-              {counter}
-            </Text>
-          )}
+          <View className='flex-1'>
+            {error ? (
+              <Failure message={error} />
+            ) : (
+              <Text size='small' tone='secondaryText'>
+                {hint}
+              </Text>
+            )}
+          </View>
+          {counter && <Counter {...counter} />}
         </View>
       )}
     </View>

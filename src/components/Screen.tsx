@@ -34,8 +34,8 @@ export function ScreenHeader({ title, subtitle, action, onBack }: ScreenHeaderPr
   const { t } = useTranslation()
   return (
     <View className='gap-1 pt-4'>
-      <View className='min-h-11 flex-row flex-wrap items-center justify-between gap-x-3'>
-        <View className='shrink flex-row items-center gap-1'>
+      <View className='min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3 gap-y-1'>
+        <View className={`shrink flex-row items-center gap-1 ${onBack ? '-ms-3' : ''}`}>
           {onBack && <IconButton icon='arrow-left' label={t('back')} onPress={onBack} />}
           <Text role='heading' size={onBack ? 'heading' : 'title'} weight='semibold' className='shrink'>
             {title}

@@ -9,9 +9,10 @@ interface SearchFieldProps {
   label: string
   query: string
   onChange: (query: string) => void
+  onFocus: () => void
 }
 
-export function SearchField({ label, query, onChange }: SearchFieldProps) {
+export function SearchField({ label, query, onChange, onFocus }: SearchFieldProps) {
   const { t } = useTranslation()
   return (
     <View className='flex-row items-center rounded border border-outline bg-card ps-3 web:focus-within:border-accent'>
@@ -22,6 +23,7 @@ export function SearchField({ label, query, onChange }: SearchFieldProps) {
         placeholder={label}
         value={query}
         onChangeText={onChange}
+        onFocus={onFocus}
         autoCapitalize='none'
         autoCorrect={false}
         enterKeyHint='search'

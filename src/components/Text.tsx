@@ -15,7 +15,7 @@ const ALIGNMENTS = {
   rtl: { start: 'text-left web:text-right', center: 'text-center', end: 'text-right web:text-left' },
 }
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   size?: TextSize
   weight?: FontWeight
   tone?: keyof Palette

@@ -2,6 +2,8 @@ import { AccessibilityInfo, Pressable, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message'
 
+import { useIsShortWindow } from '@/hooks/useIsShortWindow'
+
 import { Text } from './Text'
 
 interface ToastAction {
@@ -11,7 +13,7 @@ interface ToastAction {
 
 const READING_MS = 3000
 const ACTING_MS = 8000
-const TAB_BAR_CLEARANCE = 72
+const TAB_BAR_CLEARANCE = { upright: 72, short: 52 }
 
 /** A passing message above the tab bar. It stays longer when it offers an action, such as Undo. */
 export function showToast(message: string, action?: ToastAction): void {
@@ -51,5 +53,6 @@ const CONFIG: ToastConfig = { note: (params) => <Note {...params} /> }
 
 export function Toasts() {
   const { bottom } = useSafeAreaInsets()
-  return <Toast type='note' config={CONFIG} position='bottom' bottomOffset={bottom + TAB_BAR_CLEARANCE} />
+  const clearance = TAB_BAR_CLEARANCE[useIsShortWindow() ? 'short' : 'upright']
+  return <Toast type='note' config={CONFIG} position='bottom' bottomOffset={bottom + clearance} />
 }

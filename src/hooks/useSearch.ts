@@ -6,6 +6,6 @@ import { createSearch } from '@/services/createSearch'
 export function useSearch<Item>(items: readonly Item[], textOf: (item: Item) => string) {
   const [query, setQuery] = useState('')
   const search = useMemo(() => createSearch(items, textOf), [items, textOf])
-  const matches = useMemo(() => search(query), [search, query])
-  return { query, setQuery, matches }
+  const matches = useMemo(() => search.find(query), [search, query])
+  return { query, setQuery, matches, prepare: search.prepare }
 }

@@ -3,7 +3,7 @@ import * as fc from 'fast-check'
 import { createSearch } from './createSearch'
 
 const ITEMS = [';ia إن شاء الله', ';jz جزاك الله خيرًا', ';ad 12 Café Street\nLondon', ';q Qur’an class', ';re (a+b)*']
-const search = createSearch(ITEMS, (item) => item)
+const { find: search } = createSearch(ITEMS, (item) => item)
 
 test.each([
   ['  ', [0, 1, 2, 3, 4]],
@@ -24,7 +24,7 @@ test.each([
 test('an item is found by its own text, whatever its neighbours hold', () => {
   fc.assert(
     fc.property(fc.array(fc.string({ unit: fc.constantFrom(...'aZéΣأةَ\u0301\n\r ;😀') })), (items) => {
-      const find = createSearch(items, (item) => item)
+      const { find } = createSearch(items, (item) => item)
       for (const item of items) expect(find(item)).toContain(item)
     }),
     { seed: 7 },

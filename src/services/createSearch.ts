@@ -12,12 +12,17 @@ function fold(text: string): string {
 /** Finds the items that hold every word of a query, whatever the case, accents, vowel marks, hamza seats or digits. */
 export function createSearch<Item>(items: readonly Item[], textOf: (item: Item) => string) {
   let folded: string[] | undefined
+  // Folding all the items as one text is several times faster than folding each.
+  const prepare = () => (folded ??= fold(items.map((item) => textOf(item).replace(/\n/g, ' ')).join('\n')).split('\n'))
 
-  return (query: string): readonly Item[] => {
-    const terms = fold(query).split(/\s+/).filter(Boolean)
-    if (terms.length === 0) return items
-    // Folding all the items as one text is several times faster than folding each.
-    const texts = (folded ??= fold(items.map((item) => textOf(item).replace(/\n/g, ' ')).join('\n')).split('\n'))
-    return items.filter((_, index) => terms.every((term) => texts[index].includes(term)))
+  return {
+    /** Does the first search's extra work ahead of it. */
+    prepare,
+    find(query: string): readonly Item[] {
+      const terms = fold(query).split(/\s+/).filter(Boolean)
+      if (terms.length === 0) return items
+      const texts = prepare()
+      return items.filter((_, index) => terms.every((term) => texts[index].includes(term)))
+    },
   }
 }

@@ -32,8 +32,12 @@ export function countCharacters(text: string, limit: number): number {
   return count > most ? Infinity : count
 }
 
+export function onOneLine(text: string): string {
+  return withoutInvisible(text).replace(/\s+/g, ' ').trim()
+}
+
 /** The start of a text on one line, short enough to quote in a message. */
 export function excerpt(text: string): string {
-  const line = withoutInvisible(text).replace(/\s+/g, ' ').trim()
+  const line = onOneLine(text)
   return fitsIn(line, EXCERPT_LENGTH) ? line : `${firstCharacters(line, EXCERPT_LENGTH).join('').trimEnd()}…`
 }

@@ -51,6 +51,7 @@ test.each([
 test.each([
   ['nothing', '', 'Type the text that it expands to'],
   ['only white space', ' \n ', 'Type the text that it expands to'],
+  ['only direction marks', '\u200F \u200B', 'Type the text that it expands to'],
   ['500 letters', 'a'.repeat(500), undefined],
   ['500 emoji', '🤲🏽'.repeat(500), undefined],
   ['501 letters', 'a'.repeat(501), 'Use at most 500 characters'],

@@ -6,7 +6,7 @@ import { isolate } from '@/i18n/direction'
 
 import { excerpt, fitsIn, withoutInvisible } from './characters'
 
-export const MAX_TRIGGER_LENGTH = 12
+const MAX_TRIGGER_LENGTH = 12
 export const MAX_EXPANSION_LENGTH = 500
 
 export function cleanTrigger(typed: string): string {
@@ -40,7 +40,7 @@ export function shortcutSchema(t: TFunction<'shortcuts'>, others: readonly TextS
       }),
     expansion: string()
       .required(t('errors.expansionMissing'))
-      .matches(/\S/, t('errors.expansionMissing'))
+      .test('visible', t('errors.expansionMissing'), (expansion = '') => /\S/.test(withoutInvisible(expansion)))
       .test('length', t('errors.expansionLong', { max: MAX_EXPANSION_LENGTH }), (expansion = '') =>
         fitsIn(expansion, MAX_EXPANSION_LENGTH),
       ),

@@ -3,7 +3,7 @@ import { object, string } from 'yup'
 
 import { isolate } from '@/i18n/direction'
 
-import { firstCharacters, fitsIn, withoutInvisible } from './characters'
+import { firstCharacters, fitsIn, onOneLine } from './characters'
 
 export const MAX_STICKER_LENGTH = 20
 
@@ -11,7 +11,7 @@ export const MAX_STICKER_LENGTH = 20
 const VARIATION_SELECTORS = /[\uFE0E\uFE0F]/g
 
 export function cleanStickerText(typed: string): string {
-  return withoutInvisible(typed).replace(VARIATION_SELECTORS, '').replace(/\s+/g, ' ').trim()
+  return onOneLine(typed.replace(VARIATION_SELECTORS, ''))
 }
 
 /** A typed sticker's rules, most basic first. `canSet` says whether the fonts have a character. */

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
-import { RowGroup } from '@/components/Card'
+import { RowGroup } from '@/components/RowGroup'
 import { Icon } from '@/components/Icon'
 import { openLink } from '@/components/openLink'
 import { PressableRow, RowLabel } from '@/components/Row'

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { Platform, Pressable, View } from 'react-native'
 
 import { Button } from '@/components/Button'
-import { RowGroup } from '@/components/Card'
+import { RowGroup } from '@/components/RowGroup'
 import { SwitchMark } from '@/components/SwitchMark'
 import { showToast } from '@/components/Toasts'
 import { phone } from '@/services/phone'

@@ -31,7 +31,7 @@ export function Step({ number, title, detail, status, control, isDone = false }:
           </Text>
         )}
       </View>
-      <View className='flex-1 gap-1'>
+      <View className='flex-1 gap-0.5'>
         <View className='min-h-7 flex-row flex-wrap content-center items-center justify-between gap-x-2'>
           <Text role='heading' aria-level={2} weight='semibold' className='shrink'>
             {title}

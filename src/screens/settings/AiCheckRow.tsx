@@ -18,7 +18,7 @@ import {
 
 import { AiDisclosure } from './AiDisclosure'
 
-const HAS_RELAY = Boolean(process.env.EXPO_PUBLIC_RELAY_URL?.trim())
+const HAS_RELAY = Boolean(process.env.EXPO_PUBLIC_RELAY_URL)
 
 export function AiCheckRow() {
   const { t } = useTranslation('settings')

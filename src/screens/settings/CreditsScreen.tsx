@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { RowGroup } from '@/components/Card'
+import { RowGroup } from '@/components/RowGroup'
 import { Directed } from '@/components/Directed'
 import { openLink } from '@/components/openLink'
 import { LinkRow, RowLabel } from '@/components/Row'
@@ -60,7 +60,9 @@ export function CreditsScreen({ navigation }: SettingsPageProps) {
       </Credit>
       <Credit topic='dua' />
       <Credit topic='hijri' />
-      <Credit topic='dictionaries' sources={DICTIONARY_SOURCES} />
+      <Credit topic='dictionaries' sources={DICTIONARY_SOURCES}>
+        <Text>{t('dictionaries.corpora')}</Text>
+      </Credit>
       <Credit topic='design' sources={DESIGN_SOURCES} />
     </Screen>
   )

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
-import { RowGroup } from '@/components/Card'
+import { RowGroup } from '@/components/RowGroup'
 import type { Choice } from '@/components/SegmentedControl'
 import type { Lang } from '@/engine/language'
 import {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 
-import { RowGroup } from '@/components/Card'
+import { RowGroup } from '@/components/RowGroup'
 import { Icon } from '@/components/Icon'
 import { IconButton } from '@/components/IconButton'
 import { Screen } from '@/components/Screen'

@@ -1,13 +1,24 @@
+import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 
+import { RowGroup } from '@/components/RowGroup'
 import { Notice } from '@/components/Notice'
 import { Screen } from '@/components/Screen'
 import { Text } from '@/components/Text'
 import type { SettingsPageProps } from '@/navigation/routes'
 import { selectSettings, useAppSelector } from '@/store'
 
+import { AiCheckRow } from './AiCheckRow'
 import { AiDisclosure } from './AiDisclosure'
-import { Passage } from './Passage'
+
+function Passage({ title, children }: { title: string; children: ReactNode }) {
+  return (
+    <RowGroup title={title}>
+      <View className='gap-3 p-4'>{children}</View>
+    </RowGroup>
+  )
+}
 
 export function PrivacyScreen({ navigation }: SettingsPageProps) {
   const { t } = useTranslation('privacy')
@@ -16,6 +27,9 @@ export function PrivacyScreen({ navigation }: SettingsPageProps) {
   return (
     <Screen title={t('title')} onBack={navigation.goBack}>
       <Notice icon='shield-check' title={t(`now.${ai}.title`)} detail={t(`now.${ai}.detail`)} />
+      <RowGroup>
+        <AiCheckRow />
+      </RowGroup>
       <Passage title={t('stays.title')}>
         <Text>{t('stays.typing')}</Text>
         <Text>{t('stays.data')}</Text>

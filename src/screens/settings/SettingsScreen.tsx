@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
-import { RowGroup } from '@/components/Card'
+import { RowGroup } from '@/components/RowGroup'
 import { ConfirmedButton } from '@/components/ConfirmedButton'
 import { LinkRow } from '@/components/Row'
 import { Screen } from '@/components/Screen'

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { RowGroup } from '@/components/Card'
+import { RowGroup } from '@/components/RowGroup'
 import { Icon } from '@/components/Icon'
 import { PressableRow, RowLabel } from '@/components/Row'
 import { Screen } from '@/components/Screen'

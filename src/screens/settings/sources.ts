@@ -16,32 +16,25 @@ export const TRANSLATION_SOURCES: Source[] = [
   { name: 'Tanzil translations', terms: 'tanzil.net/trans', url: QURAN_LINKS.translations },
 ]
 
+/** As in `licences/dictionaries.txt`, which has the full notices. */
 export const DICTIONARY_SOURCES: Source[] = [
+  { name: 'wordfreq', terms: 'Robyn Speer · CC BY-SA 4.0', url: 'https://github.com/rspeer/wordfreq' },
   {
-    name: 'wordfreq',
-    terms:
-      'Robyn Speer · CC BY-SA 4.0. Its data includes SUBTLEX (Brysbaert et al., freely available), OpenSubtitles, Wikipedia and Google Books Ngrams.',
-    url: 'https://github.com/rspeer/wordfreq',
+    name: 'SUBTLEX',
+    terms: 'Marc Brysbaert et al.',
+    url: 'http://crr.ugent.be/programs-data/subtitle-frequencies',
   },
-  {
-    name: 'SCOWL (dictionary-en, dictionary-en-gb)',
-    terms: 'Kevin Atkinson and others · MIT, BSD',
-    url: 'https://github.com/wooorm/dictionaries',
-  },
+  { name: 'SCOWL', terms: '© Kevin Atkinson et al. · MIT, BSD', url: 'http://wordlist.sourceforge.net' },
   {
     name: 'CMU Sphinx US English model',
-    terms: 'Carnegie Mellon University, Alpha Cephei · BSD 2-Clause',
+    terms: '© Alpha Cephei Inc. · BSD 2-Clause',
     url: 'https://github.com/cmusphinx/pocketsphinx',
   },
-  {
-    name: 'pyspellchecker',
-    terms: 'Tyler Barrus · MIT. Its Arabic frequencies come from OpenSubtitles.',
-    url: 'https://github.com/barrust/pyspellchecker',
-  },
-  { name: 'Ayaspell (hunspell-ar)', terms: 'MPL 1.1', url: 'https://ayaspell.sourceforge.net' },
+  { name: 'pyspellchecker', terms: '© Tyler Barrus · MIT', url: 'https://github.com/barrust/pyspellchecker' },
+  { name: 'Ayaspell', terms: '© Mohamed Kebdani · MPL 1.1', url: 'https://sourceforge.net/projects/ayaspell/' },
   {
     name: 'naughty-words',
-    terms: 'Shutterstock and contributors · CC BY 4.0',
+    terms: '© Shutterstock, Inc. · CC BY 4.0',
     url: 'https://github.com/LDNOOBW/List-of-Dirty-Naughty-Obscene-and-Otherwise-Bad-Words',
   },
   { name: 'CC BY-SA 4.0', terms: 'creativecommons.org', url: 'https://creativecommons.org/licenses/by-sa/4.0/' },
@@ -63,11 +56,11 @@ export const DESIGN_SOURCES: Source[] = [
     terms: '© The Amiri Quran Project Authors · SIL Open Font License 1.1',
     url: 'https://github.com/aliftype/amiri',
   },
-  { name: 'Lucide', terms: '© Lucide Icons and Contributors · ISC', url: 'https://lucide.dev/license' },
+  { name: 'Lucide', terms: '© Lucide Icons and Contributors · ISC. © Cole Bemis · MIT', url: 'https://lucide.dev' },
   {
     name: 'unicode-emoji-json',
-    terms: 'Emoji data from the Unicode Consortium · MIT',
+    terms: '© Mu-An Chiou · MIT · Unicode Consortium',
     url: 'https://github.com/muan/unicode-emoji-json',
   },
-  { name: 'Ansari', terms: 'Ansari Project · MIT', url: 'https://github.com/ansari-project/ansari-frontend' },
+  { name: 'Ansari', terms: '© Ansari Project · MIT', url: 'https://github.com/ansari-project/ansari-frontend' },
 ]

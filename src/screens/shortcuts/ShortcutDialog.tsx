@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next'
 import type { TextInput } from 'react-native'
 
 import { Button } from '@/components/Button'
-import { Confirmation } from '@/components/ConfirmDialog'
-import { Dialog, DialogActions } from '@/components/Dialog'
+import { asking } from '@/components/ConfirmDialog'
+import { Dialog } from '@/components/Dialog'
 import { Field } from '@/components/Field'
 import type { TextShortcut } from '@/engine/shortcuts/triggers'
 import { isolate } from '@/i18n/direction'
 import type { Shortcut } from '@/sharing/records'
 import { selectShortcuts, useAppSelector } from '@/store'
-import { countCharacters } from '@/validation/characters'
 import { cleanTrigger, MAX_EXPANSION_LENGTH, shortcutSchema } from '@/validation/shortcut'
 
 interface ShortcutDialogProps {
@@ -46,25 +45,32 @@ export function ShortcutDialog({ shortcut, onSave, onDelete, onClose }: Shortcut
   // The question takes the form's place in the same dialog, since iOS cannot close two at once.
   if (isLeaving) {
     return (
-      <Dialog title={t('discard.title')} onClose={() => setLeaving(false)}>
-        <Confirmation
-          message={t('discard.message')}
-          cancelLabel={t('discard.keep')}
-          confirmLabel={t('discard.confirm')}
-          onCancel={() => setLeaving(false)}
-          onConfirm={onClose}
-        />
-      </Dialog>
+      <Dialog
+        {...asking({
+          title: t('discard.title'),
+          message: t('discard.message'),
+          cancelLabel: t('discard.keep'),
+          confirmLabel: t('discard.confirm'),
+          onCancel: () => setLeaving(false),
+          onConfirm: onClose,
+        })}
+      />
     )
   }
 
   // A mistake shows as it is typed; a field that is merely unfinished waits for Save.
   const showsTriggerError = submitCount > 0 || !';'.startsWith(cleanTrigger(values.trigger))
   const showsExpansionError = submitCount > 0 || values.expansion.trim() !== ''
-  const length = countCharacters(values.expansion, MAX_EXPANSION_LENGTH)
 
   return (
-    <Dialog title={t(shortcut ? 'form.editTitle' : 'form.newTitle')} onClose={leave}>
+    <Dialog
+      title={t(shortcut ? 'form.editTitle' : 'form.newTitle')}
+      onClose={leave}
+      actions={[
+        { label: common('cancel'), variant: 'outlined', onPress: leave },
+        { label: common('save'), onPress: () => void submitForm() },
+      ]}
+    >
       <Field
         label={t('form.trigger')}
         hint={t('form.triggerHint', { example: isolate(t('form.example')) })}
@@ -83,20 +89,20 @@ export function ShortcutDialog({ shortcut, onSave, onDelete, onClose }: Shortcut
         ref={expansionInput}
         label={t('form.expansion')}
         error={showsExpansionError ? errors.expansion : undefined}
-        counter={t(Number.isFinite(length) ? 'form.counter' : 'form.overCounter', {
-          length,
-          max: MAX_EXPANSION_LENGTH,
-        })}
+        counter={{ text: values.expansion, limit: MAX_EXPANSION_LENGTH }}
         value={values.expansion}
         onChangeText={handleChange('expansion')}
         multiline
       />
-      <DialogActions>
-        <Button label={common('cancel')} variant='outlined' onPress={leave} />
-        <Button label={common('save')} onPress={() => void submitForm()} />
-      </DialogActions>
       {shortcut && (
-        <Button label={t('form.delete')} variant='danger' icon='trash-2' onPress={() => onDelete(shortcut)} />
+        <Button
+          label={t('form.delete')}
+          variant='quietDanger'
+          icon='trash-2'
+          compact
+          className='-mt-2'
+          onPress={() => onDelete(shortcut)}
+        />
       )}
     </Dialog>
   )

@@ -8,6 +8,7 @@ import { SwipeToDelete } from '@/components/SwipeToDelete'
 import { Text } from '@/components/Text'
 import { leadingLang } from '@/i18n/direction'
 import type { Shortcut } from '@/sharing/records'
+import { onOneLine } from '@/validation/characters'
 
 interface ShortcutRowProps {
   shortcut: Shortcut
@@ -35,7 +36,7 @@ export const ShortcutRow = memo(function ShortcutRow({ shortcut, onEdit, onDelet
             </Text>
           </View>
           <Text align='end' numberOfLines={2} lang={leadingLang(expansion)} className='flex-1'>
-            {expansion}
+            {onOneLine(expansion)}
           </Text>
           <Icon name='chevron-right' tone='secondaryText' size={18} />
         </PressableRow>

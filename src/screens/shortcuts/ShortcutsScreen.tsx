@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { Button } from '@/components/Button'
-import { SectionTitle } from '@/components/Card'
+import { SectionTitle } from '@/components/RowGroup'
 import { ConfirmedButton } from '@/components/ConfirmedButton'
 import { EmptyState } from '@/components/EmptyState'
 import { CardSlice, ListScreen } from '@/components/ListScreen'
@@ -22,7 +22,7 @@ const searchableText = ({ trigger, expansion }: Shortcut) => `${trigger} ${expan
 export function ShortcutsScreen() {
   const { t } = useTranslation(['shortcuts', 'common'])
   const shortcuts = useAppSelector(selectShortcuts)
-  const { query, setQuery, matches } = useSearch(shortcuts, searchableText)
+  const { query, setQuery, matches, prepare } = useSearch(shortcuts, searchableText)
   const { save, remove, restoreDefaults } = useShortcutActions()
   const [opened, setOpened] = useState<Shortcut | 'new' | null>(null)
   const edited = opened === 'new' ? null : opened
@@ -58,7 +58,7 @@ export function ShortcutsScreen() {
               action={<Button label={t('add')} icon='plus' compact onPress={() => setOpened('new')} />}
             />
             {(shortcuts.length > 0 || query !== '') && (
-              <SearchField label={t('search')} query={query} onChange={setQuery} />
+              <SearchField label={t('search')} query={query} onChange={setQuery} onFocus={prepare} />
             )}
           </>
         }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import Svg, { G, Path } from 'react-native-svg'
 
+import { Failure } from '@/components/Failure'
 import { Icon } from '@/components/Icon'
 import { IconButton } from '@/components/IconButton'
 import { Text } from '@/components/Text'
@@ -12,7 +13,6 @@ import type { Point } from '@/engine/layout/letterRows'
 import { MAX_STROKES, PAD } from '@/services/stickers/art/drawing'
 import { pathData } from '@/services/stickers/art/geometry'
 
-import { Failure } from './Failure'
 import { LAYERS, penProps } from './pen'
 import { useStrokeGesture } from './useStrokeGesture'
 

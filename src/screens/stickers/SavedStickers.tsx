@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
 
-import { SectionTitle } from '@/components/Card'
+import { SectionTitle } from '@/components/RowGroup'
 import { ConfirmDialog } from '@/components/ConfirmDialog'
 import { EmptyState } from '@/components/EmptyState'
 import { IconButton } from '@/components/IconButton'
@@ -73,7 +73,7 @@ function Tile({ sticker, moves, onDelete }: TileProps) {
   const name = sticker.text ?? t(`kinds.${sticker.kind}`)
 
   return (
-    <View role='listitem' className='w-1/3 p-1'>
+    <View role='listitem' className='w-1/3 p-1 sm:w-1/5'>
       <View className='items-center rounded bg-card'>
         <View className='aspect-square w-full justify-center p-2'>
           {uri && (

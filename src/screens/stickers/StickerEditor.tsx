@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next'
 import { Keyboard, View } from 'react-native'
 
 import { Button } from '@/components/Button'
-import { SectionTitle } from '@/components/Card'
+import { SectionTitle } from '@/components/RowGroup'
+import { Failure } from '@/components/Failure'
 import { Field } from '@/components/Field'
 import { SegmentedControl } from '@/components/SegmentedControl'
 import type { Point } from '@/engine/layout/letterRows'
@@ -11,11 +12,9 @@ import { INKS } from '@/services/stickers/art/art'
 import { drawingArt } from '@/services/stickers/art/drawing'
 import { exportGif } from '@/services/stickers/gif/exportGif'
 import type { StickerAnimation } from '@/sharing/records'
-import { countCharacters } from '@/validation/characters'
 import { MAX_STICKER_LENGTH } from '@/validation/sticker'
 
 import { DrawingPad } from './DrawingPad'
-import { Failure } from './Failure'
 import { InkPicker } from './InkPicker'
 import { StickerPreview } from './StickerPreview'
 import { useAddSticker } from './useAddSticker'
@@ -40,7 +39,6 @@ export function StickerEditor({ onDrawingChange }: { onDrawingChange: (isDrawing
   const isDrawn = kind === 'drawn'
   const art = isDrawn ? drawing : words.art
   const isSaving = status === 'saving'
-  const length = countCharacters(words.text, MAX_STICKER_LENGTH)
 
   async function save(): Promise<void> {
     if (isBusy.current) return
@@ -88,7 +86,7 @@ export function StickerEditor({ onDrawingChange }: { onDrawingChange: (isDrawing
           label={t('words')}
           hint={t('wordsHint')}
           error={words.error}
-          counter={Number.isFinite(length) ? t('counter', { used: length, limit: MAX_STICKER_LENGTH }) : undefined}
+          counter={{ text: words.text, limit: MAX_STICKER_LENGTH }}
           value={words.form.values.text}
           onChangeText={words.form.handleChange('text')}
           readOnly={isSaving}

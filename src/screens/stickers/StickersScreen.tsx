@@ -2,10 +2,10 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Button } from '@/components/Button'
+import { Failure } from '@/components/Failure'
 import { Screen } from '@/components/Screen'
 import { pickPhoto } from '@/services/stickers/photo'
 
-import { Failure } from './Failure'
 import { SavedStickers } from './SavedStickers'
 import { StickerEditor } from './StickerEditor'
 import { useAddSticker } from './useAddSticker'

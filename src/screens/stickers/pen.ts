@@ -4,7 +4,7 @@ import { BORDER } from '@/services/stickers/art/art'
 
 /** Every border is drawn before any ink, so that none covers a neighbouring stroke. */
 export const LAYERS = ['border', 'ink'] as const
-export type Layer = (typeof LAYERS)[number]
+type Layer = (typeof LAYERS)[number]
 
 /** How lines look in one layer, as in the exported picture. */
 export function penProps(layer: Layer, color: string, penWidth: number): PathProps {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { SectionTitle } from '@/components/Card'
+import { SectionTitle } from '@/components/RowGroup'
 import { ConfirmedButton } from '@/components/ConfirmedButton'
 import { EmptyState } from '@/components/EmptyState'
 import { CardSlice, ListScreen } from '@/components/ListScreen'
@@ -21,7 +21,7 @@ export function WordsScreen() {
   const dispatch = useAppDispatch()
   const words = useAppSelector(selectWords)
   const { fullAccess } = useAppSelector(selectKeyboardStatus)
-  const { query, setQuery, matches } = useSearch(words, wordOf)
+  const { query, setQuery, matches, prepare } = useSearch(words, wordOf)
   const hasWords = words.length > 0
 
   const deleteAll = (
@@ -52,7 +52,7 @@ export function WordsScreen() {
       header={
         <>
           <ScreenHeader title={t('common:tabs.Words')} subtitle={t('subtitle')} action={hasWords && deleteAll} />
-          {hasWords && <SearchField label={t('search')} query={query} onChange={setQuery} />}
+          {hasWords && <SearchField label={t('search')} query={query} onChange={setQuery} onFocus={prepare} />}
           {matches.length > 0 && (
             <View aria-live='polite'>
               <SectionTitle>{t('total', { total: matches.length })}</SectionTitle>

@@ -1,11 +1,7 @@
 import { Children, Fragment, type ReactNode } from 'react'
-import { View, type ViewProps } from 'react-native'
+import { View } from 'react-native'
 
 import { Text } from './Text'
-
-export function Card({ className = '', ...props }: ViewProps) {
-  return <View {...props} className={`rounded bg-card p-4 ${className}`} />
-}
 
 export function SectionTitle({ children }: { children: string }) {
   return (

@@ -1,9 +1,10 @@
 import { useEffect } from 'react'
 import { AccessibilityInfo, View } from 'react-native'
 
-import { Icon } from '@/components/Icon'
-import { Text } from '@/components/Text'
+import { Icon } from './Icon'
+import { Text } from './Text'
 
+/** What went wrong, beside the control that it concerns. A screen reader says it at once. */
 export function Failure({ message }: { message: string }) {
   useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message])
   return (
