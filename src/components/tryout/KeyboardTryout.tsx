@@ -1,9 +1,10 @@
-import { useState, useSyncExternalStore } from 'react'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Platform, Pressable, View } from 'react-native'
 
 import { useInterfaceLang } from '@/hooks/useInterfaceLang'
 import { isolate } from '@/i18n/direction'
+import { useObserved } from '@/keyboard/context'
 
 import { Icon } from '../Icon'
 import { IconButton } from '../IconButton'
@@ -21,8 +22,8 @@ export function KeyboardTryout() {
   const [isChoosing, setChoosing] = useState(false)
   const isOpen = keyboard === 'ours'
   const { field, runtime } = useTryout(isOpen, (reason) => setKeyboard(reason === 'nextKeyboard' ? 'system' : 'none'))
-  const kind = useSyncExternalStore(field.subscribe, () => field.getState().kind)
-  const layoutLang = useSyncExternalStore(runtime.session.subscribe, () => runtime.session.getState().lang)
+  const kind = useObserved(field, (contents) => contents.kind)
+  const layoutLang = useObserved(runtime.session, (state) => state.lang)
   const emptyLang = isOpen && layoutLang === 'ar' ? 'ar' : ui.lang
 
   return (

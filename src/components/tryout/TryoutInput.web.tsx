@@ -1,7 +1,8 @@
-import { type CSSProperties, useLayoutEffect, useRef, useSyncExternalStore } from 'react'
+import { type CSSProperties, useLayoutEffect, useRef } from 'react'
 
 import { usePalette } from '@/hooks/usePalette'
 import { DIRECTIONS, leadingLang } from '@/i18n/direction'
+import { useObserved } from '@/keyboard/context'
 import { FONTS } from '@/theme/fonts'
 
 import type { TryoutInputProps } from './TryoutInput'
@@ -41,7 +42,7 @@ function fitFrame(box: TextBox, mayShrink: boolean): void {
 
 /** The browser's own text box, written to directly: a key has no time to spare for rendering it. */
 export function TryoutInput({ field, label, placeholder, emptyLang, keyboard }: TryoutInputProps) {
-  const kind = useSyncExternalStore(field.subscribe, () => field.getState().kind)
+  const kind = useObserved(field, (contents) => contents.kind)
   const palette = usePalette()
   const boxRef = useRef<TextBox>(null)
 

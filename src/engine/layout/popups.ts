@@ -9,6 +9,8 @@ export interface AlternativesMenu {
 
 const EDGE = 2
 const PADDING = 4
+/** A keyboard this wide has room for any menu in one row, and in landscape it has no room for two. */
+const ONE_ROW_FROM = 560
 const MOST_COLUMNS = 6
 
 /** A box of this size just above a key, moved as far as it must be to stay inside the keyboard. */
@@ -29,7 +31,7 @@ export function previewBox(layout: KeyLayout, { face }: PlacedKey): Box {
 
 /** The first alternative lies over the key, and the others spread out from it. */
 export function alternativesMenu(layout: KeyLayout, { face }: PlacedKey, texts: readonly string[]): AlternativesMenu {
-  const rows = Math.ceil(texts.length / MOST_COLUMNS)
+  const rows = layout.size.width >= ONE_ROW_FROM ? 1 : Math.ceil(texts.length / MOST_COLUMNS)
   const columns = Math.ceil(texts.length / rows)
   const width = texts.some((text) => text.length > 2) ? 56 : clamp(layout.keyWidth, 38, 52)
   // Lower cells keep a menu of the top row clear of the finger.

@@ -11,6 +11,7 @@ import type { TouchFeedback } from '@/engine/touch/types'
 
 import { useObserved } from '../context'
 import { CORNER, Label, SELF_CONTAINED, usePalette } from '../parts'
+import { hasArabic } from '../parts/Label'
 import { characterSize, shownAs } from './appearance'
 import { Trail } from './Trail'
 
@@ -101,7 +102,12 @@ function Menu({
             text === chosen && { backgroundColor: palette.accent },
           ]}
         >
-          <Label font='system' size={sizeOf(text)} color={text === chosen ? 'onAccent' : 'text'}>
+          <Label
+            font='system'
+            size={sizeOf(text)}
+            color={text === chosen ? 'onAccent' : 'text'}
+            style={hasArabic(text) && styles.lifted}
+          >
             {shownAs(text, shift)}
           </Label>
         </View>
@@ -117,5 +123,7 @@ const styles = StyleSheet.create({
   clear: { opacity: 0 },
   pressed: { position: 'absolute', borderRadius: CORNER, opacity: 0.16 },
   bubble: { ...centred, borderRadius: CORNER + 3, outlineWidth: 1, outlineStyle: 'solid' },
+  // Arabic letters hang further below the line.
+  lifted: { bottom: 3 },
   cell: { ...centred, borderRadius: CORNER },
 })
