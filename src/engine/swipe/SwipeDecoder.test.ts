@@ -80,11 +80,19 @@ it('finds a word that was seldom used among thousands with the same ends', () =>
   expect(read('zorblat')[0]).toBe('zorblat')
 })
 
-it('has no reading without a movement or a dictionary', () => {
-  const still = { x: 1, y: 1, time: 0 }
-  for (const path of [[], [still], [still, still], [still, { x: NaN, y: Infinity, time: NaN }]]) {
-    expect(read('hello', { path })).toEqual([])
+it.each([
+  ['a', 'a'],
+  ['i', 'I'],
+  ['و', 'و'],
+])('reads a path that stays on %s as %s', (letter, word) => {
+  const [point] = swipePath(letter, langOfWord(letter))
+  for (const path of [[point], [point, { ...point, x: point.x + 0.1, time: 50 }]]) {
+    expect(read(letter, { path })[0]).toBe(word)
   }
+})
+
+it('has no reading without a usable point or a dictionary', () => {
+  for (const path of [[], [{ x: NaN, y: Infinity, time: NaN }]]) expect(read('hello', { path })).toEqual([])
   suggester = new Suggester(new UserMemory(), 'android')
   expect(read('hello')).toEqual([])
 })

@@ -13,7 +13,7 @@ export interface EvenPath {
   step: number
 }
 
-/** Null if the finger never moved. */
+/** A finger that stayed on one spot gives one point, for a word of one key. Null if no point is usable. */
 export function resample(path: readonly PathPoint[]): EvenPath | null {
   const touches: PathPoint[] = []
   const distances: number[] = []
@@ -27,7 +27,8 @@ export function resample(path: readonly PathPoint[]): EvenPath | null {
     distances.push((length += Math.hypot(touch.x - last.x, touch.y - last.y)))
     touches.push(touch)
   }
-  if (length < FINEST_STEP) return null
+  if (touches.length === 0) return null
+  if (length < FINEST_STEP) return { points: [touches[0]], step: 0 }
 
   const steps = Math.min(MAX_POINTS - 1, Math.ceil(length / FINEST_STEP))
   const step = length / steps
