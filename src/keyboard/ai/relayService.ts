@@ -20,7 +20,8 @@ export function relayService(address = process.env.EXPO_PUBLIC_RELAY_URL): AiSer
     async checkWithAi(text) {
       if (!address) throw new Error('No relay address is configured.')
       const request: CheckRequest = { text }
-      const options = { baseURL: address, timeout: AI_TIMEOUT_MS }
+      // React Native would otherwise keep and send cookies, by which a relay could tell its users apart.
+      const options = { baseURL: address, timeout: AI_TIMEOUT_MS, withCredentials: false }
       const { data } = await axios.post<{ issues?: unknown } | null>(CHECK_PATH, request, options)
       if (!Array.isArray(data?.issues)) throw new Error("The relay's reply has no issues list.")
       return { issues: data.issues.slice(0, AI_REPLY_LIMITS.issues).filter(isIssue) }
