@@ -105,6 +105,29 @@ test('a failed AI check keeps the local issues and the quota', async ({ page, re
   await expect(keyboard.view.getByText('20 left today')).toBeVisible()
 })
 
+test('a message is not called clean while the AI has yet to answer', async ({ page }) => {
+  const keyboard = await openWithAi(page)
+  let answer
+  await page.route('**/relay/check', (route) => (answer = () => route.fulfill({ json: { issues: [] } })))
+  await keyboard.setText('See you soon')
+  await check(keyboard)
+  const status = keyboard.view.getByTestId('check-strip').getByRole('status')
+  await expect(status).toHaveText('Asking the AI check…')
+  await expect.poll(() => answer).toBeDefined()
+  await answer()
+  await expect(status).toHaveText('No mistakes found')
+})
+
+test("in landscape the check's note lies inside its strip", async ({ page }) => {
+  await page.setViewportSize({ width: 844, height: 390 })
+  const keyboard = await Keyboard.open(page)
+  await keyboard.setText(TEXT)
+  await check(keyboard)
+  const strip = keyboard.view.getByTestId('check-strip')
+  const [outer, note] = [await strip.boundingBox(), await strip.getByText('Spelling').boundingBox()]
+  expect(note.y + note.height).toBeLessThan(outer.y + outer.height - 4)
+})
+
 test('acceptance 11: with 20 AI checks used, check shows the limit and makes no request', async ({ page, relay }) => {
   const keyboard = await openWithAi(page)
   for (let used = 0; used < 20; used++) {

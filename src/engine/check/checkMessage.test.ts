@@ -19,6 +19,7 @@ describe.each([
     {
       'I will definately come tomorow': 'I will definitely come tomorrow',
       'teh end': 'The end',
+      'But noone came': 'But no one came',
       'ذهبت إلى المدرسه': 'ذهبت إلى المدرسة',
       'سوف أذهب الى الجامعة غدا مع أخي': 'سوف أذهب إلى الجامعة غدا مع أخي',
       'انشاء الله نراكم': 'إن شاء الله نراكم',
@@ -67,6 +68,7 @@ describe.each([
       'iPhone is here',
       'Come on Sat. and stay',
       'We may march with turkey',
+      'Steps: 1. wash 2. rinse',
     ],
   ],
   [

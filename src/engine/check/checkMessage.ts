@@ -14,32 +14,28 @@ const WORD = /\p{L}[\p{L}\p{M}]*(?:['’]\p{L}+)*/gu
 /** A link, address, tag, shortcut, path or anything with a digit. */
 const ADDRESS = /[@#/\\=_\p{Nd}]|^;|\p{L}\.\p{L}/u
 const LOOK_BACK = 80
-/** A new line may be a list or a wrapped sentence, and a period after a short form ends no sentence. */
+/** A new line may be a list or a wrapped sentence, and a period after a short form or an item's number ends no sentence. */
 const DOUBTFUL_START =
-  /\n\s*$|["”)] $|\b(?:etc|no|Mon|Tues?|Wed|Thurs?|Fri|Sat|Sun|Jan|Feb|Aug|Sept?|Oct|Nov|Dec|mins?|hrs?|Rd|Ave)\. $/
+  /\n\s*$|["”)] $|\b(?:\d|etc|no|Mon|Tues?|Wed|Thurs?|Fri|Sat|Sun|Jan|Feb|Aug|Sept?|Oct|Nov|Dec|mins?|hrs?|Rd|Ave)\. $/
 /** The missing space has a fix of its own. */
 const UNSPACED_START = /\p{L}{2}[!?]$/u
 
-function wordsOf(text: string): Word[] {
-  return spansOf(text, WORD).map((word) => ({
-    ...word,
-    before: text.slice(Math.max(0, word.start - LOOK_BACK), word.start),
-  }))
+function wordsIn(text: string, within: Span): Word[] {
+  return spansOf(text.slice(within.start, within.end), WORD).map(({ typed, start: offset }) => {
+    const start = within.start + offset
+    return { typed, start, end: start + typed.length, before: text.slice(Math.max(0, start - LOOK_BACK), start) }
+  })
 }
 
 /** Tells whether a fix keeps clear of locked text and links, and keeps every protected word and name that it covers. */
 function createGuard({ text, locked }: Message, dictionary: Dictionary): (fix: Fix) => boolean {
   const untouchable = [...locked, ...tokensOf(text).filter(({ typed }) => ADDRESS.test(typed))]
-  const words = wordsOf(text)
   const isName = ({ typed, before }: Word) => /^[A-Z][a-z]/.test(typed) && !startsSentence(before)
   return (fix) => {
     if (untouchable.some((span) => overlaps(span, fix))) return false
     const kept = new Set(fix.replacement.toLowerCase().match(WORD))
-    return !words.some(
-      (word) =>
-        overlaps(word, fix) &&
-        !kept.has(word.typed.toLowerCase()) &&
-        (isName(word) || dictionary.isProtected(word.typed)),
+    return !wordsIn(text, fix).some(
+      (word) => !kept.has(word.typed.toLowerCase()) && (isName(word) || dictionary.isProtected(word.typed)),
     )
   }
 }
@@ -67,7 +63,9 @@ function joinTouching(fixes: readonly LocalFix[]): LocalFix[] {
 /** The local check: fixes that do not overlap, in the order of the text. */
 export function checkMessage(message: Message, dictionary: Dictionary, islamicCapitals: boolean): LocalFix[] {
   const { text, locked } = message
-  const words = wordsOf(text).filter((word) => !locked.some((span) => overlaps(span, word)))
+  const words = wordsIn(text, { start: 0, end: text.length }).filter(
+    (word) => !locked.some((span) => overlaps(span, word)),
+  )
   const openers = words.filter(lacksOpeningCapital)
   const fixes = [
     ...findGrammarFixes(text),

@@ -92,6 +92,7 @@ const RULES: Rule[] = [
     fix: ([word]) => capitalise(word),
   },
   { reason: 'spelling', pattern: words('alot'), fix: becomes('a lot') },
+  { reason: 'spelling', pattern: words('noone'), fix: becomes('no one') },
   { reason: 'spelling', pattern: words('[اإ]نشاء(?= الله(?! لل))'), fix: () => 'إن شاء' },
   // The rest cover no word, so that the word beside them can have a fix of its own.
   {

@@ -30,7 +30,7 @@ const BARE_CONTRACTION = /^(?:[a-z]{2}nt|i[dm]|ill|ive|lets)$/
 const SHORTEST_PROPER = 5
 const RAREST_PROPER = 125
 /** How many words on each side tell which language a word is in. */
-const NEIGHBOURS = 3
+const NEIGHBOURS = 4
 
 function lookUp(words: readonly Word[], dictionary: Dictionary): Entry[] {
   const lexicons = { en: dictionary.contextAt('en', '')?.lexicon, ar: dictionary.contextAt('ar', '')?.lexicon }
