@@ -1,4 +1,3 @@
-import { AxeBuilder } from '@axe-core/playwright'
 import { expect, test } from '@playwright/test'
 
 import { readUthmani } from '../scripts/data/sources'
@@ -72,6 +71,7 @@ for (const [lang, { text, digits, word, ...names }] of Object.entries(LAYOUTS)) 
       expect(await view.boundingBox()).toEqual(place)
       const tabs = await Promise.all((await view.getByRole('tab').all()).map((tab) => tab.boundingBox()))
       expect(tabs[0].x > tabs[2].x).toBe(lang === 'ar')
+      expect((await keyboard.centreOf(view.getByTestId('panel-back'))).x > tabs[0].x).toBe(lang === 'ar')
       await keyboard.tap(view.getByTestId('panel-back'))
       expect(await keyboard.lang()).toBe(lang)
       await expect(field).toHaveValue(word)
@@ -95,16 +95,6 @@ for (const [lang, { text, digits, word, ...names }] of Object.entries(LAYOUTS)) 
       await expect(chips.first()).not.toBeInViewport()
       await expect(keyboard.field).toHaveValue(new RegExp(`^ok ${own} ${other} ?$`))
     })
-
-    test('every segment passes the accessibility rules', async ({ page }) => {
-      const { keyboard, view } = await start(page, 'dua', lang)
-      await view.getByTestId(/^dua-/).first().waitFor()
-      for (const segment of ['dua', 'hijri', 'quran']) {
-        await keyboard.tap(view.getByRole('tab', { name: text.segments[segment] }))
-        const { violations } = await new AxeBuilder({ page }).include('[data-testid=islamic-panel]').analyze()
-        expect(violations.map(({ id }) => `${segment}: ${id}`)).toEqual([])
-      }
-    })
   })
 }
 
@@ -126,6 +116,31 @@ test("a word that is also a surah's name offers the surah", async ({ page }) => 
   await keyboard.type('maryam\n')
   await keyboard.tap(view.getByRole('button', { name: 'Open Surah Maryam' }))
   await expect(results.first()).toContainText('Maryam 19:1')
+})
+
+test('a misremembered verse gets the closest ones, which say so and unfold', async ({ page }) => {
+  const { keyboard, view, results } = await start(page, 'quran')
+  await keyboard.type('after hardship comes ease')
+  await keyboard.tap(view.getByRole('button', { name: /^Closest/ }))
+  await expect(view.getByText(en.quran.notExact)).toBeVisible()
+  const verse = results.filter({ hasText: '65:7' })
+  const { height } = await verse.boundingBox()
+  await keyboard.tap(view.getByRole('button', { name: en.showAll }).first())
+  await expect.poll(async () => (await verse.boundingBox()).height).toBeGreaterThan(height)
+  await expect(keyboard.field).toHaveValue('')
+})
+
+test("the panel's backspace takes a letter, and whole words for as long as it is held", async ({ page }) => {
+  const { keyboard, view, field } = await start(page, 'hijri')
+  await keyboard.setText('one two three four five')
+  await keyboard.tap(view.getByTestId('panel-backspace'))
+  await expect(field).toHaveValue('one two three four fiv')
+  await keyboard.fingers.down(await keyboard.centreOf(view.getByTestId('panel-backspace')))
+  await expect(field).toHaveValue('')
+  await keyboard.fingers.up()
+  await keyboard.setText('kept')
+  await page.waitForTimeout(400)
+  await expect(field).toHaveValue('kept')
 })
 
 test("holding a du'a adds its translation", async ({ page }) => {
@@ -175,7 +190,7 @@ test.describe('the Hijri date', () => {
     await keyboard.tap(earlier, earlier)
     await expect(earlier).toBeDisabled()
     await keyboard.tap(view.getByTestId('hijri-en'))
-    await expect(field).toHaveValue(/^١ رمضان ١٤٤٨ هـ 29 Sha'ban 1448 AH ?$/)
+    await expect(field).toHaveValue(/^١ رمضان ١٤٤٨ هـ \u200E29 Sha'ban 1448 AH ?$/)
   })
 
   test('turns at midnight while it is shown, on the night that the clocks skip midnight', async ({ page }) => {

@@ -27,7 +27,9 @@ describe.each(['rtl', 'ltr'])('in a line that runs %s', (direction) => {
 
   test('a date keeps its day after words of the other language', () => {
     const line = (before, date, lang) => drawn(`${before} ${dateAfter(before, date, lang)}`, direction)
-    expect(line('اليوم 🌙:', '28 Rajab 1448 AH', 'en')).toContain('28 Rajab 1448 AH')
+    for (const before of ['اليوم 🌙:', '١٤٤٨ هـ']) {
+      expect(line(before, '28 Rajab 1448 AH', 'en')).toContain('28 Rajab 1448 AH')
+    }
     expect(line('Today is', '28 رجب 1448 هـ', 'ar')).toContain('1448 بجر 28')
     expect(line('Today is', '٢٨ رجب ١٤٤٨ هـ', 'ar')).toContain('١٤٤٨ بجر ٢٨')
   })

@@ -1,6 +1,7 @@
 // The Unicode bidirectional algorithm reads a number by the letters before it. These invisible marks correct that,
 // and are added only where it would go wrong, since they travel with the message.
 import { type Lang, langOfWord } from '@/engine/language'
+import { stripArabicMarks } from '@/engine/text/arabic'
 
 const MARKS: Record<Lang, string> = { en: '\u200E', ar: '\u200F' }
 
@@ -20,6 +21,7 @@ export function withWholeRanges(text: string): string {
 
 /** A date, to be written after `before`. Its day would otherwise go with words of the other language before it. */
 export function dateAfter(before: string, date: string, lang: Lang): string {
-  const langBefore = langOfWord(LAST_LETTER_OF_LINE.exec(before.slice(-LOOK_BACK))?.[1] ?? '')
+  const [, letter = ''] = LAST_LETTER_OF_LINE.exec(stripArabicMarks(before.slice(-LOOK_BACK))) ?? []
+  const langBefore = langOfWord(letter)
   return langBefore && langBefore !== lang && /^\d/.test(date) ? MARKS[lang] + date : date
 }

@@ -24,7 +24,6 @@ const light = {
 }
 
 export type Palette = typeof light
-export type ColorScheme = 'light' | 'dark'
 
 const dark: Palette = {
   page: '#1D1D1D',
@@ -52,4 +51,4 @@ const dark: Palette = {
 }
 
 /** The only source of colour, for the app and the keyboard. */
-export const PALETTES: Record<ColorScheme, Palette> = { light, dark }
+export const PALETTES = { light, dark }

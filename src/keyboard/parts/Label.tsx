@@ -5,7 +5,7 @@ import type { Palette } from '@/theme/palette'
 
 import { usePalette } from './usePalette'
 
-export interface LabelProps extends TextProps {
+interface Props extends TextProps {
   size?: number
   weight?: FontWeight
   color?: keyof Palette
@@ -22,7 +22,7 @@ export function hasArabic(text: string): boolean {
 /** Arabic dots and marks reach past the usual line, where a label of limited lines would clip them. */
 const ARABIC_LINE = 1.7
 
-function typeface({ font, weight = 'regular' }: LabelProps, isArabic: boolean): TextStyle {
+function typeface({ font, weight = 'regular' }: Props, isArabic: boolean): TextStyle {
   if (font === 'dua' || font === 'quran') return { fontFamily: FONTS[font] }
   // A browser has no phone's system font to match, but it has the app's fonts, and can fall from one to the next.
   if (Platform.OS === 'web') return { fontFamily: `${FONTS.latin[weight]}, ${FONTS.arabic[weight]}, sans-serif` }
@@ -31,7 +31,7 @@ function typeface({ font, weight = 'regular' }: LabelProps, isArabic: boolean): 
 }
 
 /** All text in the keyboard. It never scales, because an iOS extension reports a font scale of zero. */
-export function Label(props: LabelProps) {
+export function Label(props: Props) {
   const { size = 16, color = 'text', weight, font, style, ...rest } = props
   const palette = usePalette()
   const isArabic = typeof props.children === 'string' && hasArabic(props.children)

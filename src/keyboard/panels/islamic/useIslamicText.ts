@@ -3,8 +3,6 @@ import en from '@/i18n/locales/en/islamic.json'
 
 import { useText } from '../../parts'
 
-export type IslamicText = typeof en
-
-export function useIslamicText(): IslamicText {
+export function useIslamicText(): typeof en {
   return useText({ en, ar })
 }

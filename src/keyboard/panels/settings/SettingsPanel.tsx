@@ -1,5 +1,5 @@
 import { useState } from 'react'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { Platform, ScrollView, StyleSheet, View } from 'react-native'
 
 import { useKeyboard, useObserved } from '../../context'
 import { Chip, CORNER, Label, PanelHeader, useFlow, usePalette } from '../../parts'
@@ -42,7 +42,7 @@ export function SettingsPanel({ height, onClose }: { height: number; onClose(): 
       <View style={styles.body}>
         {/* The list stays mounted under a question, so that it comes back scrolled to the same place. */}
         <View aria-hidden={question !== null} style={[styles.body, question && styles.unseen]}>
-          <ScrollView style={[styles.card, { backgroundColor: palette.card }]}>
+          <ScrollView persistentScrollbar style={[styles.card, { backgroundColor: palette.card }]}>
             <SettingsList
               hasForgotten={hasForgotten}
               onAskAi={() => setAsking('ai')}
@@ -89,7 +89,7 @@ function Footer() {
   return (
     <View style={styles.footer}>
       {!fullAccess && (
-        <Label size={12} color='secondaryText'>
+        <Label size={12} color='secondaryText' style={styles.localOnly}>
           {text.localOnly}
         </Label>
       )}
@@ -99,7 +99,9 @@ function Footer() {
 
 const styles = StyleSheet.create({
   body: { flex: 1 },
-  unseen: { opacity: 0, pointerEvents: 'none' },
+  // Only `visibility` takes the list out of a browser's tab order, and only a browser has it.
+  unseen: { opacity: 0, pointerEvents: 'none', ...(Platform.OS === 'web' && { visibility: 'hidden' }) },
   card: { marginHorizontal: 8, borderRadius: CORNER },
+  localOnly: { lineHeight: 16 },
   footer: { paddingVertical: 7, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 8 },
 })

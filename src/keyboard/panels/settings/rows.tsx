@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { Pressable, StyleSheet, View } from 'react-native'
 
-import { Label, PRESSED, useFlow, usePalette } from '../../parts'
+import { Label, PRESSED, TOUCH_SIZE, useFlow, usePalette } from '../../parts'
 
 interface RowProps {
   label: string
@@ -66,7 +66,7 @@ export function SwitchRow({ isOn, onChange, ...words }: SwitchRowProps) {
 const styles = StyleSheet.create({
   // The negative margin tucks the first row's rule out of sight, above the card's edge.
   row: {
-    minHeight: 46,
+    minHeight: TOUCH_SIZE + 1,
     marginTop: -1,
     marginHorizontal: 12,
     borderTopWidth: 1,
