@@ -3,6 +3,8 @@ import { tmpdir } from 'node:os'
 import path from 'node:path'
 import vm from 'node:vm'
 
+import { CHECK_PATH } from '@/engine/check/protocol'
+
 import { bootKeyboard } from './bootKeyboard'
 import { ModelShell } from './ModelShell'
 import { bundle, KEYBOARD_BUNDLE, KEYBOARD_FONTS, packKeyboard, PLATFORMS } from './packKeyboard'
@@ -15,6 +17,10 @@ const OURS = ['@shopify/flash-list', 'axios', 'date-fns', 'lodash.debounce', 're
 const folder = mkdtempSync(path.join(tmpdir(), 'bundles-'))
 afterAll(() => rmSync(folder, { recursive: true }))
 jest.setTimeout(600_000)
+
+const APP_FILE = readFileSync('src/sharing/version1.sample.json', 'utf8')
+const RELAY = 'https://relay.test'
+process.env.EXPO_PUBLIC_RELAY_URL = RELAY
 
 describe.each(PLATFORMS)('%s', (platform) => {
   const at = (name) => path.join(folder, platform, name)
@@ -60,13 +66,53 @@ describe.each(PLATFORMS)('%s', (platform) => {
       expect(errors).toEqual([])
     })
 
-    test.each(['settings', 'islamic'])('opens the %s panel', async (panel) => {
-      const { tap, waitFor, settle, errors } = bootKeyboard(platform, script, new ModelShell())
-      await tap(panel)
-      await waitFor('panel-back')
-      await settle()
-      expect(errors).toEqual([])
+    test.each(['settings', 'islamic', 'pictures'])(
+      'opens the %s panel, in text that a shell can draw',
+      async (panel) => {
+        const { fabric, tap, press, waitFor, settle, errors } = bootKeyboard(platform, script, new ModelShell())
+        await waitFor('key-q')
+        const views = fabric.views()
+        await tap(panel)
+        await waitFor(`${panel}-panel`)
+        await settle()
+        const texts = [...views, ...fabric.views()].map((view) => view.props).filter((props) => props.fontSize)
+        expect(new Set(texts.map((text) => text.allowFontScaling))).toEqual(new Set([false]))
+        expect(KEYBOARD_FONTS).toEqual(expect.arrayContaining(texts.flatMap((text) => text.fontFamily ?? [])))
+        await press('panel-back')
+        await waitFor('key-q')
+        expect(errors).toEqual([])
+      },
+    )
+
+    test('survives an uncaught error, and logs none of its message', async () => {
+      const shell = new ModelShell()
+      const { tap, throwUncaught, errors } = bootKeyboard(platform, script, shell)
+      throwUncaught('Cannot read "my secret"')
+      await tap(...'hi')
+      expect(shell.field.text).toBe('hi')
+      expect(errors.join()).toContain('"isFatal":false')
+      expect(errors.join()).not.toContain('secret')
     })
+
+    test.each([false, true])(
+      'with the AI check set to %s, sends only a checked message, with no cookies',
+      async (isOn) => {
+        const shell = new ModelShell()
+        const settings = { aiCheckEnabled: { at: 1, value: isOn } }
+        await shell.writeFile('shared', 'app.json', JSON.stringify({ ...JSON.parse(APP_FILE), settings }))
+        const { tap, press, waitFor, requests, errors } = bootKeyboard(platform, script, shell)
+        await tap(...'see you soon ')
+        expect(requests).toEqual([])
+        await press('check-button')
+        await waitFor('check-strip')
+        const sent = requests.map((request) =>
+          platform === 'ios' ? request[0] : { url: request[1], data: request[4], withCredentials: request[8] },
+        )
+        const check = { url: RELAY + CHECK_PATH, data: { string: '{"text":"see you soon "}' }, withCredentials: false }
+        expect(sent).toMatchObject(isOn ? [check] : [])
+        expect(errors).toEqual([])
+      },
+    )
 
     test('keeps keys pressed while the dictionaries load', async () => {
       const shell = new ModelShell()
