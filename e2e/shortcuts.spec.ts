@@ -1,7 +1,7 @@
 import { expect, type Locator, type Page, test } from '@playwright/test'
 
 import { DEFAULT_SHORTCUTS } from '../src/engine/shortcuts/defaults'
-import { addShortcut, answer, button, fillShortcut, openTab } from './app/pages'
+import { addShortcut, answer, button, fillShortcut, openTab, openWithShortcuts } from './app/pages'
 import { Fingers, Keyboard } from './support'
 
 const row = (page: Page, trigger: string) => button(page, new RegExp(`^${trigger} `))
@@ -86,6 +86,23 @@ for (const { locale, tab, remove, undo, distance } of [
       await button(page, undo).tap()
       await row(page, ';sa').tap()
       await expect(page.getByRole('dialog').getByRole('textbox').first()).toHaveValue(';sa')
+    })
+
+    test('long text stays in its row, a number reads from the left, and a swipe moves no other row', async ({
+      page,
+    }) => {
+      await openWithShortcuts(page, { ';web': `https://example.org/${'a'.repeat(200)}`, ';tel': '+44 7700 900123' })
+      await openTab(page, tab)
+      await expect(page.getByText('+44 7700')).toHaveCSS('direction', 'ltr')
+      expect(await row(page, ';web').evaluate((box) => box.scrollWidth - box.clientWidth)).toBe(0)
+
+      const below = await row(page, ';sa').boundingBox()
+      for (const trigger of [';web', ';tel']) {
+        await swipe(page, row(page, trigger), distance)
+        await expect(button(page, remove)).toHaveCount(1)
+        await page.waitForTimeout(300)
+        expect(await row(page, ';sa').boundingBox()).toEqual(below)
+      }
     })
   })
 }

@@ -22,17 +22,24 @@ export async function addShortcut(page: Page, trigger: string, expansion: string
   await answer(page, 'Save')
 }
 
-/** Starts the app with Full Access, and with words that the system keyboard has already learned. */
-export async function openWithWords(page: Page, words: Omit<LearnedWord, 'lastUsed'>[]) {
-  const file = encode({ learned: { ...NOTHING_LEARNED, words: words.map((word) => ({ ...word, lastUsed: 1 })) } })
-  await page.addInitScript(
-    ([name, text]) => {
-      localStorage.setItem('browser/fullAccess', 'true')
-      localStorage.setItem(name, text)
-    },
-    [`shared/${fileOf('keyboard')}`, file],
-  )
+async function openWithStorage(page: Page, rows: Record<string, string>) {
+  await page.addInitScript((rows) => void Object.assign(localStorage, rows), rows)
   await page.goto('/')
+}
+
+/** Starts the app with Full Access, and with words that the system keyboard has already learned. */
+export function openWithWords(page: Page, words: Omit<LearnedWord, 'lastUsed'>[]) {
+  const file = encode({ learned: { ...NOTHING_LEARNED, words: words.map((word) => ({ ...word, lastUsed: 1 })) } })
+  return openWithStorage(page, { 'browser/fullAccess': 'true', [`shared/${fileOf('keyboard')}`]: file })
+}
+
+/** Starts the app with the user's own shortcuts, given by trigger. */
+export function openWithShortcuts(page: Page, expansions: Record<string, string>) {
+  const stored = Object.entries(expansions).map(([trigger, expansion]) => [
+    trigger,
+    { at: 1, value: { trigger, expansion, isDefault: false, createdAt: 1 } },
+  ])
+  return openWithStorage(page, { [fileOf('app')]: encode({ shortcuts: Object.fromEntries(stored) }) })
 }
 
 /** Makes every write to the browser's storage fail, as on a full disk, or work again. */

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { type ReactNode, useState } from 'react'
 import { Modal, Platform, Pressable, ScrollView, View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { SafeAreaView } from 'react-native-safe-area-context'
@@ -20,13 +20,29 @@ export interface DialogProps {
 }
 
 const SPACING = {
-  roomy: { around: 'p-4', card: 'max-w-dialog', body: 'gap-4 px-6 pt-6', title: 'pb-4', actions: 'px-6 pb-6 pt-4' },
-  tight: { around: 'p-2', card: 'max-w-column', body: 'gap-2 px-4 pt-3', title: 'pb-2', actions: 'px-4 py-2' },
+  roomy: {
+    around: 'p-4',
+    card: 'max-w-dialog',
+    body: 'gap-4 px-6 pb-2 pt-6',
+    title: 'pb-4',
+    actions: 'px-6 pb-6 pt-3',
+  },
+  tight: {
+    around: 'p-2',
+    card: 'max-w-column',
+    body: 'gap-2 px-4 pb-1 pt-3',
+    title: 'pb-2',
+    actions: 'px-4 pb-4 pt-2',
+  },
 }
 
 /** Open for as long as it is rendered. */
 export function Dialog({ title, onClose, actions, children }: DialogProps) {
   const spacing = SPACING[useIsShortWindow() ? 'tight' : 'roomy']
+  const [bodyHeight, setBodyHeight] = useState(0)
+  const [room, setRoom] = useState(Infinity)
+  // The rule tells that there is more to read under the buttons.
+  const rule = bodyHeight > room + 1 ? 'border-outline' : 'border-transparent'
 
   return (
     <Modal
@@ -46,6 +62,9 @@ export function Dialog({ title, onClose, actions, children }: DialogProps) {
                 <ScrollView
                   tabIndex={Platform.OS === 'web' ? 0 : undefined}
                   keyboardShouldPersistTaps='handled'
+                  onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
+                  onContentSizeChange={(_, height) => setBodyHeight(height)}
+                  persistentScrollbar
                   alwaysBounceVertical={false}
                   className='shrink grow-0 web:outline-none'
                   contentContainerClassName={spacing.body}
@@ -60,7 +79,10 @@ export function Dialog({ title, onClose, actions, children }: DialogProps) {
                   </Text>
                   {children}
                 </ScrollView>
-                <View testID='dialog-actions' className={`flex-row flex-wrap gap-3 ${spacing.actions}`}>
+                <View
+                  testID='dialog-actions'
+                  className={`flex-row flex-wrap gap-3 border-t ${rule} ${spacing.actions}`}
+                >
                   {actions.map((action) => (
                     <Button key={action.label} {...action} className='min-w-[45%] max-w-full grow' />
                   ))}

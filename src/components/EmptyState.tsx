@@ -18,11 +18,11 @@ export function EmptyState({ icon, message, detail }: EmptyStateProps) {
       <View className='mb-2 h-14 w-14 items-center justify-center rounded-full bg-tint'>
         <Icon name={icon} tone='onTint' size={26} />
       </View>
-      <Text weight='semibold' align='center' aria-live='polite'>
+      <Text weight='semibold' align='center' className='web:text-balance' aria-live='polite'>
         {message}
       </Text>
       {detail && (
-        <Text size='small' tone='secondaryText' align='center'>
+        <Text size='small' tone='secondaryText' align='center' className='web:text-balance'>
           {detail}
         </Text>
       )}

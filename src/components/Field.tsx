@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { TextInput, type TextInputProps, View } from 'react-native'
 
 import { useInterfaceLang } from '@/hooks/useInterfaceLang'
+import { useIsShortWindow } from '@/hooks/useIsShortWindow'
 import { usePalette } from '@/hooks/usePalette'
 import { DIRECTIONS, leadingLang } from '@/i18n/direction'
 import { countCharacters } from '@/validation/characters'
@@ -60,6 +61,7 @@ function Counter({ text, limit }: CounterProps) {
 export function Field({ label, error, hint, counter, onFocus, onBlur, ...input }: FieldProps) {
   const [isFocused, setFocused] = useState(false)
   const noteId = useId()
+  const tallBox = useIsShortWindow() ? 'max-h-20 min-h-16' : 'max-h-32 min-h-24'
   const border = error ? 'border-error' : isFocused ? 'border-accent' : 'border-outline'
 
   return (
@@ -74,7 +76,7 @@ export function Field({ label, error, hint, counter, onFocus, onBlur, ...input }
           aria-label={label}
           accessibilityHint={error ?? hint}
           textAlignVertical={input.multiline ? 'top' : 'center'}
-          className={`px-3 ${input.multiline ? 'max-h-32 min-h-24 py-3' : 'min-h-12 py-2'}`}
+          className={`px-3 ${input.multiline ? `py-3 ${tallBox}` : 'min-h-12 py-2'}`}
           onFocus={(event) => {
             setFocused(true)
             onFocus?.(event)

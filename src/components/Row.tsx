@@ -31,7 +31,7 @@ export function PressableRow(props: PressableProps & { children: ReactNode }) {
     <Pressable
       role='button'
       {...props}
-      className='min-h-14 flex-row items-center gap-3 bg-card px-4 py-3 active:bg-tint web:-outline-offset-2'
+      className='min-h-14 grow flex-row items-center gap-3 bg-card px-4 py-3 active:bg-tint web:-outline-offset-2'
     />
   )
 }

@@ -1,5 +1,5 @@
 import { useRecyclingState } from '@shopify/flash-list'
-import { type ReactNode, useMemo } from 'react'
+import { type ReactNode, useCallback, useMemo, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
@@ -20,6 +20,14 @@ const BUTTON_WIDTH = 96
 const SLOP = 10
 /** A flick counts as the distance that it would cover in this many seconds. */
 const FLICK_SECONDS = 0.1
+
+let closeOpenRow: (() => void) | undefined
+
+/** Only one row is open at a time. */
+function replaceOpenRow(close: () => void): void {
+  closeOpenRow?.()
+  closeOpenRow = close
+}
 
 function DeleteButton({ width, onPress }: { width: SharedValue<number>; onPress: () => void }) {
   const { t } = useTranslation()
@@ -44,7 +52,10 @@ interface SwipeToDeleteProps {
   /** A list reuses its rows, and a row that shows another item starts closed. */
   itemId: string
   onDelete: () => void
-  /** An open row should ignore presses, since a mouse ends its drag with one. */
+  /**
+   * An open row is narrower, so it should keep to one line.
+   * It should ignore presses, since a mouse ends its drag with one.
+   */
   children: (isOpen: boolean) => ReactNode
 }
 
@@ -54,38 +65,47 @@ interface SwipeToDeleteProps {
  */
 export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps) {
   const towardsStart = useInterfaceLang().direction === 'rtl' ? 1 : -1
-  const [isOpen, setOpen] = useRecyclingState(false, [itemId])
+  const row = useRef<View>(null)
+  // An open row keeps the height that it had, so that the list holds still under the finger.
+  const [openHeight, setOpenHeight] = useRecyclingState<number | undefined>(undefined, [itemId])
+  const isOpen = openHeight !== undefined
   const width = useSharedValue(0)
+
+  const close = useCallback(() => setOpenHeight(undefined), [setOpenHeight])
+  const open = useCallback(() => {
+    replaceOpenRow(close)
+    row.current?.measure((_x, _y, _width, height) => setOpenHeight(height))
+  }, [close, setOpenHeight])
 
   const pan = useMemo(
     () =>
       Gesture.Pan()
         .activeOffsetX([-SLOP, SLOP])
         .failOffsetY([-SLOP, SLOP])
+        // eslint-disable-next-line react-hooks/refs -- the builder only keeps this handler, and does not call it
         .onStart(() => {
-          if (!isOpen) width.set(0)
-          scheduleOnRN(setOpen, true)
+          if (isOpen) return
+          width.set(0)
+          scheduleOnRN(open)
         })
         .onChange(({ changeX }) => width.set(clamp(width.get() + changeX * towardsStart, 0, BUTTON_WIDTH)))
         .onEnd(({ velocityX }) => {
           const staysOpen = width.get() + velocityX * towardsStart * FLICK_SECONDS > BUTTON_WIDTH / 2
           width.set(
             withTiming(staysOpen ? BUTTON_WIDTH : 0, { duration: 150 }, (isFinished) => {
-              if (isFinished) scheduleOnRN(setOpen, staysOpen)
+              if (isFinished && !staysOpen) scheduleOnRN(close)
             }),
           )
         }),
-    [isOpen, setOpen, towardsStart, width],
+    [isOpen, open, close, towardsStart, width],
   )
 
   return (
     <GestureDetector gesture={pan} touchAction='pan-y'>
       <View className='flex-row' collapsable={false}>
-        <View className='flex-1'>
+        <View ref={row} collapsable={false} className='flex-1' style={{ minHeight: openHeight }}>
           {children(isOpen)}
-          {isOpen && (
-            <Pressable aria-hidden tabIndex={-1} className='absolute inset-0' onPress={() => setOpen(false)} />
-          )}
+          {isOpen && <Pressable aria-hidden tabIndex={-1} className='absolute inset-0' onPress={close} />}
         </View>
         {isOpen && <DeleteButton width={width} onPress={onDelete} />}
       </View>

@@ -22,7 +22,7 @@ interface TextProps extends NativeTextProps {
   /** Relative to the interface's direction, whatever the text's own. */
   align?: 'start' | 'center' | 'end'
   /** The text's language, where it may differ from the interface's. */
-  lang?: Lang | null
+  lang?: Lang
 }
 
 export function Text({

@@ -13,7 +13,7 @@ interface ToastAction {
 
 const READING_MS = 3000
 const ACTING_MS = 8000
-const TAB_BAR_CLEARANCE = { upright: 72, short: 52 }
+const TAB_BAR_CLEARANCE = { upright: 72, short: 56 }
 
 /** A passing message above the tab bar. It stays longer when it offers an action, such as Undo. */
 export function showToast(message: string, action?: ToastAction): void {

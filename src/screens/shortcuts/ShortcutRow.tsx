@@ -31,11 +31,22 @@ export const ShortcutRow = memo(function ShortcutRow({ shortcut, onEdit, onDelet
           onPress={() => isOpen || onEdit(shortcut)}
         >
           <View className='min-w-14 max-w-[50%] rounded bg-tint px-2 py-0.5'>
-            <Text weight='semibold' tone='onTint' align='center' lang={leadingLang(trigger) ?? 'en'}>
+            <Text
+              weight='semibold'
+              tone='onTint'
+              align='center'
+              numberOfLines={isOpen ? 1 : undefined}
+              lang={leadingLang(trigger) ?? 'en'}
+            >
               {trigger}
             </Text>
           </View>
-          <Text align='end' numberOfLines={2} lang={leadingLang(expansion)} className='flex-1'>
+          <Text
+            align='end'
+            numberOfLines={isOpen ? 1 : 2}
+            lang={leadingLang(expansion) ?? 'en'}
+            className='min-w-0 flex-1'
+          >
             {onOneLine(expansion)}
           </Text>
           <Icon name='chevron-right' tone='secondaryText' size={18} />
