@@ -99,6 +99,22 @@ test('a swipe leaves a trail while the finger is down', async ({ page }) => {
   await expect(page.getByTestId('touch-feedback')).toHaveCSS('opacity', '0')
 })
 
+test('a long stroke on the phrases does not go back in the browser', async ({ page }) => {
+  const keyboard = await Keyboard.open(page)
+  const { y } = await keyboard.centreOf(page.getByTestId('phrase-row'))
+  await keyboard.fingers.trace(
+    [
+      { x: 20, y },
+      { x: 380, y },
+    ],
+    20,
+  )
+  await keyboard.fingers.up()
+  await page.waitForTimeout(500)
+  await keyboard.tap(...'ok')
+  await expect(keyboard.field).toHaveValue('Ok')
+})
+
 test('a screen reader finds and presses every key by name', async ({ page }) => {
   const keyboard = await Keyboard.open(page)
   for (const name of ['H', 'i', 'Comma', 'Space', 'Switch to Arabic', 'س']) {
