@@ -1,7 +1,7 @@
 import { AccessibilityInfo, StyleSheet, View } from 'react-native'
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message'
 
-import { CORNER, Icon, Label, usePalette } from '@/keyboard/parts'
+import { CORNER, Icon, Label, useFlow, usePalette } from '@/keyboard/parts'
 
 type Tone = 'success' | 'failure'
 
@@ -14,9 +14,13 @@ export function showNotice(message: string, tone: Tone = 'success'): void {
 
 function Notice({ text1, isVisible, props: { tone } }: ToastConfigParams<{ tone?: Tone }>) {
   const palette = usePalette()
+  const flow = useFlow()
   if (!isVisible) return null
   return (
-    <View role='status' style={[styles.notice, { backgroundColor: palette.banner, borderColor: palette.accent }]}>
+    <View
+      role='status'
+      style={[styles.notice, flow.row, { backgroundColor: palette.banner, borderColor: palette.accent }]}
+    >
       <Icon name={tone === 'success' ? 'check' : 'circle-alert'} size={18} color='onBanner' />
       <Label size={14} weight='medium' color='onBanner' style={styles.message}>
         {text1}
@@ -36,7 +40,6 @@ export function Notices() {
 
 const styles = StyleSheet.create({
   notice: {
-    flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
     marginHorizontal: 16,
