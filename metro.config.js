@@ -15,8 +15,9 @@ const isKeyboard = process.env.KEYBOARD_BUNDLE === '1'
 /** @type {MetroConfig} */
 const defaults = getDefaultConfig(__dirname)
 
-// Both change the transformed code, and Metro's cache would carry them from one build to the next.
-const cacheVersion = [defaults.cacheVersion, isKeyboard, process.env.EXPO_PUBLIC_RELAY_URL].join()
+// These change the transformed code, and Metro's cache would carry them from one build to the next.
+const publicSettings = Object.entries(process.env).filter(([name]) => /^EXPO_PUBLIC_.*_URL$/.test(name))
+const cacheVersion = [defaults.cacheVersion, isKeyboard, publicSettings.sort()].join()
 const config = { ...defaults, cacheVersion }
 
 /** Expo runs this polyfill at the start of every bundle, for a `fetch` that the keyboard does not have. */
