@@ -190,7 +190,7 @@ test.describe('the Hijri date', () => {
     await keyboard.tap(earlier, earlier)
     await expect(earlier).toBeDisabled()
     await keyboard.tap(view.getByTestId('hijri-en'))
-    await expect(field).toHaveValue(/^١ رمضان ١٤٤٨ هـ \u200E29 Sha'ban 1448 AH ?$/)
+    await expect(field).toHaveValue(/^١ رمضان ١٤٤٨ هـ 29 Sha'ban 1448 AH ?$/)
   })
 
   test('turns at midnight while it is shown, on the night that the clocks skip midnight', async ({ page }) => {

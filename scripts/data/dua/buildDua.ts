@@ -1,6 +1,6 @@
 import { MOMENTS, type DuaEntry, type Moment } from '@/content/dua/dua'
 import type { Mushaf } from '@/content/quran/Mushaf'
-import { arabicOf, citation, translationOf } from '@/content/quran/quotation'
+import { arabicOf, shownCitation, translationOf } from '@/content/quran/quotation'
 import { translationFor } from '@/content/quran/translations'
 import type { Lang } from '@/engine/language'
 
@@ -51,7 +51,7 @@ function buildEntry(moment: Moment, entry: BookEntry, mushaf: Mushaf): DuaEntry 
   const isQuran = 'passages' in words
   const source = (lang: Lang) =>
     [
-      ...(isQuran ? words.passages.map((passage) => citation(versesOf(passage, mushaf), lang)) : []),
+      ...(isQuran ? words.passages.map((passage) => shownCitation(versesOf(passage, mushaf), lang)) : []),
       ...collections.map((collection) => COLLECTIONS[collection][lang]),
     ].join(COMMA[lang])
   return {

@@ -12,9 +12,13 @@ export function verseNumbers(verses: readonly QuranVerse[]): string {
   return `${surah.number}:${ayah}${verses.length > 1 ? `-${verses[verses.length - 1].ayah}` : ''}`
 }
 
-export function citation(verses: readonly QuranVerse[], lang: Lang): string {
-  const cited = `${verses[0].surah.name[lang]} ${verseNumbers(verses)}`
-  return lang === 'ar' ? withWholeRanges(cited) : cited
+function citation(verses: readonly QuranVerse[], lang: Lang): string {
+  return `${verses[0].surah.name[lang]} ${verseNumbers(verses)}`
+}
+
+/** The surah's name and the numbers, for the screen. */
+export function shownCitation(verses: readonly QuranVerse[], lang: Lang): string {
+  return lang === 'ar' ? withWholeRanges(citation(verses, lang)) : citation(verses, lang)
 }
 
 export function arabicOf(verses: readonly QuranVerse[]): string {

@@ -21,7 +21,7 @@ const MARK = /\p{M}/u
 const LETTER_OR_MARK = /[\p{L}\p{M}]/u
 
 /** A bracketed reference with a name in it, as in "(Al-Baqarah 2:255)" or "[Quran 94:5-6]". */
-const CITATION = /[([]\p{L}[\p{L}'’ ,-]{0,30} \u200E?\p{Nd}{1,3}:\p{Nd}{1,3}(?:[-–]\p{Nd}{1,3})?[)\]]/gu
+const CITATION = /[([]\p{L}[\p{L}'’ ,-]{0,30} \p{Nd}{1,3}:\p{Nd}{1,3}(?:[-–]\p{Nd}{1,3})?[)\]]/gu
 /** A message that cites more than this still has its Arabic recognised, and its credited translations. */
 const MAX_CITATIONS = 20
 

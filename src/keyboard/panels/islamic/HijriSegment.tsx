@@ -1,7 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { dayAndMonth, formatHijri, type HijriDate, hijriDateOf, MAX_HIJRI_OFFSET } from '@/content/hijri/hijri'
-import { dateAfter } from '@/content/readingOrder'
 import { type Lang, otherLang } from '@/engine/language'
 
 import { useKeyboard, useObserved } from '../../context'
@@ -72,7 +71,7 @@ function Banner({ today, date, offset }: { today: Date; date: HijriDate; offset:
 }
 
 function WrittenDate({ date, lang }: { date: HijriDate; lang: Lang }) {
-  const { store, session } = useKeyboard()
+  const { store } = useKeyboard()
   const arabicDigits = useObserved(store, (state) => state.settings.arabicDigits)
   const flow = useFlow()
   const palette = usePalette()
@@ -80,11 +79,7 @@ function WrittenDate({ date, lang }: { date: HijriDate; lang: Lang }) {
   const insert = useInsertPassage()
   const written = formatHijri(date, lang, arabicDigits)
   return (
-    <Card
-      testID={`hijri-${lang}`}
-      style={[styles.choice, flow.row]}
-      onPress={() => insert(dateAfter(session.visibleText().before, written, lang))}
-    >
+    <Card testID={`hijri-${lang}`} style={[styles.choice, flow.row]} onPress={() => insert(written)}>
       <Label style={[styles.written, flowOf(lang).text]}>{written}</Label>
       <Label size={14} weight='medium' color='onTint' style={[styles.insert, { backgroundColor: palette.chip }]}>
         {text.insert}

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native'
 
-import { citation, verseNumbers } from '@/content/quran/quotation'
+import { shownCitation, verseNumbers } from '@/content/quran/quotation'
 import { MAX_RANGE } from '@/content/quran/reference'
 import type { FoundVerses, QuranAnswer, QuranVerse, Surah } from '@/content/quran/types'
 import { MAX_RESULTS } from '@/content/quran/wordSearch'
@@ -30,7 +30,7 @@ export function QuranNotice({ answer }: { answer: Loaded<QuranAnswer> }) {
 }
 
 function InsertRange({ verses }: { verses: readonly QuranVerse[] }) {
-  const label = fillIn(useIslamicText().quran.insertRange, { citation: citation(verses, useLang()) })
+  const label = fillIn(useIslamicText().quran.insertRange, { citation: shownCitation(verses, useLang()) })
   return <Chip label={label} tone='solid' style={styles.action} {...useQuoting(verses)} />
 }
 

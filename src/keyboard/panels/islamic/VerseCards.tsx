@@ -1,6 +1,13 @@
 import { StyleSheet, View } from 'react-native'
 
-import { arabicOf, citation, quote, quoteWithTranslation, translationOf, verseNumbers } from '@/content/quran/quotation'
+import {
+  arabicOf,
+  shownCitation,
+  quote,
+  quoteWithTranslation,
+  translationOf,
+  verseNumbers,
+} from '@/content/quran/quotation'
 import { translationFor } from '@/content/quran/translations'
 import type { QuranVerse } from '@/content/quran/types'
 
@@ -35,7 +42,7 @@ export function useQuoting(verses: readonly QuranVerse[], onInserted?: () => voi
 function Citation({ verses }: { verses: readonly QuranVerse[] }) {
   return (
     <Label size={12} weight='semibold' color='amber' style={useFlow().text}>
-      {citation(verses, useLang())}
+      {shownCitation(verses, useLang())}
     </Label>
   )
 }
