@@ -13,7 +13,7 @@ import {
   swipeEach,
   typeEach,
 } from './measures'
-import type { Typist } from './Typist'
+import type { BatchTypist } from './BatchTypist'
 
 export interface Target {
   atLeast?: number
@@ -27,7 +27,7 @@ export interface Figure extends Target {
   misses: Outcome[]
 }
 
-type Measure = (typist: Typist, data: EvalData) => Figure[]
+type Measure = (typist: BatchTypist, data: EvalData) => Figure[]
 
 function share(label: string, outcomes: Outcome[], counts: (outcome: Outcome) => boolean, target: Target): Figure {
   const misses = outcomes.filter((outcome) => counts(outcome) === (target.atLeast === undefined))

@@ -4,7 +4,7 @@ import { parseArgs } from 'node:util'
 
 import { EvalData, HALVES } from './data'
 import { type Figure, MEASURES } from './figures'
-import { Typist } from './Typist'
+import { BatchTypist } from './BatchTypist'
 
 const USAGE = `Usage: npm run eval -- FOLDER [--half ${HALVES.join('|')}] [--only FILE_PREFIX] [--misses]
 FOLDER holds typing/ and text/.`
@@ -26,7 +26,7 @@ function main(): void {
   const measures = MEASURES.filter(([file]) => file.startsWith(values.only))
   if (measures.length === 0) throw new Error(`No file's name starts with ${values.only}.`)
 
-  const typist = new Typist()
+  const typist = new BatchTypist()
   const data = new EvalData(folder, half)
   console.log(`${'File'.padEnd(22)}${'Measure'.padEnd(28)}${'%'.padStart(6)}  Target`)
   for (const [file, measure] of measures) {

@@ -7,8 +7,11 @@ import { readAsset } from '../support/assets'
 
 const KEY_INTERVAL_MS = 150
 
-/** Someone typing into a field through the real editor, with default settings and Android's Arabic rows. */
-export class Typist {
+/**
+ * Types thousands of short texts on one keyboard, through the real editor, with default settings and Android's Arabic
+ * rows. Unlike replay's Typist it has no simulated host, so a bench can time the engine alone.
+ */
+export class BatchTypist {
   readonly field = new MemoryField()
   private readonly engine = createTypingEngine('android', {
     send: (command) => this.field.apply(command),
