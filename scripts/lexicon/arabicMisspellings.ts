@@ -21,6 +21,13 @@ const BY_EAR: [RegExp, string][] = [
   [/ا$/, 'ى'],
   [/و(?=[لا])/, 'ؤ'],
 ]
+/** Spellings by ear that the dictionary accepts, as it can cut them into a rare stem and affixes (ذال + ك). */
+const LEAD_OVER_MISPARSE = 10
+const MISPARSED: [RegExp, string][] = [
+  [/ذا(?=لك)/, 'ذ'],
+  [/يئ$/, 'يء'],
+  [/الل(?=ذي$|تي$)/, 'ال'],
+]
 
 /** The corpora keep their writers' slips. These are marked as doubtful, and a twin's uses count for the standard form. */
 export function markMisspellings(vocabulary: Vocabulary, standard: Set<string>): void {
@@ -40,20 +47,22 @@ export function markMisspellings(vocabulary: Vocabulary, standard: Set<string>):
     if (!word.endsWith('ه') || !spelling.endsWith('ة')) return false
     return probability >= LEAD_OVER_PRONOUN * (share(`${word}ا`) + share(`${word}م`) + share(`${word.slice(0, -1)}ك`))
   }
-  const isSpelledByEar = (word: string) =>
-    BY_EAR.map(([sound, letter]) => word.replace(sound, letter)).some(
-      (meant) => standard.has(meant) && share(meant) >= LEAD_OVER_SOUND_ALIKE * share(word),
-    )
+  const isSpelledByEar = (word: string) => {
+    const [rules, lead] = standard.has(word) ? [MISPARSED, LEAD_OVER_MISPARSE] : [BY_EAR, LEAD_OVER_SOUND_ALIKE]
+    return rules
+      .map(([sound, letter]) => word.replace(sound, letter))
+      .some((meant) => standard.has(meant) && share(meant) >= lead * share(word))
+  }
 
   for (const [word, entry] of vocabulary) {
     const leader = leaders.get(twinKey(word))
-    if (entry.kind > Kind.Standard || leader === entry) continue
+    if (entry.kind > Kind.Standard) continue
     if (realTwins.has(word)) {
       entry.kind = Kind.Standard
-    } else if (leader && isLooseFormOf(word, leader)) {
+    } else if (leader && leader !== entry && isLooseFormOf(word, leader)) {
       entry.kind = Kind.Doubtful
       leader.probability += entry.probability
-    } else if (entry.kind === Kind.Attested && isSpelledByEar(word)) {
+    } else if (isSpelledByEar(word)) {
       entry.kind = Kind.Doubtful
     }
   }

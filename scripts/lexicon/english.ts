@@ -9,11 +9,13 @@ import type { LanguageData } from './pack'
 import { type Frequencies, readNpmFile, readWordfreq } from './sources'
 import { followersOf, type Ngrams, readSphinxModel } from './sphinx'
 import type { Vocabulary } from './vocabulary'
+import { clusterWords } from './wordClasses'
 import { readListedWords, readLists } from './wordlists'
 
 const WORD = /^[a-zé]+(?:'[a-z]+)*$/
-const PAIRS = 385_000
+const PAIRS = 380_000
 const TRIPLES = 110_000
+const CLASSED_WORDS = 28_000
 /** The weight of the speech model's frequencies beside wordfreq's, which lean on written text. */
 const SPEECH_WEIGHT = 0.4
 const UNSEEN_PROBABILITY = 5e-9
@@ -26,6 +28,8 @@ const SLIP_RATIO = 12
 const TERM_SHARES = [4e-5, 2e-6, 1.5e-7]
 const NAME_SHARES = [1e-5, 1e-6, 1e-7]
 const CHAT_SHARES = [2e-5, 1e-6, 1e-7]
+/** These are exact: the third is so low that its words are seldom offered, and mark their sentence as not English. */
+const ROMANISED_CHAT_SHARES = [2e-5, 1e-6, 2e-8]
 const PHRASE_SHARES = [6e-5, 1.5e-5, 3e-6]
 /** A line's later spellings are this much rarer than its first. */
 const VARIANT_SHARE = 0.2
@@ -42,6 +46,7 @@ export function buildEnglish(): LanguageData {
   const romanised = [
     ...addListedWords(vocabulary, frequencies, 'islamic-terms', TERM_SHARES),
     ...addListedWords(vocabulary, frequencies, 'muslim-names', NAME_SHARES),
+    ...addRomanisedChat(vocabulary),
   ]
   const transliterations = readTransliterations()
   for (const word of transliterations.words.filter((latin) => WORD.test(latin) && !vocabulary.has(latin))) {
@@ -58,10 +63,11 @@ export function buildEnglish(): LanguageData {
   blockInsults(vocabulary)
 
   dropDisfluencies(ngrams)
+  const classes = clusterWords(vocabulary, ngrams, CLASSED_WORDS)
   const model = new NgramBuilder(vocabulary, ngrams)
   model.addPhrases(readLists('en', 'phrases'), PHRASE_SHARES)
   model.prune(PAIRS, TRIPLES)
-  return { lang: 'en', vocabulary, model, novelWords: [unverified, romanised], texts: transliterations.texts }
+  return { lang: 'en', vocabulary, model, classes, novelWords: [unverified, romanised], texts: transliterations.texts }
 }
 
 function mixFrequencies(written: Frequencies, spoken: Frequencies): Frequencies {
@@ -107,6 +113,15 @@ function addListedWords(vocabulary: Vocabulary, frequencies: Frequencies, list: 
     })
   }
   return added
+}
+
+function addRomanisedChat(vocabulary: Vocabulary): string[] {
+  return readLists('en', 'romanised-chat').flatMap(({ words, tier }) => {
+    for (const word of words) {
+      vocabulary.set(word, { spelling: word, kind: Kind.Protected, probability: ROMANISED_CHAT_SHARES[tier] })
+    }
+    return words
+  })
 }
 
 /** Adds the commoner words that no dictionary has, mostly names, and returns those that do not look misspelled. */
@@ -180,7 +195,8 @@ function readTransliterations() {
     const [arabic, spellings] = text.split('\t')
     for (const latin of spellings.split(/,\s*/)) {
       words.push(latin)
-      for (const key of [exactTransliterationKey(latin), looseTransliterationKey(latin)]) {
+      const exactKey = exactTransliterationKey(latin)
+      for (const key of [exactKey, looseTransliterationKey(exactKey)]) {
         if (!texts.has(key)) texts.set(key, arabic)
       }
     }

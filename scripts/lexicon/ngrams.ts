@@ -9,6 +9,7 @@ import type { ListLine } from './wordlists'
 const SENTENCE_SHARE = 0.12
 /** How often one of our phrases opens its sentence. */
 const PHRASE_OPENS = 0.5
+const HISTORY_SIZE = 2
 
 /** Word pairs and triples with the vocabulary that they back off to. */
 export class NgramBuilder {
@@ -76,7 +77,13 @@ export class NgramBuilder {
       }
       this.ngrams.delete(history)
     }
-    for (const { history, word, probability } of scored.sort((a, b) => b.gain - a.gain).slice(0, count)) {
+    const best = scored.sort((a, b) => b.gain - a.gain).slice(0, count)
+    // A history takes the room of two followers, so its followers must gain enough to pay for that too.
+    const leastGain = best.length < scored.length ? best[count - 1].gain : 0
+    const surplus = new Map<string, number>()
+    for (const { history, gain } of best) addTo(surplus, history, gain - leastGain)
+    for (const { history, word, probability } of best) {
+      if (Number(surplus.get(history)) < HISTORY_SIZE * leastGain) continue
       const followers = followersOf(this.ngrams, history)
       if (followers.size < MAX_FOLLOWERS) followers.set(word, probability)
     }

@@ -1,6 +1,7 @@
 import { LANGS, type Lang } from '@/engine/language'
 import {
   Casing,
+  CLASS_BITS,
   HEADER_BYTES,
   MAGIC,
   paddedBytes,
@@ -18,18 +19,20 @@ import type { NgramBuilder } from './ngrams'
 import { casingOf, packTrie } from './packTrie'
 import { START } from './sphinx'
 import { packedCost, type Vocabulary } from './vocabulary'
+import type { Classes } from './wordClasses'
 
 export interface LanguageData {
   lang: Lang
   vocabulary: Vocabulary
   /** Already pruned. */
   model: NgramBuilder
+  classes: Classes
   /** For each letter table, words like those that people mean although no list has them. */
   novelWords: string[][]
   texts: Map<string, string>
 }
 
-export function packLexicon({ lang, vocabulary, model, novelWords, texts }: LanguageData): Uint8Array {
+export function packLexicon({ lang, vocabulary, model, classes, novelWords, texts }: LanguageData): Uint8Array {
   const alphabet = `\0${[...new Set([...vocabulary.keys()].join(''))].sort().join('')}`
   const { edges, nodes, nodeOf } = packTrie(vocabulary, alphabet)
   const mixedSpellings = [...vocabulary]
@@ -40,6 +43,10 @@ export function packLexicon({ lang, vocabulary, model, novelWords, texts }: Lang
     edges,
     nodes,
     ...packNgrams(model, nodeOf.set(START, SENTENCE_START), nodes.length),
+    wordClasses: [...classes.ofWords]
+      .map(([word, [first, second]]) => (((Number(nodeOf.get(word)) << CLASS_BITS) | first) << CLASS_BITS) | second)
+      .sort((a, b) => a - b),
+    classCosts: classes.costs,
     letterCosts: novelWords.flatMap((words) => letterTable(alphabet, words)),
     ...packTexts([...texts, ...mixedSpellings]),
   })

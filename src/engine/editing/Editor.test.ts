@@ -35,8 +35,8 @@ describe('corrections', () => {
   })
 
   test('a set phrase sways one only where no comma splits it', () => {
-    expect(typed('high teh ').text).toBe('high tech ')
-    expect(typed('high, teh ').text).toBe('high, the ')
+    expect(typed('green tez ').text).toBe('green tea ')
+    expect(typed('green, tez ').text).toBe('green, tez ')
   })
 
   test('an obscenity typed in full is left alone', () => {

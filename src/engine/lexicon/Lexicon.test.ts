@@ -2,6 +2,7 @@ import * as fc from 'fast-check'
 
 import { NgramBuilder } from '../../../scripts/lexicon/ngrams'
 import { packLexicon } from '../../../scripts/lexicon/pack'
+import { clusterWords } from '../../../scripts/lexicon/wordClasses'
 import { Kind, NO_NODE, ROOT, SENTENCE_START, toProbability } from './format'
 import { Lexicon } from './Lexicon'
 import { precedingWords } from './precedingWords'
@@ -18,7 +19,15 @@ function pack(spellings, phrases = []) {
     [0.5],
   )
   model.prune(Infinity, Infinity)
-  const file = packLexicon({ lang: 'en', vocabulary, model, novelWords: [[...vocabulary.keys()]], texts: new Map() })
+  const classes = clusterWords(vocabulary, model.ngrams, Infinity)
+  const file = packLexicon({
+    lang: 'en',
+    vocabulary,
+    model,
+    classes,
+    novelWords: [[...vocabulary.keys()]],
+    texts: new Map(),
+  })
   return new Lexicon('en', file.buffer)
 }
 
@@ -71,6 +80,15 @@ it('backs off from triples to pairs to words, with probabilities that add up to 
   const [a, b, d] = ['a', 'b', 'd'].map((word) => lexicon.find(word))
   expect([after(a, b), after(d, b), after(SENTENCE_START, d)].map(likeliest)).toEqual(['c', 'e', 'b'])
   expect(Math.abs(after(a, b).reduce((sum, probability) => sum + probability) - 1)).toBeLessThan(0.06)
+})
+
+it('costs a word less after the class of words that it follows, and nothing without a class', () => {
+  const lexicon = pack(['a', 'b', 'c', 'd', 'e', 'f'], ['a c a', 'b d b'])
+  const { classes } = lexicon
+  const costOf = (pair) => classes.costAfter(classes.leading(lexicon.find(pair[0])), lexicon.find(pair[1]))
+  expect(['ac', 'bd', 'ad', 'bc', 'af', 'fc', 'zc'].map((pair) => Math.sign(costOf(pair)))).toEqual([
+    -1, -1, 1, 1, 0, 0, 0,
+  ])
 })
 
 it.each([

@@ -17,6 +17,7 @@ import {
 } from './format'
 import { NgramModel } from './NgramModel'
 import { TextTable } from './TextTable'
+import { WordClasses } from './WordClasses'
 
 /**
  * One language's words, as a trie read in place. A word is known by its last node. Siblings lie side by side, best
@@ -30,6 +31,7 @@ export class Lexicon {
   readonly edges: Uint16Array
   readonly nodes: Int32Array
   readonly ngrams: NgramModel
+  readonly classes: WordClasses
   readonly texts: TextTable
   private readonly letterCosts: Uint8Array
   private readonly codes: Record<string, number | undefined> = {}
@@ -44,6 +46,7 @@ export class Lexicon {
     this.nodes = sections.nodes
     this.letterCosts = sections.letterCosts
     this.ngrams = new NgramModel(sections)
+    this.classes = new WordClasses(sections)
     this.texts = new TextTable(sections)
     for (let code = 1; code < this.alphabet.length; code++) this.codes[this.alphabet[code]] = code
   }

@@ -4,7 +4,7 @@
 import { LANGS, type Lang } from '../language'
 
 export const MAGIC = 0x58454c4b
-export const VERSION = 1
+export const VERSION = 2
 
 export const SECTIONS = {
   /** The UTF-16 unit of each letter code. Code 0 stands for the edge of a word and for any other character. */
@@ -19,6 +19,10 @@ export const SECTIONS = {
   histories: Int32Array,
   /** For each history, in the order of nodes: a word's node (24 bits) and its cost there (8). */
   followers: Int32Array,
+  /** For the commoner words, in the order of nodes: the node (19 bits), then its class before a word and after one. */
+  wordClasses: Int32Array,
+  /** What a word of each class costs more, or less, after one of each class. Empty if there are no classes. */
+  classCosts: Int8Array,
   /** One or more tables of what each letter costs after each two letters, in words outside the dictionary. */
   letterCosts: Uint8Array,
   /** A table of texts by hashed key: the sorted hashes, where each text starts, and the texts. */
@@ -47,6 +51,7 @@ export const BEST_SHIFT = 8
 export const CHILD_SHIFT = 13
 export const COST_SHIFT = 5
 export const CASING_SHIFT = 3
+export const CLASS_BITS = 6
 
 export const ROOT = 0
 export const NO_NODE = -1
@@ -118,10 +123,12 @@ export function readSections(lang: Lang, buffer: ArrayBuffer): Sections {
 
 function sectionsAgree(sections: Sections): boolean {
   const { alphabet, edges, nodes, historyKeys, histories, letterCosts, textKeys, textStarts } = sections
+  const { wordClasses, classCosts } = sections
   return (
     alphabet.length <= ALPHABET_LIMIT &&
     edges.length === nodes.length &&
     histories.length === historyKeys.length + 1 &&
+    (wordClasses.length === 0 || classCosts.length === 1 << (2 * CLASS_BITS)) &&
     letterCosts.length % alphabet.length ** 3 === 0 &&
     textStarts.length === textKeys.length + 1
   )

@@ -9,8 +9,8 @@ export function exactTransliterationKey(latin: string): string {
 }
 
 /** One key for the ways that people romanise the same sounds: long vowels, doubled letters, apostrophes, a final h. */
-export function looseTransliterationKey(latin: string): string {
-  const sounds = exactTransliterationKey(latin)
+export function looseTransliterationKey(exactKey: string): string {
+  const sounds = exactKey
     .replace(/'/g, '')
     .replace(/ee/g, 'i')
     .replace(/o[ou]?/g, 'u')

@@ -9,9 +9,9 @@ const { ALPHABET_LIMIT, BEST_SHIFT, CHILD_SHIFT, HAS_CHILDREN, LAST_SIBLING, LET
   format
 
 /** English misspellings stray further from their word than Arabic ones, so more of their readings are kept. */
-const BEAM_WIDTHS = { en: 56, ar: 28 }
-/** What the commonest word below a node counts for in the search. It is low, as context may yet favour a rare one. */
-const LOOK_AHEAD = 0.5
+const BEAM_WIDTHS = { en: 48, ar: 28 }
+/** What the commonest word below a node counts for in the search. It is below the final weight, as context may yet favour a rare one. */
+const LOOK_AHEAD = 0.7
 const NEVER = 1e6
 /** Bounds the work on missed letters for one key. */
 const MAX_VISITS = 300
@@ -127,7 +127,8 @@ export class BeamSearch {
       const slip = code === parentCode ? weights.missedDouble : missed[code]
       if (slip <= room && ++this.visits <= MAX_VISITS) {
         this.extend(child, cost + slip, substitutions)
-        if (missesLeft > 1 && slip + leastMissed <= room) this.miss(child, cost + slip, substitutions, missesLeft - 1)
+        const first = slip - weights.missedTogether
+        if (missesLeft > 1 && first + leastMissed <= room) this.miss(child, cost + first, substitutions, missesLeft - 1)
       }
       if (edge & LAST_SIBLING) break
     }

@@ -3,11 +3,14 @@ import type { UserMemory } from '../learning/UserMemory'
 import { Casing, Kind, MAX_WORD_LENGTH } from '../lexicon/format'
 import type { Lexicon } from '../lexicon/Lexicon'
 import { wordKey } from '../lexicon/wordKey'
+import { aimsOf } from './aims'
+import { attachedWords } from './attachedWords'
 import { BeamSearch } from './BeamSearch'
 import { type Candidate, candidateOf, completions, wholeWords } from './candidates'
 import { hasCapital, withTypedCapitals } from './casing'
 import type { TypedWord } from './deliberate'
 import { ownCompletions, ownWholeWords } from './ownCandidates'
+import type { Beam } from './Reached'
 import { rescoreEnglish } from './rescoreEnglish'
 import { SlipModel } from './SlipModel'
 import { splits } from './splits'
@@ -48,16 +51,13 @@ export class Decoder {
     const key = wordKey(typed)
     if (key.length > MAX_WORD_LENGTH) return { words: [], correction: null, standing: 'unknown' }
     const context = this.contextAt(before)
-    const typedWord = { typed, key, word: lexicon.find(key), before }
+    const letterTouches = typed.length === key.length ? touches : []
+    const typedWord = { typed, key, word: lexicon.find(key), before, touches: letterTouches }
     const kind = lexicon.kind(typedWord.word)
     const isLearned = this.memory.words.get(key)?.isNew === true
 
-    const beam = this.search.search(key, typed.length === key.length ? touches : [])
-    const wholes = key === '' ? [] : wholeWords(beam, context, this.slips)
-    if (lexicon.lang === 'en') rescoreEnglish(typed, key, wholes, context)
-    if (kind < Kind.Standard && !isLearned)
-      wholes.push(...splits(key, context, this.slips), ...ownWholeWords(key, context))
-    wholes.sort(byScore)
+    const beam = this.search.search(key, letterTouches)
+    const wholes = key === '' ? [] : this.wholes(typedWord, beam, context)
     const verdict = judge(
       typedWord,
       wholes.filter((whole) => whole.key !== key),
@@ -66,9 +66,11 @@ export class Decoder {
     const fix = verdict.fix ?? (isLearned ? null : this.capitalFix(typedWord, context))
 
     const words: string[] = []
-    const others = [...wholes, ...completions(beam, context), ...ownCompletions(key, context)].sort(byScore)
+    const apostrophe = typed.includes('’') ? '’' : "'"
+    const longer = [...completions(beam, context, hasCapital(typed)), ...ownCompletions(key, context)]
+    const others = [...wholes, ...longer].sort(byScore)
     for (const candidate of fix ? [fix, ...others] : others) {
-      const word = withTypedCapitals(spell(candidate, context, islamicCapitals), typed)
+      const word = withTypedCapitals(spell(candidate, context, islamicCapitals), typed).replace(/'/g, apostrophe)
       // The typed word itself is worth a place only with a capital that it lacks.
       const isTyped = candidate.key === key && (word === typed || word.toLowerCase() !== typed.toLowerCase())
       if (!isTyped && !words.includes(word) && words.push(word) === MAX_SUGGESTIONS) break
@@ -78,11 +80,25 @@ export class Decoder {
     return { words, correction: fix && words[0], standing: verdict.isSlip ? 'slip' : isKnown ? 'known' : 'unknown' }
   }
 
+  /** What the typed letters may be if the word is finished, best first. */
+  private wholes(typedWord: TypedWord, beam: Beam, context: WordContext): Candidate[] {
+    const { lexicon, slips } = this
+    const { typed, key, word } = typedWord
+    const wholes = wholeWords(beam, context, slips)
+    if (lexicon.lang === 'en') rescoreEnglish(typed, key, wholes, context)
+    if (lexicon.kind(word) < Kind.Standard && !this.memory.has(key)) {
+      const aims = aimsOf(typedWord, slips)
+      wholes.push(...splits(key, context, slips), ...ownWholeWords(key, aims, context))
+      if (lexicon.lang === 'ar') wholes.push(...attachedWords(key, aims, context))
+    }
+    return wholes.sort(byScore)
+  }
+
   /** The word I, and common names such as Monday. Islamic capitals have their own switch, and are not made here. */
   private capitalFix({ typed, key, word }: TypedWord, context: WordContext): Candidate | null {
     const { lexicon } = this
     if (lexicon.kind(word) !== Kind.Standard || lexicon.casing(word) !== Casing.Initial) return null
-    if (hasCapital(typed) || typed !== key) return null
+    if (hasCapital(typed) || typed.length !== key.length) return null
     const isCommonName = key.length >= MIN_NAME_LENGTH && lexicon.cost(word) <= MAX_NAME_COST
     return isCommonName || /^i($|')/.test(key) ? candidateOf(context, key, word, 0) : null
   }

@@ -1,4 +1,4 @@
-import { letterKeys, type Point, type RowStyle } from '../layout/letterRows'
+import { type LetterKey, letterKeys, type Point, type RowStyle } from '../layout/letterRows'
 import { COST_PER_NAT } from '../lexicon/format'
 import type { Lexicon } from '../lexicon/Lexicon'
 import { SPELLING_SLIPS } from './spellingSlips'
@@ -15,6 +15,8 @@ const NEIGHBOUR_DISTANCE = 1.45
 const ROW_HEIGHT = 1.2
 const DIAGONAL_EXTRA = 10
 const SWAP_ACROSS_A_LETTER = 30
+/** A touch is between two keys if the other costs less than this. */
+export const NEAR_MISS = 36
 
 /** The last few letters typed, standing for other letters of the word. */
 export interface Rewrite {
@@ -30,7 +32,9 @@ export class SlipModel {
   readonly missed: Int32Array
   readonly leastMissed: number
   private readonly size: number
-  private readonly keys: (Point | undefined)[] = []
+  private readonly keys: (LetterKey | undefined)[] = []
+  private readonly neighbours: LetterKey[][] = []
+  private readonly longPressed: [marked: number, plain: number][] = []
   private readonly isVowel: boolean[]
   private readonly isSilent: boolean[]
   private readonly rows: Int32Array[] = []
@@ -41,7 +45,7 @@ export class SlipModel {
     private readonly lexicon: Lexicon,
     rowStyle: RowStyle,
   ) {
-    const { vowels, silent, respellings } = SPELLING_SLIPS[lexicon.lang]
+    const { vowels, silent, markedForms, respellings } = SPELLING_SLIPS[lexicon.lang]
     const weights = (this.weights = WEIGHTS[lexicon.lang])
     const letters = lexicon.alphabet.split('')
     this.size = letters.length
@@ -54,6 +58,10 @@ export class SlipModel {
     })
     this.leastMissed = Math.min(weights.missedDouble, ...this.missed)
     for (const key of letterKeys(lexicon.lang, rowStyle)) this.keys[lexicon.codeOf(key.letter)] = key
+    for (const [plain, forms] of Object.entries(markedForms)) {
+      const keyless = lexicon.codesOf(forms).filter((code) => !this.keys[code])
+      for (const code of keyless) this.longPressed.push([code, lexicon.codeOf(plain)])
+    }
     for (const [typed, meanings] of Object.entries(respellings)) {
       const rewrite = (meant: string) => ({
         typedLength: typed.length,
@@ -74,10 +82,14 @@ export class SlipModel {
     const pressedCost = touchCost(touch, pressed)
     for (let code = 0; code < this.size; code++) {
       const key = keys[code]
-      const spelled = row[code] > this.weights.looseSpelling ? row[code] + NOT_BY_TOUCH : row[code]
+      const spelled = row[code] > this.weights.wrongMark ? row[code] + NOT_BY_TOUCH : row[code]
       const aimed = key ? touchCost(touch, key) - pressedCost : spelled
       // Written so that a touch that is not a number falls back on the spelling.
       touched[code] = aimed < spelled ? Math.min(spelled, Math.max(aimed, MIN_TOUCH_COST)) : spelled
+    }
+    // A letter that is only a long press away from another is often typed on that key, and so missed from there.
+    for (const [marked, plain] of this.longPressed) {
+      touched[marked] = Math.min(touched[marked], touched[plain] + this.weights.looseSpelling)
     }
     return touched
   }
@@ -114,6 +126,20 @@ export class SlipModel {
     return rewrites
   }
 
+  /** The keys on whose edge a touch fell, though it typed `letter`, and what it costs to have meant each. */
+  nearMisses(letter: string, touch: Point | null | undefined): { letter: string; cost: number }[] {
+    const code = this.lexicon.codeOf(letter)
+    const pressed = this.keys[code]
+    if (!touch || !pressed) return []
+    const pressedCost = touchCost(touch, pressed)
+    const misses = []
+    for (const key of (this.neighbours[code] ??= this.keysBeside(code))) {
+      const cost = Math.max(MIN_TOUCH_COST, touchCost(touch, key) - pressedCost)
+      if (cost < NEAR_MISS) misses.push({ letter: key.letter, cost })
+    }
+    return misses
+  }
+
   /** Whether a letter's key lies just above the space bar. */
   isAboveSpace(letter: string): boolean {
     const key = this.keys[this.lexicon.codeOf(letter)]
@@ -122,12 +148,15 @@ export class SlipModel {
 
   private substitutionsFor(typed: number): Int32Array {
     const { weights, lexicon } = this
-    const { looseGroups, soundGroups } = SPELLING_SLIPS[lexicon.lang]
-    const matesIn = (groups: string[]) => groups.filter((group) => group.includes(lexicon.alphabet[typed])).join('')
-    const [loose, alike] = [matesIn(looseGroups), matesIn(soundGroups)]
+    const { markedForms, soundGroups } = SPELLING_SLIPS[lexicon.lang]
+    const typedLetter = lexicon.alphabet[typed]
+    const matesIn = (groups: string[]) => groups.filter((group) => group.includes(typedLetter)).join('')
+    const forms = matesIn(Object.entries(markedForms).map(([plain, marked]) => plain + marked))
+    const alike = matesIn(soundGroups)
     return Int32Array.from(lexicon.alphabet, (letter, code) => {
       if (code === typed) return 0
-      if (loose.includes(letter)) return weights.looseSpelling
+      if (markedForms[typedLetter]?.includes(letter)) return weights.looseSpelling
+      if (forms.includes(letter)) return weights.wrongMark
       const distance = this.distance(typed, code)
       return Math.min(
         weights.otherLetter,
@@ -136,6 +165,12 @@ export class SlipModel {
         alike.includes(letter) ? weights.soundAlike : Infinity,
       )
     })
+  }
+
+  private keysBeside(code: number): LetterKey[] {
+    return this.keys.flatMap((key, other) =>
+      key && other !== code && this.distance(code, other) < NEIGHBOUR_DISTANCE ? [key] : [],
+    )
   }
 
   private distance(code: number, other: number): number {

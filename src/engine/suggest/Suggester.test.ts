@@ -5,6 +5,7 @@ import * as fc from 'fast-check'
 
 import { readAsset } from '../../../scripts/support/assets'
 import { langOfWord } from '../language'
+import { letterKeys } from '../layout/letterRows'
 import { UserMemory } from '../learning/UserMemory'
 import { HEADER_BYTES, Kind } from '../lexicon/format'
 import { Suggester } from './Suggester'
@@ -34,6 +35,15 @@ function keep(word, before, times, isNew = true) {
     suggester.memory.record({ word, lang: langOfWord(word), before, isNew, time })
 }
 
+/** Touches on the typed letters' keys, each some share of the way to the key of the letter that was meant. */
+function touchesToward(typed, meant, share) {
+  const keys = letterKeys(langOfWord(typed), 'android')
+  return [...typed].map((letter, at) => {
+    const [from, to] = [letter, meant[at]].map((wanted) => keys.find((key) => key.letter === wanted))
+    return from && { x: from.x + share * (to.x - from.x), y: from.y + share * (to.y - from.y) }
+  })
+}
+
 function listedWords(file) {
   const lines = readFileSync(file, 'utf8').split('\n')
   return lines.filter((line) => !/^[#@]/.test(line)).flatMap((line) => line.split(' ').filter(Boolean))
@@ -60,11 +70,16 @@ describe('corrections', () => {
     ['', 'Becuase', 'Because'],
     ['CALL MY ', 'FREIND', 'FRIEND'],
     ['', 'ramadna', 'Ramadan'],
+    ['so ', 'i’ve', 'I’ve'],
+    ['السلام عليكم my ', 'freind', 'friend'],
+    ['salam alaikum ', 'evryone', 'everyone'],
     ['في ', 'المستشقى', 'المستشفى'],
     ['ذهبت ', 'الى', 'إلى'],
     ['مع ', 'العائله', 'العائلة'],
     ['في ', 'الحياه', 'الحياة'],
     ['هذا ', 'الموضف', 'الموظف'],
+    ['بعد ', 'ذالك', 'ذلك'],
+    ['عن ', 'ايجابياتها', 'إيجابياتها'],
     ['هذا ', 'لايمكن', 'لا يمكن'],
   ])('%s%s becomes %s', (before, typed, fixed) => {
     const { correction, words } = rank(typed, before)
@@ -80,10 +95,15 @@ describe('corrections', () => {
     ['stretched words', '', 'sooooo yesss pleaseee goooood مبروووك'],
     ['names in the middle of a sentence', 'I met ', 'Teh Freind NASDQ'],
     ["people's own romanisations", '', 'tayamum miswaak tashahud'],
+    ['the start of a longer word', 'see you ', 'tomorr'],
+    ['romanised chat', '', 'mujhe kuch yalla ana habibti tumi sudah'],
+    ['slips of English words in a sentence that is not English', 'woh keh rahi ', 'thi tha'],
     ['letters from a long press', '', 'niño ڤيديو'],
     ['insults typed in full', '', 'shit'],
     ['Arabic words with a twin', 'هذا ', 'علي ان مدرسه ايه انشاء اكتب كأن'],
     ['dialect and attached particles', '', 'شلونك دلوقتي خايفين وبسيارتهم فسنزوركم'],
+    ['a loose hamza in dialect', 'شو بدك ', 'تاكل وانت اكيد'],
+    ['the pronoun that was typed', 'شفاه الله ', 'وعافاه'],
     ['vowel marks and tatweel', '', 'المستشقَى جميـل'],
     ['the divine name, and words near it', '', 'الله تالله عبدالله اللة اللخ'],
   ])('leaves %s', (_, before, words) => {
@@ -96,6 +116,37 @@ describe('corrections', () => {
     expect([rank('bood', 'read a ').words[0], rank('bood', 'fast ').words[0]]).toEqual(['book', 'food'])
   })
 
+  it('lets no phrase outweigh the swapped letters of a very common word', () => {
+    const swaps = { teh: 'the', adn: 'and', taht: 'that', yuo: 'you', jsut: 'just', tehy: 'they', wiht: 'with' }
+    for (const before of ['hi ', 'high ', 'new ', 'to ', 'thanks ', 'good ', 'of ']) {
+      expect(Object.keys(swaps).map((typed) => rank(typed, before).correction)).toEqual(Object.values(swaps))
+    }
+  })
+
+  it('prefers the kind of word that suits the last, where it has not seen the pair', () => {
+    const costAfter = (before, key) => {
+      const context = suggester.contextAt('en', before)
+      const word = context.lexicon.find(key)
+      expect(context.lexicon.ngrams.hasSeen(context.afterOne, word)).toBe(false)
+      return context.cost(key, word)
+    }
+    const verbsLead = (before) => costAfter(before, 'ladders') - costAfter(before, 'deduce')
+    expect(verbsLead('they might ')).toBeGreaterThan(verbsLead('several ') + 20)
+  })
+
+  it.each([
+    ['والدعاء ', 'لوالديمم', 'لوالديكم'],
+    ['ما ', 'رأيمم', 'رأيكم'],
+    ['سؤال ', 'للإنام', 'للإمام'],
+    ['', 'سنزوؤكم', 'سنزوركم'],
+    ['راجعوا ', 'وتأشيؤاتكم', 'وتأشيراتكم'],
+    ['رحمة ', 'اللع', 'الله'],
+    ['longer than ', 'q', 'a'],
+  ])('%s%s becomes %s after a touch on the edge of its key, and never a third word', (before, typed, meant) => {
+    expect(rank(typed, before, { touches: touchesToward(typed, meant, 0.46) }).correction).toBe(meant)
+    expect([null, meant]).toContain(rank(typed, before, { touches: touchesToward(typed, meant, 0) }).correction)
+  })
+
   it('follows the touch', () => {
     const touchedAt = (x) => rank('bsg', '', { touches: [null, { x, y: 1.5 }, null] }).words[0]
     expect(touchedAt(1.52)).toBe('bag')
@@ -104,10 +155,9 @@ describe('corrections', () => {
 
   it('uses the neighbours of the rows in use', () => {
     // ة is beside ك on an iPhone, and far from it on Android.
-    const onAndroid = rank('ذلة', 'بعد ').words
+    expect(rank('شةرا', 'بعد ').words[0]).toBe('شهرا')
     suggester = open('ios')
-    expect(rank('ذلة', 'بعد ').words[0]).toBe('ذلك')
-    expect(rank('ذلة', 'بعد ').words).not.toEqual(onAndroid)
+    expect(rank('شةرا', 'بعد ').words[0]).toBe('شكرا')
   })
 
   it('leaves most Islamic words and names that no list has', () => {
@@ -116,10 +166,10 @@ describe('corrections', () => {
     )
     const changed = unlisted.filter((word) => rank(word, 'and ').correction !== null)
     expect(unlisted.length).toBeGreaterThan(100)
-    expect(changed.length / unlisted.length).toBeLessThan(0.15)
+    expect(changed.length / unlisted.length).toBeLessThan(0.06)
   })
 
-  it.each(['islamic-terms', 'muslim-names', 'chat'])('changes no letter of our %s', (list) => {
+  it.each(['islamic-terms', 'muslim-names', 'chat', 'romanised-chat'])('changes no letter of our %s', (list) => {
     const words = listedWords(`wordlists/en/${list}.txt`).filter((word) => /^[A-Za-z']+$/.test(word))
     const isChanged = (word) => (rank(word).correction ?? word).toLowerCase() !== word
     expect(words.map((word) => word.toLowerCase()).filter(isChanged)).toEqual([])
@@ -134,6 +184,7 @@ describe('suggestions', () => {
   it.each([
     ['', 'tomorr', 'tomorrow'],
     ['', 'ramad', 'Ramadan'],
+    ['see ', 'Sar', 'Sarah'],
     ['', 'whatsa', 'WhatsApp'],
     ['', 'tomprr', 'tomorrow'],
     ['Eid ', '', 'Mubarak'],
@@ -198,6 +249,14 @@ describe('learning', () => {
     expect(suggester.isProtected("zaynoushka's")).toBe(true)
     suggester.memory.forget('zaynoushka')
     expect([...rank('zaynou').words, ...rank('', 'hi ').words]).not.toContain('Zaynoushka')
+  })
+
+  it.each([
+    ['xorp', 'zorp'],
+    ['جوتكيتنا', 'جواكيتنا'],
+  ])('mends %s to the learned %s by the touches', (typed, meant) => {
+    keep(meant, '', 2)
+    expect(rank(typed, '', { touches: touchesToward(typed, meant, 0.46) }).correction).toBe(meant)
   })
 
   it('stops correcting a learned word, and never puts one in place of a dictionary word', () => {

@@ -67,8 +67,9 @@ export class Suggester implements WordSource {
   transliterate(latin: string): string | null {
     const lexicon = this.decoders.en?.lexicon
     if (!lexicon) return null
-    const exact = lexicon.texts.get(exactTransliterationKey(latin))
-    const loose = exact ?? lexicon.texts.get(looseTransliterationKey(latin))
+    const exactKey = exactTransliterationKey(latin)
+    const exact = lexicon.texts.get(exactKey)
+    const loose = exact ?? lexicon.texts.get(looseTransliterationKey(exactKey))
     if (exact !== null || loose === null) return exact
     // Loosely spelled, "din" would be "deen". English words are taken as English.
     const isEnglish = (word: string) =>

@@ -1,3 +1,4 @@
+import { langOfWord } from '../language'
 import type { Followers } from '../learning/PairTable'
 import { traceOf } from '../learning/SeenOnce'
 import { ALONE, SENTENCE_MARK, type UserMemory } from '../learning/UserMemory'
@@ -7,6 +8,7 @@ import type { Lexicon } from '../lexicon/Lexicon'
 import { hashText } from '../lexicon/lookup'
 import type { History } from '../lexicon/NgramModel'
 import { precedingWords } from '../lexicon/precedingWords'
+import { NO_CLASS } from '../lexicon/WordClasses'
 import { WEIGHTS } from './weights'
 
 /** The user's counts have half their full weight once they hold this many words, or this many pairs after a word. */
@@ -15,17 +17,34 @@ const HALF_WEIGHT_AT = { words: 300, pairs: 4 }
 const ONCE = { word: 0.5, pair: 0.3 }
 const OWN_FOLLOWERS = 12
 const ENDS_IN_PAUSE = /[,،;؛:]\s*$/
+/** What a word's class counts for, against a pair that the model has seen. */
+const CLASS_TRUST = 0.85
+/** How many words back a sentence still counts as being in another language. */
+const FOREIGN_REACH = 3
+/** Romanised words up to this cost, such as inshallah, are part of our users' English. */
+const LOANWORD_COST = 150
+
+/** How many of a sentence's words so far show that it is not in the standard language. */
+export interface Register {
+  /** Dialect, or a loose spelling that the user let stand. */
+  informal: number
+  /** In no list. */
+  unknown: number
+  /** Among the last few, those that are not English words: romanised ones, or any that were kept unverified. */
+  foreign: number
+}
 
 /** How likely each word is at one place in a text, by the packed model and by the user's own habits. */
 export class WordContext {
-  /** The `wordKey`s of the sentence so far. */
-  readonly previous: readonly string[]
+  readonly opensSentence: boolean
   /** A comma or the like stands between this word and the last. The packed model knows no punctuation. */
   readonly followsPause: boolean
   readonly afterOne: History
   readonly afterTwo: History
   /** What a word costs extra here if the model has never seen it here. */
   readonly backoff: number
+  readonly register: Register
+  private readonly leadingClass: number
   private readonly followers: Readonly<Followers> | undefined
   private readonly previousHash: number
   /** What one use of a word, and one of a pair, adds to a probability, and the share left for the packed model. */
@@ -39,7 +58,8 @@ export class WordContext {
     readonly memory: UserMemory,
     before: string,
   ) {
-    const previous = (this.previous = precedingWords(before))
+    const previous = precedingWords(before)
+    this.opensSentence = previous.length === 0
     this.followsPause = ENDS_IN_PAUSE.test(before.slice(-4))
     const nodeAt = (back: number) => {
       if (back <= previous.length) return lexicon.find(previous[previous.length - back])
@@ -49,6 +69,8 @@ export class WordContext {
     this.afterOne = lexicon.ngrams.afterOne(last)
     this.afterTwo = lexicon.ngrams.afterTwo(nodeAt(2), last)
     this.backoff = this.afterOne.backoff + this.afterTwo.backoff
+    this.leadingClass = this.followsPause ? NO_CLASS : lexicon.classes.leading(last)
+    this.register = registerOf(previous, lexicon)
 
     const { ownWords, ownPairs } = WEIGHTS[lexicon.lang]
     const first = previous[previous.length - 1] ?? SENTENCE_MARK
@@ -61,8 +83,9 @@ export class WordContext {
     this.packedShare = 1 - this.perUse * uses - this.perPair * pairs
   }
 
-  get opensSentence(): boolean {
-    return this.previous.length === 0
+  /** Whether an Arabic sentence so far is, or may be, in dialect. */
+  get mayBeDialect(): boolean {
+    return this.register.informal + this.register.unknown > 0
   }
 
   /** A dictionary word's cost here by the packed model alone. It is quick enough for a search's inner loop. */
@@ -75,7 +98,11 @@ export class WordContext {
 
   /** A word's cost here with the user's habits mixed in. `word` is NO_NODE for one that the dictionary lacks. */
   cost(key: string, word: number): number {
-    const packedCost = word === NO_NODE ? MAX_COST : this.packedCost(word)
+    let packedCost = word === NO_NODE ? MAX_COST : this.packedCost(word)
+    if (this.leadingClass !== NO_CLASS && packedCost === this.backoff + this.lexicon.cost(word)) {
+      // The model has not seen the word here, so its class must speak for it.
+      packedCost += CLASS_TRUST * this.lexicon.classes.costAfter(this.leadingClass, word)
+    }
     const { words, seenOnce } = this.memory
     if (seenOnce.size === 0 && this.packedShare === 1) return packedCost
     const hash = hashText(key)
@@ -107,4 +134,20 @@ export class WordContext {
     if (used?.isNew) return used.word
     return word === NO_NODE ? key : this.lexicon.spelling(word, islamicCapitals, key)
   }
+}
+
+function registerOf(previous: readonly string[], lexicon: Lexicon): Register {
+  const register = { informal: 0, unknown: 0, foreign: 0 }
+  previous.forEach((key, index) => {
+    if (langOfWord(key) !== lexicon.lang) return
+    const word = lexicon.find(key)
+    const kind = lexicon.kind(word)
+    if (kind === Kind.Informal || kind === Kind.Doubtful) register.informal++
+    if (kind === Kind.None) register.unknown++
+
+    const isRomanised = kind === Kind.Protected && lexicon.cost(word) > LOANWORD_COST
+    const isForeign = isRomanised || kind === Kind.None || kind === Kind.Doubtful
+    if (isForeign && index >= previous.length - FOREIGN_REACH) register.foreign++
+  })
+  return register
 }

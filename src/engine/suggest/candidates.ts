@@ -1,4 +1,4 @@
-import { MAX_WORD_LENGTH, ROOT } from '../lexicon/format'
+import { Casing, MAX_WORD_LENGTH, ROOT } from '../lexicon/format'
 import { FOLLOWER_COST_MASK, FOLLOWER_SHIFT, type History } from '../lexicon/NgramModel'
 import type { Beam } from './Reached'
 import { Shortlist } from './Shortlist'
@@ -6,10 +6,10 @@ import type { SlipModel } from './SlipModel'
 import { WEIGHTS } from './weights'
 import type { WordContext } from './WordContext'
 
-const WHOLE_WORDS = 9
+const WHOLE_WORDS = 7
 const COMPLETIONS = 6
 /** How many of a beam's readings are tried with their last letter missed. */
-const CUT_SHORT_READINGS = 12
+const CUT_SHORT_READINGS = 6
 /** Context seldom lowers a word's cost by more than this, beyond what a missed letter adds. */
 const MOST_CONTEXT_GAIN = 20
 /** How many of a beam's readings are completed, and how many nodes that may visit in all. */
@@ -17,6 +17,8 @@ const COMPLETED_READINGS = 6
 const MAX_VISITS = 250
 /** Past this weighted cost in context, a completion helps less than a fix of the letters typed so far. */
 const LIKELY_COMPLETION = 70
+/** A typed capital speaks for a name, though less so where a sentence starts. */
+const NAME_FAVOUR = { opening: 8, inside: 25 }
 
 /** A word, or two with a space between, that the user may mean. */
 export interface Candidate {
@@ -52,11 +54,19 @@ export function wholeWords(beam: Beam, context: WordContext, slips: SlipModel): 
       offer(child, beam.costs[index] + (code === lexicon.letterCode(node) ? weights.missedDouble : missed[code]))
     }
   }
-  return toCandidates(shortlist, context)
+
+  const trust = context.opensSentence || context.followsPause ? weights.trustAtOpening : weights.trustInside
+  const found = toCandidates(shortlist, context)
+  for (const candidate of found) {
+    const [word] = candidate.words
+    const lift = lexicon.cost(word) - context.packedCost(word)
+    candidate.score += weights.context * (lift - Math.min(weights.mostLift, trust * lift))
+  }
+  return found
 }
 
 /** The dictionary words that the typed letters may begin; with no letters typed, the likeliest next words. */
-export function completions(beam: Beam, context: WordContext): Candidate[] {
+export function completions(beam: Beam, context: WordContext, isCapitalised: boolean): Candidate[] {
   const { lexicon, afterOne, afterTwo } = context
   const { ngrams } = lexicon
   const weights = WEIGHTS[lexicon.lang]
@@ -81,8 +91,9 @@ export function completions(beam: Beam, context: WordContext): Candidate[] {
   const offerCommonest = (node: number, depth: number) => {
     if (++visits > MAX_VISITS || depth > MAX_WORD_LENGTH) return
     for (let child = lexicon.firstChild(node), end = lexicon.childrenEnd(node); child < end; child++) {
-      if (lexicon.bestCost(child) + context.backoff >= costLimit()) break
-      if (lexicon.isOffered(child) && lexicon.cost(child) + context.backoff < costLimit()) offer(child)
+      const limit = costLimit() - context.backoff
+      if (lexicon.bestCost(child) >= limit) break
+      if (lexicon.isOffered(child) && lexicon.cost(child) < limit) offer(child)
       offerCommonest(child, depth + 1)
     }
   }
@@ -91,13 +102,16 @@ export function completions(beam: Beam, context: WordContext): Candidate[] {
     const node = beam.nodes[index]
     if (node === ROOT && beam.costs[index] > 0) continue
     slipCost = beam.costs[index] + weights.unfinished + Math.min(beam.costs[index], weights.unfinishedSlip)
+    if (slipCost >= shortlist.limit) continue
     const [from, to] = [lexicon.firstChild(node), lexicon.descendantsEnd(node)]
     offerFollowers(afterTwo, 0, from, to)
     offerFollowers(afterOne, afterTwo.backoff, from, to)
     offerCommonest(node, 0)
   }
   const found = toCandidates(shortlist, context)
+  const nameFavour = isCapitalised ? NAME_FAVOUR[context.opensSentence ? 'opening' : 'inside'] : 0
   for (const candidate of found) {
+    if (lexicon.casing(candidate.words[0]) !== Casing.Lower) candidate.score -= nameFavour
     candidate.score += weights.unfinishedRare * Math.max(0, candidate.score - candidate.slipCost - LIKELY_COMPLETION)
   }
   return found

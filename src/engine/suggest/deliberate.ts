@@ -1,14 +1,17 @@
-import { Kind } from '../lexicon/format'
+import type { Point } from '../layout/letterRows'
+import { Kind, NO_NODE } from '../lexicon/format'
 import type { Lexicon } from '../lexicon/Lexicon'
 import { twinKey } from '../lexicon/wordKey'
 import { affixedCost } from './affixes'
+import { differInPronoun } from './arabicAffixes'
 import type { Candidate } from './candidates'
 import { hasCapital, isAllCapitals } from './casing'
+import { NEAR_MISS } from './SlipModel'
 import type { WordContext } from './WordContext'
 
 const TRIPLED = /(.)\1\1/
 const ONE_PRESS_TOO_MANY = /([a-z])\1\1(?!\1|$)/
-export const DIVINE_NAME = /لله[مي]?( |$)/
+const DIVINE_NAME = /لله[مي]?( |$)/
 
 /** A word as the user typed it, and what the dictionary makes of it. */
 export interface TypedWord {
@@ -17,6 +20,7 @@ export interface TypedWord {
   /** NO_NODE if the dictionary lacks it. */
   word: number
   before: string
+  touches: readonly (Point | null)[]
 }
 
 /** Whether a word shows, by its form alone, that it is meant as typed, however likely its best fix may be. */
@@ -28,11 +32,36 @@ export function isDeliberate(typedWord: TypedWord, fix: Candidate, context: Word
   return (
     hasVowelMarks ||
     hasLongPressedLetter ||
-    DIVINE_NAME.test(key) ||
+    (DIVINE_NAME.test(key) && touchesDivineName(typedWord, fix, lexicon)) ||
     isStretched(key, fix) ||
     isName(typedWord, fix, context) ||
-    (lexicon.lang === 'en' && (isPossessive(key, context) || isOwnRomanisation(key, fix, lexicon)))
+    (lexicon.lang === 'en'
+      ? isPossessive(key, context) || isOwnRomanisation(key, fix, lexicon)
+      : isLooseDialect(key, fix, context) || isOwnPronoun(typedWord, fix))
   )
+}
+
+/** Whether the touches alone show the fix: they fell on the edges of its keys. */
+export function isNearMiss({ key, touches }: TypedWord, fix: Candidate): boolean {
+  const isCheap = fix.key.length === key.length && fix.slipCost < NEAR_MISS
+  return isCheap && touches.some(Boolean) && twinKey(fix.key) !== twinKey(key)
+}
+
+/** Whether a fix would alter the divine name or make it of a word. Only a non-word that just missed its keys may. */
+export function touchesDivineName(typedWord: TypedWord, fix: Candidate, lexicon: Lexicon): boolean {
+  if (!DIVINE_NAME.test(fix.key)) return DIVINE_NAME.test(typedWord.key)
+  const isWord = typedWord.word !== NO_NODE && lexicon.kind(typedWord.word) !== Kind.Attested
+  return isWord || fix.words[0] === NO_NODE || !isNearMiss(typedWord, fix)
+}
+
+/** A commoner pronoun must not replace the one typed, as that changes who is meant. */
+function isOwnPronoun(typedWord: TypedWord, fix: Candidate): boolean {
+  return differInPronoun(typedWord.key, fix.key) && !isNearMiss(typedWord, fix)
+}
+
+/** Dialect has no standard to hold its hamza, ة and ى to. */
+function isLooseDialect(key: string, fix: Candidate, { register }: WordContext): boolean {
+  return register.informal > 0 && twinKey(fix.key) === twinKey(key)
 }
 
 /** Three of a letter are for emphasis, unless an English word has two of it there and more letters after (happpy). */

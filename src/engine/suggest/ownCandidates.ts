@@ -1,4 +1,5 @@
 import { mostUsed, type UsedWord } from '../learning/WordTable'
+import type { Aim } from './aims'
 import { type Candidate, candidateOf } from './candidates'
 import { WEIGHTS } from './weights'
 import type { WordContext } from './WordContext'
@@ -20,8 +21,10 @@ export function ownCompletions(key: string, context: WordContext): Candidate[] {
   return offerable([...keys], context, WEIGHTS[lexicon.lang].unfinished)
 }
 
-/** The learned words that are one slip from the typed letters. */
-export function ownWholeWords(key: string, context: WordContext): Candidate[] {
+/** The learned words that the touches were aimed at, or that are one slip from the typed letters. */
+export function ownWholeWords(key: string, aims: Aim[], context: WordContext): Candidate[] {
+  const aimedAt = aims.filter((aim) => context.memory.words.get(aim.key)?.isNew)
+  if (aimedAt.length > 0) return aimedAt.flatMap((aim) => offerable([aim.key], context, aim.slipCost))
   if (key.length < MIN_LETTERS) return []
   const near: UsedWord[] = []
   const words = context.memory.words.startingWith(key.slice(0, SURE_LETTERS))

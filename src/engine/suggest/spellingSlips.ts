@@ -5,8 +5,8 @@ export interface SpellingSlips {
   vowels: string
   /** Letters that people add because they are hard to hear: a silent e, or a long vowel for a short one. */
   silent: string
-  /** Groups of letters that are written for one another without changing the word. */
-  looseGroups: string[]
+  /** For a plain letter, the marked ones that people cannot be bothered to reach for. */
+  markedForms: Record<string, string>
   /** Groups of letters that sound alike, to native speakers or to Arabic speakers writing English. */
   soundGroups: string[]
   /** What is typed, and the letters that it may stand for. */
@@ -17,7 +17,7 @@ export const SPELLING_SLIPS: Record<Lang, SpellingSlips> = {
   en: {
     vowels: 'aeiouy',
     silent: 'e',
-    looseGroups: ['eé'],
+    markedForms: { e: 'é' },
     soundGroups: ['ckq', 'cs', 'sz', 'bp', 'fv', 'gj', 'mn', 'dt', 'uw', 'st'],
     respellings: {
       f: ['ph', 'gh'],
@@ -51,7 +51,7 @@ export const SPELLING_SLIPS: Record<Lang, SpellingSlips> = {
   ar: {
     vowels: 'اوي',
     silent: 'اوي',
-    looseGroups: ['اأإآ', 'ةه', 'ىي', 'ءئؤ', 'ؤو', 'ئى'],
+    markedForms: { ا: 'أإآ', ه: 'ة', ي: 'ى', ى: 'يئ', و: 'ؤ' },
     soundGroups: ['ضظ', 'ذز', 'ذد', 'ذظ', 'ضد', 'ثس', 'ثت', 'سص', 'تط', 'تة', 'اى', 'قك', 'قغ', 'ئي', 'أءئؤ'],
     respellings: {
       ن: ['ا'],
@@ -61,6 +61,9 @@ export const SPELLING_SLIPS: Record<Lang, SpellingSlips> = {
       ءا: ['آ'],
       اا: ['آ'],
       أا: ['آ'],
+      ذا: ['ذ'],
+      اذ: ['ذ'],
+      اك: ['ك'],
     },
   },
 }

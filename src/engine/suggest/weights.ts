@@ -6,12 +6,16 @@ export interface Weights {
   nextKey: number
   vowelForVowel: number
   soundAlike: number
-  /** One hamza seat for another, ه for ة, ي for ى, or a missing accent or apostrophe. */
+  /** A plain letter for its marked form (ا for أ, ه for ة, e for é), or a missing apostrophe. */
   looseSpelling: number
+  /** A marked form for the plain letter or for another of its forms: أ for ا or for إ. */
+  wrongMark: number
   otherLetter: number
   missedLetter: number
   missedVowel: number
   missedDouble: number
+  /** Taken off two letters missed in a row, as when a syllable is swallowed. */
+  missedTogether: number
   extraLetter: number
   extraSilent: number
   /** An extra letter whose key is beside that of the letter before or after it. */
@@ -28,6 +32,14 @@ export interface Weights {
 
   /** What a word's cost in context counts for against a slip's. Below 1, as rare words are misspelled more. */
   context: number
+  /**
+   * How far the words before count in a fix, against the 1 of the search. The packed model's sentence starts lean on
+   * speech, and its set phrases do not hold across a comma.
+   */
+  trustAtOpening: number
+  trustInside: number
+  /** The most that they take off a fix's cost, so that no phrase outweighs a whole slip (hi teh, hi tech). */
+  mostLift: number
   /** Added to a word that the typed letters only begin. */
   unfinished: number
   /** Added again if those letters also hold a slip. */
@@ -35,10 +47,6 @@ export interface Weights {
   /** How much faster an unlikely word's score grows when it is also unfinished. */
   unfinishedRare: number
 
-  /** Added to the typed word's own cost: if public text has it, if it is also doubtful there, and if nothing has it. */
-  attested: number
-  doubtful: number
-  novel: number
   /** A fix is made only if it has this share of the probability, among all fixes and the typed word. */
   confidence: number
   /** Added to that for each letter: a long word is still understood if it is left misspelled. */
@@ -51,61 +59,65 @@ export interface Weights {
 
 export const WEIGHTS: Record<Lang, Weights> = {
   en: {
-    nextKey: 62,
-    vowelForVowel: 48,
-    soundAlike: 55,
+    nextKey: 55,
+    vowelForVowel: 53,
+    soundAlike: 50,
     looseSpelling: 25,
-    otherLetter: 68,
-    missedLetter: 45,
-    missedVowel: 40,
-    missedDouble: 25,
-    extraLetter: 66,
-    extraSilent: 48,
-    extraNextKey: 65,
-    extraDouble: 40,
-    swap: 38,
+    wrongMark: 25,
+    otherLetter: 66,
+    missedLetter: 42,
+    missedVowel: 39,
+    missedDouble: 30,
+    missedTogether: 9,
+    extraLetter: 63,
+    extraSilent: 47,
+    extraNextKey: 62,
+    extraDouble: 50,
+    swap: 43,
     respelling: 60,
-    firstLetter: 5,
-    missedSpace: 65,
-    unseenPair: 100,
+    firstLetter: 0,
+    missedSpace: 64,
+    unseenPair: 89,
     context: 0.8,
+    trustAtOpening: 0.07,
+    trustInside: 1.15,
+    mostLift: 48,
     unfinished: 22,
-    unfinishedSlip: 20,
+    unfinishedSlip: 55,
     unfinishedRare: 1.4,
-    attested: 10,
-    doubtful: 30,
-    novel: 30,
-    confidence: 0.5,
-    confidencePerLetter: 0.04,
+    confidence: 0.49,
+    confidencePerLetter: 0.045,
     ownWords: 0.1,
     ownPairs: 0.3,
   },
   ar: {
-    nextKey: 60,
-    vowelForVowel: 85,
-    soundAlike: 50,
+    nextKey: 53,
+    vowelForVowel: 92,
+    soundAlike: 48,
     looseSpelling: 5,
-    otherLetter: 100,
-    missedLetter: 50,
-    missedVowel: 55,
-    missedDouble: 45,
-    extraLetter: 80,
-    extraSilent: 60,
-    extraNextKey: 70,
-    extraDouble: 60,
-    swap: 55,
-    respelling: 50,
-    firstLetter: 15,
-    missedSpace: 20,
+    wrongMark: 46,
+    otherLetter: 96,
+    missedLetter: 55,
+    missedVowel: 73,
+    missedDouble: 51,
+    missedTogether: 0,
+    extraLetter: 92,
+    extraSilent: 82,
+    extraNextKey: 75,
+    extraDouble: 61,
+    swap: 46,
+    respelling: 63,
+    firstLetter: 11,
+    missedSpace: 16,
     unseenPair: 0,
     context: 0.8,
-    unfinished: 10,
-    unfinishedSlip: 10,
-    unfinishedRare: 0,
-    attested: 0,
-    doubtful: 40,
-    novel: 0,
-    confidence: 0.66,
+    trustAtOpening: 0.8,
+    trustInside: 1,
+    mostLift: 37,
+    unfinished: 15,
+    unfinishedSlip: 35,
+    unfinishedRare: 0.5,
+    confidence: 0.68,
     confidencePerLetter: 0,
     ownWords: 0.4,
     ownPairs: 0.5,

@@ -14,10 +14,9 @@ const READINGS = 4
 const OWN_MARGIN = 25
 
 /** People keep to standard Arabic or to dialect within a sentence, further than the model's two words reach. */
-function dialectCostIn({ lexicon, previous }: WordContext): number {
-  if (lexicon.lang !== 'ar' || previous.length === 0) return 0
-  const isDialect = previous.some((key) => [Kind.Informal, Kind.None].includes(lexicon.kind(lexicon.find(key))))
-  return isDialect ? -SWIPE_WEIGHTS.register : SWIPE_WEIGHTS.register
+function dialectCostIn({ lexicon, opensSentence, mayBeDialect }: WordContext): number {
+  if (lexicon.lang !== 'ar' || opensSentence) return 0
+  return mayBeDialect ? -SWIPE_WEIGHTS.register : SWIPE_WEIGHTS.register
 }
 
 /** Reads a swipe as the words whose keys it follows best, weighed by how likely each is there. */
