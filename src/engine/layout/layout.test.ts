@@ -64,6 +64,14 @@ describe('rows', () => {
     expect(rowOf(layoutOf({ lang: 'ar' }), 4)).toEqual(['settings', 'islamic', '،', '.'])
   })
 
+  it('give the room beside shift and backspace to the letters', () => {
+    const layout = layoutOf({})
+    const [z, m] = ['z', 'm'].map((id) => centreOf(find(layout, id).face))
+    const wide = 0.7 * layout.keyWidth
+    expect(keyAt(layout, { ...z, x: z.x - wide }).key.id).toBe('z')
+    expect(keyAt(layout, { ...m, x: m.x + wide }).key.id).toBe('m')
+  })
+
   it('put the sign that a field needs beside the space bar', () => {
     expect(rowOf(layoutOf({ fieldKind: 'email' }), 3)).toEqual(['symbols', 'language', 'space', '@', 'enter'])
     expect(rowOf(layoutOf({ fieldKind: 'url' }), 3)).toContain('/')

@@ -40,11 +40,8 @@ function indented(row: Slot[], before: number, after: number): Slot[] {
 }
 
 function betweenFunctionKeys(first: Key, row: Slot[]): Slot[] {
-  return [
-    { key: first, width: FUNCTION_WIDTH, after: FUNCTION_MARGIN },
-    ...row,
-    { ...command('backspace'), before: FUNCTION_MARGIN },
-  ]
+  // The margins answer to the letters: a wrong letter can be corrected, and a stray shift or backspace cannot.
+  return [slot(first, FUNCTION_WIDTH), ...indented(row, FUNCTION_MARGIN, FUNCTION_MARGIN), command('backspace')]
 }
 
 function letterPage(choice: LayoutChoice): Slot[][] {
