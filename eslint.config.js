@@ -4,13 +4,18 @@ const { defineConfig } = require('eslint/config')
 
 const TESTS = ['**/*.test.ts', '**/*.test.tsx', 'e2e/**']
 
-/** What each layer may import from `src/`, besides itself. The app's folders may import anything. */
+const SHARED_FOLDERS = ['engine', 'content', 'sharing', 'theme', 'keyboard']
+/** Each may import the shared folders, and those before it here. */
+const APP_FOLDERS = ['i18n', 'validation', 'services', 'store', 'hooks', 'components', 'screens', 'navigation']
+
+/** What each folder may import from `src/`, besides itself. */
 const LAYERS = {
   engine: [],
   content: ['engine'],
   sharing: ['engine', 'content'],
   theme: [],
   keyboard: ['engine', 'content', 'sharing', 'theme', 'i18n/locales'],
+  ...Object.fromEntries(APP_FOLDERS.map((folder, at) => [folder, [...SHARED_FOLDERS, ...APP_FOLDERS.slice(0, at)]])),
 }
 
 const APP_ONLY_PACKAGES = [

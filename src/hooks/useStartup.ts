@@ -1,8 +1,8 @@
 import * as SplashScreen from 'expo-splash-screen'
 import { useEffect, useState } from 'react'
 
-import { followLanguage } from '@/i18n/followLanguage'
 import { startStore } from '@/store'
+import { followLanguage } from '@/store/followLanguage'
 
 import { useAppFonts } from './useAppFonts'
 

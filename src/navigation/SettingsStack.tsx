@@ -1,12 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 
+import type { SettingsRoutes } from '@/screens/routes'
 import { CreditsScreen } from '@/screens/settings/CreditsScreen'
 import { PhrasesScreen } from '@/screens/settings/PhrasesScreen'
 import { PrivacyScreen } from '@/screens/settings/PrivacyScreen'
 import { SettingsScreen } from '@/screens/settings/SettingsScreen'
 import { TranslationScreen } from '@/screens/settings/TranslationScreen'
-
-import type { SettingsRoutes } from './routes'
 
 const Stack = createNativeStackNavigator<SettingsRoutes>()
 

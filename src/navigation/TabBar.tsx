@@ -5,9 +5,8 @@ import { Platform, Pressable, View } from 'react-native'
 import { Icon } from '@/components/Icon'
 import { Text } from '@/components/Text'
 import { useIsShortWindow } from '@/hooks/useIsShortWindow'
+import type { TabRoutes } from '@/screens/routes'
 import type { IconName } from '@/theme/icons'
-
-import type { TabRoutes } from './routes'
 
 const ICONS: Record<keyof TabRoutes, IconName> = {
   Home: 'house',

@@ -7,12 +7,12 @@ import { StorageAlert } from '@/components/StorageAlert'
 import { useInterfaceLang } from '@/hooks/useInterfaceLang'
 import { usePalette } from '@/hooks/usePalette'
 import { HomeScreen } from '@/screens/home/HomeScreen'
+import type { TabRoutes } from '@/screens/routes'
 import { ShortcutsScreen } from '@/screens/shortcuts/ShortcutsScreen'
 import { StickersScreen } from '@/screens/stickers/StickersScreen'
 import { WordsScreen } from '@/screens/words/WordsScreen'
 import { refreshFromKeyboard, useAppDispatch } from '@/store'
 
-import type { TabRoutes } from './routes'
 import { SettingsStack } from './SettingsStack'
 import { TabBar } from './TabBar'
 

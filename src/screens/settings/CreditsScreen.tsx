@@ -10,8 +10,8 @@ import { Screen } from '@/components/Screen'
 import { Text } from '@/components/Text'
 import { TANZIL_NOTICE, TRANSLATIONS } from '@/content/quran/translations'
 import { isolate } from '@/i18n/direction'
-import type { SettingsPageProps } from '@/navigation/routes'
 
+import type { SettingsPageProps } from '../routes'
 import { DESIGN_SOURCES, DICTIONARY_SOURCES, QURAN_SOURCES, type Source, TRANSLATION_SOURCES } from './sources'
 
 interface CreditProps {

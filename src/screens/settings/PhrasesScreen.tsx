@@ -7,9 +7,10 @@ import { IconButton } from '@/components/IconButton'
 import { Screen } from '@/components/Screen'
 import { Text } from '@/components/Text'
 import { useInterfaceLang } from '@/hooks/useInterfaceLang'
-import type { SettingsPageProps } from '@/navigation/routes'
 import type { Phrase } from '@/sharing/records'
 import { movePhrase, selectPhrases, setPhraseVisible, useAppDispatch, useAppSelector } from '@/store'
+
+import type { SettingsPageProps } from '../routes'
 
 function PhraseRow({ phrase, index, isLast }: { phrase: Phrase; index: number; isLast: boolean }) {
   const { t } = useTranslation('settings')

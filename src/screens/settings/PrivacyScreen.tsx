@@ -6,9 +6,9 @@ import { RowGroup } from '@/components/RowGroup'
 import { Notice } from '@/components/Notice'
 import { Screen } from '@/components/Screen'
 import { Text } from '@/components/Text'
-import type { SettingsPageProps } from '@/navigation/routes'
 import { selectSettings, useAppSelector } from '@/store'
 
+import type { SettingsPageProps } from '../routes'
 import { AiCheckRow } from './AiCheckRow'
 import { AiDisclosure } from './AiDisclosure'
 

@@ -6,8 +6,9 @@ import { Icon } from '@/components/Icon'
 import { PressableRow, RowLabel } from '@/components/Row'
 import { Screen } from '@/components/Screen'
 import { translationFor, TRANSLATIONS } from '@/content/quran/translations'
-import type { SettingsPageProps } from '@/navigation/routes'
 import { selectSettings, updateSettings, useAppDispatch, useAppSelector } from '@/store'
+
+import type { SettingsPageProps } from '../routes'
 
 export function TranslationScreen({ navigation }: SettingsPageProps) {
   const { t } = useTranslation('settings')

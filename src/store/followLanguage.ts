@@ -2,9 +2,9 @@ import { getLocales } from 'expo-localization'
 import { AppState } from 'react-native'
 
 import { type Lang, LANGS } from '@/engine/language'
-import { selectInterfaceLanguage, store } from '@/store'
+import { i18n } from '@/i18n'
 
-import { i18n } from './index'
+import { selectInterfaceLanguage, store } from './index'
 
 /** The first of the user's preferred languages that the app speaks. */
 function systemLang(): Lang {
