@@ -1,3 +1,4 @@
+const { COLUMN_WIDTH } = require('./src/theme/column')
 const { PALETTES } = require('./src/theme/palette')
 
 const GRID = 4
@@ -44,6 +45,6 @@ module.exports = {
     // An input takes no line height, which iOS would use to push its text off centre.
     fontSize: { ...Object.fromEntries(typeSizes), input: textLength(TYPE.body[0]) },
     borderRadius: { none: '0', DEFAULT: '4px', lg: '8px', full: '9999px' },
-    extend: { maxWidth: { column: '640px', dialog: '440px' } },
+    extend: { maxWidth: { column: `${COLUMN_WIDTH}px`, dialog: '440px' } },
   },
 }

@@ -5,10 +5,11 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { isolate } from '@/i18n/direction'
+import { COLUMN_WIDTH } from '@/theme/column'
 import { excerpt } from '@/validation/characters'
 
 import { EmptyState } from './EmptyState'
-import { Column, ScreenFrame } from './Screen'
+import { ScreenFrame } from './Screen'
 
 interface ListScreenProps<Item> {
   data: readonly Item[]
@@ -20,13 +21,15 @@ interface ListScreenProps<Item> {
   empty: ReactElement
   /** The search that `data` answers, or an empty string. */
   query: string
-  renderItem: (item: Item, index: number) => ReactNode
+  renderItem: (item: Item, index: number) => ReactElement
 }
 
 /** More than any screen shows. */
 const FIRST_ROWS = 60
 /** A screenful in one pass, in place of two rows at a time. */
 const FIRST_DRAW = { initialDrawBatchSize: 16 }
+/** What `Column` does, once for the list: each view in a row makes a search slower to answer. */
+const AS_COLUMN = { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', paddingHorizontal: 16 } as const
 const DRAW_AHEAD = 250
 const KEEP_SCROLL_OFFSET = { disabled: true }
 
@@ -64,26 +67,21 @@ export function ListScreen<Item>({
         onScroll={() => setScrolledQuery(query)}
         drawDistance={isScrolled ? DRAW_AHEAD : 0}
         overrideProps={FIRST_DRAW}
+        contentContainerStyle={AS_COLUMN}
         keyboardShouldPersistTaps='handled'
         keyboardDismissMode='interactive'
         automaticallyAdjustKeyboardInsets
         maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
-        ListHeaderComponent={<Column className='gap-4'>{header}</Column>}
-        ListEmptyComponent={<Column>{query.trim() === '' ? empty : noMatches}</Column>}
-        ListFooterComponent={<Column className='py-4'>{footer}</Column>}
-        renderItem={({ item, index }) => <Column>{renderItem(item, index)}</Column>}
+        ListHeaderComponent={<View className='gap-4'>{header}</View>}
+        ListEmptyComponent={query.trim() === '' ? empty : noMatches}
+        ListFooterComponent={<View className='py-4'>{footer}</View>}
+        renderItem={({ item, index }) => renderItem(item, index)}
       />
     </ScreenFrame>
   )
 }
 
-/** One row's slice of the card that a run of rows seems to share. */
-export function CardSlice({ isFirst, isLast, children }: { isFirst: boolean; isLast: boolean; children: ReactNode }) {
-  return (
-    <View
-      className={`overflow-hidden border-divider bg-card ${isFirst ? 'rounded-t' : 'border-t'} ${isLast ? 'rounded-b' : ''}`}
-    >
-      {children}
-    </View>
-  )
+/** The classes for one row's slice of the card that a run of rows seems to share. */
+export function cardSlice(isFirst: boolean, isLast: boolean): string {
+  return `overflow-hidden border-divider bg-card ${isFirst ? 'rounded-t' : 'border-t'} ${isLast ? 'rounded-b' : ''}`
 }

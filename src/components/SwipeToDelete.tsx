@@ -51,6 +51,7 @@ function DeleteButton({ width, onPress }: { width: SharedValue<number>; onPress:
 interface SwipeToDeleteProps {
   /** A list reuses its rows, and a row that shows another item starts closed. */
   itemId: string
+  className: string
   onDelete: () => void
   /**
    * An open row is narrower, so it should keep to one line.
@@ -63,7 +64,7 @@ interface SwipeToDeleteProps {
  * A swipe towards a row's start uncovers Delete. Gesture Handler's own `Swipeable` follows the system's direction
  * rather than the app's, and mounts its animations in every row, which makes a list slow to open.
  */
-export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps) {
+export function SwipeToDelete({ itemId, className, onDelete, children }: SwipeToDeleteProps) {
   const towardsStart = useInterfaceLang().direction === 'rtl' ? 1 : -1
   const row = useRef<View>(null)
   // An open row keeps the height that it had, so that the list holds still under the finger.
@@ -102,7 +103,7 @@ export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps
 
   return (
     <GestureDetector gesture={pan} touchAction='pan-y'>
-      <View className='flex-row' collapsable={false}>
+      <View className={`flex-row ${className}`} collapsable={false}>
         <View ref={row} collapsable={false} className='flex-1' style={{ minHeight: openHeight }}>
           {children(isOpen)}
           {isOpen && <Pressable aria-hidden tabIndex={-1} className='absolute inset-0' onPress={close} />}

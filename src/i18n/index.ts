@@ -24,7 +24,10 @@ void i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false, skipOnVariables: true },
 })
 
+// `toLocaleString` would build one for each row of a list.
+const ENGLISH_NUMBERS = new Intl.NumberFormat('en')
+
 // Phones disagree on which digits plain `ar` means, so the app chooses them itself.
 i18n.services.formatter?.add('number', (value: number, lang) => {
-  return lang === 'ar' ? toArabicDigits(String(value)) : value.toLocaleString('en')
+  return lang === 'ar' ? toArabicDigits(String(value)) : ENGLISH_NUMBERS.format(value)
 })

@@ -1,6 +1,5 @@
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
 import { Icon } from '@/components/Icon'
 import { PressableRow } from '@/components/Row'
@@ -12,16 +11,17 @@ import { onOneLine } from '@/validation/characters'
 
 interface ShortcutRowProps {
   shortcut: Shortcut
+  className: string
   onEdit: (shortcut: Shortcut) => void
   onDelete: (shortcut: Shortcut) => void
 }
 
-export const ShortcutRow = memo(function ShortcutRow({ shortcut, onEdit, onDelete }: ShortcutRowProps) {
+export const ShortcutRow = memo(function ShortcutRow({ shortcut, className, onEdit, onDelete }: ShortcutRowProps) {
   const { t } = useTranslation(['shortcuts', 'common'])
   const { id, trigger, expansion } = shortcut
 
   return (
-    <SwipeToDelete itemId={id} onDelete={() => onDelete(shortcut)}>
+    <SwipeToDelete itemId={id} className={className} onDelete={() => onDelete(shortcut)}>
       {(isOpen) => (
         <PressableRow
           testID='shortcut-row'
@@ -30,17 +30,16 @@ export const ShortcutRow = memo(function ShortcutRow({ shortcut, onEdit, onDelet
           onAccessibilityAction={() => onDelete(shortcut)}
           onPress={() => isOpen || onEdit(shortcut)}
         >
-          <View className='min-w-14 max-w-[50%] rounded bg-tint px-2 py-0.5'>
-            <Text
-              weight='semibold'
-              tone='onTint'
-              align='center'
-              numberOfLines={isOpen ? 1 : undefined}
-              lang={leadingLang(trigger) ?? 'en'}
-            >
-              {trigger}
-            </Text>
-          </View>
+          <Text
+            weight='semibold'
+            tone='onTint'
+            align='center'
+            numberOfLines={isOpen ? 1 : undefined}
+            lang={leadingLang(trigger) ?? 'en'}
+            className='min-w-14 max-w-[50%] overflow-hidden rounded bg-tint px-2 py-0.5'
+          >
+            {trigger}
+          </Text>
           <Text
             align='end'
             numberOfLines={isOpen ? 1 : 2}

@@ -6,7 +6,7 @@ import { Button } from '@/components/Button'
 import { SectionTitle } from '@/components/RowGroup'
 import { ConfirmedButton } from '@/components/ConfirmedButton'
 import { EmptyState } from '@/components/EmptyState'
-import { CardSlice, ListScreen } from '@/components/ListScreen'
+import { cardSlice, ListScreen } from '@/components/ListScreen'
 import { ScreenHeader } from '@/components/Screen'
 import { SearchField } from '@/components/SearchField'
 import { useSearch } from '@/hooks/useSearch'
@@ -29,6 +29,7 @@ export function ShortcutsScreen() {
 
   const renderRow = (shortcut: Shortcut, index: number) => {
     const isFirst = matches[index - 1]?.isDefault !== shortcut.isDefault
+    const isLast = matches[index + 1]?.isDefault !== shortcut.isDefault
     return (
       <>
         {isFirst && (
@@ -36,9 +37,7 @@ export function ShortcutsScreen() {
             <SectionTitle>{t(shortcut.isDefault ? 'defaults' : 'own')}</SectionTitle>
           </View>
         )}
-        <CardSlice isFirst={isFirst} isLast={matches[index + 1]?.isDefault !== shortcut.isDefault}>
-          <ShortcutRow shortcut={shortcut} onEdit={setOpened} onDelete={remove} />
-        </CardSlice>
+        <ShortcutRow shortcut={shortcut} className={cardSlice(isFirst, isLast)} onEdit={setOpened} onDelete={remove} />
       </>
     )
   }

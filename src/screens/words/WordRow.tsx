@@ -9,12 +9,17 @@ import type { LearnedWord } from '@/engine/learning/types'
 import { isolate } from '@/i18n/direction'
 import { deleteWord, useAppDispatch } from '@/store'
 
-export const WordRow = memo(function WordRow({ learned: { word, lang, count } }: { learned: LearnedWord }) {
+interface WordRowProps {
+  learned: LearnedWord
+  className: string
+}
+
+export const WordRow = memo(function WordRow({ learned: { word, lang, count }, className }: WordRowProps) {
   const { t } = useTranslation(['words', 'common'])
   const dispatch = useAppDispatch()
 
   return (
-    <View className='min-h-14 flex-row items-center gap-3 py-2 pe-2 ps-4'>
+    <View className={`min-h-14 flex-row items-center gap-3 py-2 pe-2 ps-4 ${className}`}>
       <View className='flex-1'>
         <Text weight='medium' lang={lang}>
           {word}

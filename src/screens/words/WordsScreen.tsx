@@ -4,7 +4,7 @@ import { View } from 'react-native'
 import { SectionTitle } from '@/components/RowGroup'
 import { ConfirmedButton } from '@/components/ConfirmedButton'
 import { EmptyState } from '@/components/EmptyState'
-import { CardSlice, ListScreen } from '@/components/ListScreen'
+import { cardSlice, ListScreen } from '@/components/ListScreen'
 import { ScreenHeader } from '@/components/Screen'
 import { SearchField } from '@/components/SearchField'
 import { showToast } from '@/components/Toasts'
@@ -45,9 +45,7 @@ export function WordsScreen() {
       query={hasWords ? query : ''}
       keyExtractor={wordOf}
       renderItem={(word, index) => (
-        <CardSlice isFirst={index === 0} isLast={index === matches.length - 1}>
-          <WordRow learned={word} />
-        </CardSlice>
+        <WordRow learned={word} className={cardSlice(index === 0, index === matches.length - 1)} />
       )}
       header={
         <>
