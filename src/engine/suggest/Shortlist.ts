@@ -4,9 +4,9 @@ const NO_LIMIT = 1e6
 export class Shortlist {
   readonly words: number[] = []
   readonly slipCosts: number[] = []
+  readonly scores: number[] = []
   /** A word must score below this to get in. */
   limit = NO_LIMIT
-  private readonly scores: number[] = []
 
   constructor(private readonly capacity: number) {}
 

@@ -23,6 +23,13 @@ const CLASS_TRUST = 0.85
 const FOREIGN_REACH = 3
 /** Romanised words up to this cost, such as inshallah, are part of our users' English. */
 const LOANWORD_COST = 150
+const MAX_READ_OUTS = 200
+
+/** A dictionary word's letters, and what its class and the user's habits add to its packed cost. */
+interface ReadOut {
+  key: string
+  surplus: number
+}
 
 /** How many of a sentence's words so far show that it is not in the standard language. */
 export interface Register {
@@ -51,6 +58,7 @@ export class WordContext {
   private readonly perUse: number
   private readonly perPair: number
   private readonly packedShare: number
+  private readonly readOuts = new Map<number, ReadOut>()
   private ownFollowerKeys: string[] | undefined
 
   constructor(
@@ -96,9 +104,8 @@ export class WordContext {
     return afterTwo.end > 0 ? lexicon.ngrams.cost(afterTwo, word, cost) : cost
   }
 
-  /** A word's cost here with the user's habits mixed in. `word` is NO_NODE for one that the dictionary lacks. */
-  cost(key: string, word: number): number {
-    let packedCost = word === NO_NODE ? MAX_COST : this.packedCost(word)
+  /** A word's cost here with its class and the user's habits mixed in. `word` is NO_NODE for one that the dictionary lacks. */
+  cost(key: string, word: number, packedCost = word === NO_NODE ? MAX_COST : this.packedCost(word)): number {
     if (this.leadingClass !== NO_CLASS && packedCost === this.backoff + this.lexicon.cost(word)) {
       // The model has not seen the word here, so its class must speak for it.
       packedCost += CLASS_TRUST * this.lexicon.classes.costAfter(this.leadingClass, word)
@@ -111,6 +118,19 @@ export class WordContext {
       uses &&
       (this.followers?.pairs.get(key)?.count ?? (seenOnce.has(traceOf(this.previousHash, hash)) ? ONCE.pair : 0))
     return toCost(this.packedShare * toProbability(packedCost) + this.perUse * uses + this.perPair * pairs)
+  }
+
+  /** Remembered, as the same words come up key after key. */
+  readOut(word: number): ReadOut {
+    let readOut = this.readOuts.get(word)
+    if (!readOut) {
+      const key = this.lexicon.keyOf(word)
+      const packedCost = this.packedCost(word)
+      readOut = { key, surplus: this.cost(key, word, packedCost) - packedCost }
+      if (this.readOuts.size === MAX_READ_OUTS) this.readOuts.clear()
+      this.readOuts.set(word, readOut)
+    }
+    return readOut
   }
 
   /** The keys of the words that the user most often puts here. */

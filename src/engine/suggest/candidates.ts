@@ -40,8 +40,13 @@ export function wholeWords(beam: Beam, context: WordContext, slips: SlipModel): 
   const { lexicon } = context
   const { missed, weights } = slips
   const shortlist = new Shortlist(WHOLE_WORDS)
+  const trust = context.opensSentence || context.followsPause ? weights.trustAtOpening : weights.trustInside
   const offer = (word: number, slipCost: number) => {
-    if (lexicon.isOffered(word)) shortlist.offer(word, slipCost, slipCost + weights.context * context.packedCost(word))
+    if (!lexicon.isOffered(word)) return
+    const cost = lexicon.cost(word)
+    if (slipCost + weights.context * (cost - weights.mostLift) >= shortlist.limit) return
+    const lift = Math.min(weights.mostLift, trust * (cost - context.packedCost(word)))
+    shortlist.offer(word, slipCost, slipCost + weights.context * (cost - lift))
   }
 
   for (let index = 0; index < beam.size; index++) offer(beam.nodes[index], beam.costs[index])
@@ -54,15 +59,7 @@ export function wholeWords(beam: Beam, context: WordContext, slips: SlipModel): 
       offer(child, beam.costs[index] + (code === lexicon.letterCode(node) ? weights.missedDouble : missed[code]))
     }
   }
-
-  const trust = context.opensSentence || context.followsPause ? weights.trustAtOpening : weights.trustInside
-  const found = toCandidates(shortlist, context)
-  for (const candidate of found) {
-    const [word] = candidate.words
-    const lift = lexicon.cost(word) - context.packedCost(word)
-    candidate.score += weights.context * (lift - Math.min(weights.mostLift, trust * lift))
-  }
-  return found
+  return toCandidates(shortlist, context)
 }
 
 /** The dictionary words that the typed letters may begin; with no letters typed, the likeliest next words. */
@@ -91,7 +88,7 @@ export function completions(beam: Beam, context: WordContext, isCapitalised: boo
   const offerCommonest = (node: number, depth: number) => {
     if (++visits > MAX_VISITS || depth > MAX_WORD_LENGTH) return
     for (let child = lexicon.firstChild(node), end = lexicon.childrenEnd(node); child < end; child++) {
-      const limit = costLimit() - context.backoff
+      const limit = (shortlist.limit - slipCost) / weights.context - context.backoff
       if (lexicon.bestCost(child) >= limit) break
       if (lexicon.isOffered(child) && lexicon.cost(child) < limit) offer(child)
       offerCommonest(child, depth + 1)
@@ -102,10 +99,11 @@ export function completions(beam: Beam, context: WordContext, isCapitalised: boo
     const node = beam.nodes[index]
     if (node === ROOT && beam.costs[index] > 0) continue
     slipCost = beam.costs[index] + weights.unfinished + Math.min(beam.costs[index], weights.unfinishedSlip)
-    if (slipCost >= shortlist.limit) continue
+    // A slip and an unfinished word together are worth a look only if the word could be a likely one here.
+    if (index > 0 && costLimit() <= lexicon.bestCost(node) - weights.mostLift) continue
     const [from, to] = [lexicon.firstChild(node), lexicon.descendantsEnd(node)]
-    offerFollowers(afterTwo, 0, from, to)
-    offerFollowers(afterOne, afterTwo.backoff, from, to)
+    if (afterTwo.end > 0) offerFollowers(afterTwo, 0, from, to)
+    if (afterOne.end > 0) offerFollowers(afterOne, afterTwo.backoff, from, to)
     offerCommonest(node, 0)
   }
   const found = toCandidates(shortlist, context)
@@ -117,6 +115,10 @@ export function completions(beam: Beam, context: WordContext, isCapitalised: boo
   return found
 }
 
-function toCandidates({ words, slipCosts }: Shortlist, context: WordContext): Candidate[] {
-  return words.map((word, index) => candidateOf(context, context.lexicon.keyOf(word), word, slipCosts[index]))
+function toCandidates({ words, slipCosts, scores }: Shortlist, context: WordContext): Candidate[] {
+  const weight = WEIGHTS[context.lexicon.lang].context
+  return words.map((word, index) => {
+    const { key, surplus } = context.readOut(word)
+    return { key, words: [word], slipCost: slipCosts[index], score: scores[index] + weight * surplus }
+  })
 }
