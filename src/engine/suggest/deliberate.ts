@@ -12,6 +12,8 @@ import type { WordContext } from './WordContext'
 const TRIPLED = /(.)\1\1/
 const ONE_PRESS_TOO_MANY = /([a-z])\1\1(?!\1|$)/
 const DIVINE_NAME = /لله[مي]?( |$)/
+const HAMZA_ALEF = /[أإآ]/g
+const OPENS_WITH_AL = /^[وف]?([بك]?ال|لل)/
 
 /** A word as the user typed it, and what the dictionary makes of it. */
 export interface TypedWord {
@@ -36,7 +38,7 @@ export function isDeliberate(typedWord: TypedWord, fix: Candidate, context: Word
     isStretched(key, fix) ||
     isName(typedWord, fix, context) ||
     (lexicon.lang === 'en'
-      ? isPossessive(key, context) || isOwnRomanisation(key, fix, lexicon)
+      ? isPossessive(key, context) || hasOwnApostrophe(key, fix) || isOwnRomanisation(key, fix, lexicon)
       : isLooseDialect(key, fix, context) || isOwnPronoun(typedWord, fix))
   )
 }
@@ -59,9 +61,14 @@ function isOwnPronoun(typedWord: TypedWord, fix: Candidate): boolean {
   return differInPronoun(typedWord.key, fix.key) && !isNearMiss(typedWord, fix)
 }
 
-/** Dialect has no standard to hold its hamza, ة and ى to. */
+/** Dialect drops the hamza of its verbs and pronouns (تاكل, وانت). What starts with ال is still a clear slip. */
 function isLooseDialect(key: string, fix: Candidate, { register }: WordContext): boolean {
-  return register.informal > 0 && twinKey(fix.key) === twinKey(key)
+  return register.informal > 0 && fix.key.replace(HAMZA_ALEF, 'ا') === key && !OPENS_WITH_AL.test(key)
+}
+
+/** An apostrophe takes effort to type, so a fix may move or drop one but not rewrite the word around it (d'ali). */
+function hasOwnApostrophe(key: string, fix: Candidate): boolean {
+  return key.includes("'") && !fix.key.includes("'") && twinKey(key) !== fix.key
 }
 
 /** Three of a letter are for emphasis, unless an English word has two of it there and more letters after (happpy). */
