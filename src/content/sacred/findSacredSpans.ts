@@ -16,7 +16,7 @@ const LATIN_RUN = 5
 /** Alef wasla, the dagger alef and the small signs of recitation, which only the mushaf's spelling has. */
 const MUSHAF_SIGN = /[\u0670\u0671\u06D6-\u06ED]/
 /** Verses are set in ornate brackets, or in braces where a keyboard lacks those. */
-const BRACKETED = /[﴿﴾][^﴿﴾]+[﴿﴾]|\{[^{}A-Za-z]*[\u0621-\u064A][^{}A-Za-z]*\}/g
+const BRACKETED = /[﴿﴾][^﴿﴾]+[﴿﴾]|\{[^{}A-Za-z\u0621-\u064A]*[\u0621-\u064A][^{}A-Za-z]*\}/g
 const MARK = /\p{M}/u
 const LETTER_OR_MARK = /[\p{L}\p{M}]/u
 

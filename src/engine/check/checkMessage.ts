@@ -2,7 +2,7 @@ import { capitalise, startsSentence } from '../text/sentences'
 import { findGrammarFixes } from './grammar'
 import type { Fix, LocalFix } from './issues'
 import { overlaps, type Span, spansOf, splitsWord, tokensOf, withoutOverlaps } from './spans'
-import { type Dictionary, findSpellingFixes, type Word } from './spelling'
+import { type Dictionary, findSpellingFixes, LOOK_BACK, type Word } from './spelling'
 
 export interface Message {
   text: string
@@ -13,7 +13,6 @@ export interface Message {
 const WORD = /\p{L}[\p{L}\p{M}]*(?:['’]\p{L}+)*/gu
 /** A link, address, tag, shortcut, path or anything with a digit. */
 const ADDRESS = /[@#/\\=_\p{Nd}]|^;|\p{L}\.\p{L}/u
-const LOOK_BACK = 80
 /** A new line may be a list or a wrapped sentence, and a period after a short form or an item's number ends no sentence. */
 const DOUBTFUL_START =
   /\n\s*$|["”)] $|\b(?:\d|etc|no|Mon|Tues?|Wed|Thurs?|Fri|Sat|Sun|Jan|Feb|Aug|Sept?|Oct|Nov|Dec|mins?|hrs?|Rd|Ave)\. $/

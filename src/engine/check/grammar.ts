@@ -20,6 +20,10 @@ const followedBy = (word: string, next: string) => words(`(?:${word})(?= (?:${ne
 const inCaseOf = (typed: string, fixed: string) =>
   /^[^a-z]{2,}$/.test(typed) ? fixed.toUpperCase() : /^[A-Z]/.test(typed) ? capitalise(fixed) : fixed
 const becomes = (fixed: string) => (match: RegExpMatchArray) => inCaseOf(match[0], fixed)
+const CLAUSE_START = /(?:^|[.,!?\n] *|\b(?:if|when|because|but|so|that|think|hope|know|sure|glad|yes|yeah) )$/i
+/** For a word that may own the next one elsewhere in a clause: "thanks for your coming", "winter and its cold". */
+const asSubject = (fixed: string) => (match: RegExpMatchArray, before: string) =>
+  CLAUSE_START.test(before) ? inCaseOf(match[0], fixed) : null
 
 /** Other words are doubled on purpose: "had had", "very very", "شوي شوي". */
 const NEVER_DOUBLED =
@@ -61,11 +65,13 @@ const RULES: Rule[] = [
   },
   {
     reason: 'confusedWord',
-    pattern: followedBy(
-      'your',
-      `${NOT_OWNED}|always|never|welcome to|late again|(?:welcome|right|wrong|late|ready|coming)${CLAUSE_END}`,
-    ),
+    pattern: followedBy('your', `${NOT_OWNED}|always|never|late again|(?:welcome|right|wrong|late)${CLAUSE_END}`),
     fix: becomes("you're"),
+  },
+  {
+    reason: 'confusedWord',
+    pattern: followedBy('your', `welcome to|(?:ready|coming)${CLAUSE_END}`),
+    fix: asSubject("you're"),
   },
   {
     reason: 'confusedWord',
@@ -79,10 +85,18 @@ const RULES: Rule[] = [
     reason: 'confusedWord',
     pattern: followedBy(
       'its',
-      `${NOT_OWNED}|been|my|your|time to|because|raining|snowing|getting|just (?:a|an|the|that)|` +
-        `(?:important|good|nice|hard|easy|better|possible) (?:to|that)|(?:ok|okay|fine|me|cold|hot|late|ready|done)(?:${CLAUSE_END}| today| outside)`,
+      `${NOT_OWNED}|been|my|your|time to|because|raining|snowing|just (?:a|an|the|that)|(?:ok|okay|fine|me)${CLAUSE_END}`,
     ),
     fix: becomes("it's"),
+  },
+  {
+    reason: 'confusedWord',
+    pattern: followedBy(
+      'its',
+      'getting|(?:important|good|nice|hard|easy|better|possible) (?:to|that)|' +
+        `(?:ok|okay|fine|cold|hot|late|ready|done)(?:${CLAUSE_END}| today| outside)`,
+    ),
+    fix: asSubject("it's"),
   },
   { reason: 'confusedWord', pattern: followedBy("it['’]s", 'own'), fix: becomes('its') },
   { reason: 'article', pattern: words(`([Aa]n?)(?= ([a-z]{2,})\\b)`, 'g'), fix: fixArticle },

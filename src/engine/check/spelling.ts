@@ -10,9 +10,11 @@ import type { Span } from './spans'
 
 export type Dictionary = Pick<Suggester, 'rank' | 'islamicCapital' | 'isProtected' | 'contextAt'>
 
+/** A sentence or so. */
+export const LOOK_BACK = 80
+
 export interface Word extends Span {
   typed: string
-  /** A sentence or so. */
   before: string
 }
 
@@ -47,10 +49,12 @@ function lookUp(words: readonly Word[], dictionary: Dictionary): Entry[] {
 }
 
 /** Whether a word stands in a du'a, a verse, Urdu or Arabic that is written in Latin letters. */
-function isRomanised(entries: readonly Entry[], at: number): boolean {
+function isRomanised(entries: readonly Entry[], fixes: readonly (LocalFix | null)[], at: number): boolean {
+  const first = Math.max(0, at - NEIGHBOURS)
+  // Neighbours with a fix, like the word itself, may be either: a hurried English message is full of them.
   const around = entries
-    .slice(Math.max(0, at - NEIGHBOURS), at + NEIGHBOURS + 1)
-    .filter((entry) => entry !== entries[at] && entry.lang === 'en')
+    .slice(first, at + NEIGHBOURS + 1)
+    .filter(({ lang }, index) => lang === 'en' && !fixes[first + index])
   // Every language has short words that English has too.
   const english = around.filter(({ kind, isProper, typed }) => kind === Kind.Standard && !isProper && typed.length > 2)
   const foreign = around.filter(({ kind }) => kind !== Kind.Standard)
@@ -101,10 +105,17 @@ export function findSpellingFixes(
     return replacement ? { replacement, reason: 'spelling' } : null
   }
 
-  return entries.flatMap((entry, at) => {
-    const fix = fixOf(entry)
-    return fix && !(entry.lang === 'en' && isRomanised(entries, at))
-      ? { start: entry.start, end: entry.end, ...fix }
-      : []
+  // Each word is read after the mended text, since misspellings that stand make the dictionary wary of correcting more.
+  let mended = ''
+  const fixes = entries.map((entry, at): LocalFix | null => {
+    const { start, end, typed } = entry
+    const before = (mended + text.slice(entries[at - 1]?.end ?? 0, start)).slice(-LOOK_BACK)
+    const fix = fixOf({ ...entry, before })
+    mended = before + (fix?.replacement ?? typed)
+    return fix && { start, end, ...fix }
+  })
+  return fixes.flatMap((fix, at) => {
+    const isForeign = fix?.reason !== 'islamicCapital' && entries[at].lang === 'en' && isRomanised(entries, fixes, at)
+    return fix && !isForeign ? fix : []
   })
 }
