@@ -5,9 +5,8 @@ import { foldText, type Fold } from './folding'
 /** The code of a letter that no verse has. */
 const ABSENT = 255
 
-/** `closestTo` weighs a query's longest few words, and looks in the verses of those that are rare. */
-const TELLING = { letters: 3, words: 8, verses: 60 }
-const CLOSE_SHARE = 0.6
+/** Less of a quotation, or a wider gap in it, fits some verse by chance. More words cost too much to try. */
+const MISQUOTED = { fewestLetters: 9, longestGap: 12, mostWords: 12 }
 
 /** Where in a word a hit may lie. */
 export interface Edges {
@@ -56,23 +55,23 @@ export class SearchIndex {
     }
   }
 
-  /** For a misremembered verse: those with two of its words or more, and most of its letters, best first. */
-  closestTo(query: string, edges: Edges): number[] {
-    const words = this.wordsOf(query)
-      .filter((word) => word.length >= TELLING.letters)
-      .slice(0, TELLING.words)
-      .map((word) => ({ letters: word.length, find: this.finder(word, edges) }))
-    const lettersIn = (some: typeof words) => some.reduce((sum, word) => sum + word.letters, 0)
-    const enough = lettersIn(words) * CLOSE_SHARE
-    return [...new Set(words.flatMap(({ find }) => this.versesIfFew(find)))]
-      .map((verse) => {
+  /** For a misremembered quotation: the verses that hold it with other wording in place of one word. */
+  *withOneWordAmiss(query: string, edges: Edges): Generator<number> {
+    const words = foldText(query, this.fold).split(' ')
+    if (words.length > MISQUOTED.mostWords) return
+    for (let amiss = 1; amiss < words.length - 1; amiss++) {
+      const [opening, ending] = [words.slice(0, amiss).join(' '), words.slice(amiss + 1).join(' ')]
+      if (opening.length + ending.length < MISQUOTED.fewestLetters) continue
+      const [findOpening, findEnding] = [this.finder(opening, edges), this.finder(ending, edges)]
+      for (const verse of this.versesWith(opening.length > ending.length ? findOpening : findEnding)) {
         const text = this.verseText(verse)
-        const held = words.filter(({ find }) => find(text, 0) >= 0)
-        return { verse, score: held.length > 1 ? lettersIn(held) : 0 }
-      })
-      .filter(({ score }) => score >= enough)
-      .sort((a, b) => b.score - a.score || a.verse - b.verse)
-      .map(({ verse }) => verse)
+        for (let at = findOpening(text, 0); at >= 0; at = findOpening(text, at + 1)) {
+          const gapStart = at + opening.length
+          const gap = findEnding(text, gapStart) - gapStart
+          if (gap >= 0 && gap <= MISQUOTED.longestGap) yield verse
+        }
+      }
+    }
   }
 
   /** A hit of `length` letters may run on into the next verses, in an index that does not part them. */
@@ -83,12 +82,6 @@ export class SearchIndex {
       while (this.starts[++verse] < at + length)
       at = find(this.text, this.starts[verse])
     }
-  }
-
-  private versesIfFew(find: Finder): number[] {
-    const verses: number[] = []
-    for (const verse of this.versesWith(find)) if (verses.push(verse) > TELLING.verses) return []
-    return verses
   }
 
   private finder(words: string, { prefixes, endsWord }: Edges): Finder {

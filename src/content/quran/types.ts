@@ -30,7 +30,7 @@ export type ReferenceFault =
   { cause: 'unknownSurah' | 'reversed' | 'tooManyVerses' | 'malformed' } | { cause: 'outsideSurah'; surah: Surah }
 
 export interface FoundVerses {
-  /** A range is consecutive, and can be inserted whole. The closest verses lack some of the query's words. */
+  /** A range is consecutive, and can be inserted whole. The closest verses differ from the query in one word. */
   kind: 'range' | 'matches' | 'closest'
   verses: QuranVerse[]
   /** A surah whose name is the word that was found. */

@@ -36,7 +36,7 @@ const MIN_PHRASE_LETTERS = 9
 export interface WordHits {
   /** Positions among the 6,236 verses, best first. */
   verses: number[]
-  /** `partial` hits hold the query inside other words, scattered or in another form; `close` ones lack some of it. */
+  /** `partial` hits hold the query inside other words, scattered or in another form; `close` ones differ in a word. */
   fit: 'whole' | 'partial' | 'close'
 }
 
@@ -112,11 +112,11 @@ export function* inTranslations(indexes: readonly SearchIndex[], query: string):
 }
 
 export function* closeInArabic({ everyday }: ArabicIndexes, query: string): Generator<Attempt> {
-  yield { close: [everyday.closestTo(query, ARABIC_WORD_STARTS)] }
+  yield { close: [everyday.withOneWordAmiss(query, ARABIC_WORD_STARTS)] }
 }
 
 export function* closeInEnglish(english: SearchIndex, query: string): Generator<Attempt> {
-  yield { close: [english.closestTo(withoutEndings(inTranslatorsWords(query)), WORD_STARTS)] }
+  yield { close: [english.withOneWordAmiss(inTranslatorsWords(query), WHOLE_WORDS)] }
 }
 
 /** The Arabic of a phrase of the phrase row, such as "alhamdulillah", which no translation spells out. */
