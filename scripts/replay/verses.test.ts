@@ -76,3 +76,10 @@ test('everyday tanween does not pass for a verse', () => {
   const typist = new Typist({ lang: 'ar' }).changeField((field) => field.setText('شكرًا جدًّا', 6))
   expect(typist.bar).toHaveLength(3)
 })
+
+test('an empty line between two passages is free to write on', () => {
+  const [passage] = passages
+  const typist = new Typist({ lang: 'ar' })
+  typist.changeField((field) => field.setText(`${passage}\n\n${passage}`, passage.length + 1))
+  expect(typist.bar).toHaveLength(3)
+})

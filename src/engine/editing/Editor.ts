@@ -1,7 +1,7 @@
 import type { FieldMirror } from '../field/FieldMirror'
 import type { Point } from '../layout/letterRows'
 import { endsWithEmoji } from '../text/clusters'
-import { isClosingPunctuation, isLetter, lastPiece } from '../text/words'
+import { continuesAddress, isClosingPunctuation, lastPiece } from '../text/words'
 import type { Authorship } from './Authorship'
 import { type Focus, RANKING_CONTEXT, respellingOf } from './focus'
 import type { Respelling } from './joinedCapitals'
@@ -10,7 +10,6 @@ import { needsSpaceAfter, spacedEdit, swallowsSpace, takesPeriod } from './spaci
 import type { Suggestion } from './state'
 
 const DOUBLE_SPACE_MS = 600
-const DIGIT = /\p{Nd}/u
 
 /** A change that the keyboard made by itself. One backspace turns `applied` back into `original`. */
 interface AutomaticChange extends Respelling {
@@ -19,7 +18,7 @@ interface AutomaticChange extends Respelling {
 }
 
 /** What the last action left for the next one to act on. Any other action ends it. */
-interface Aftermath {
+export interface Aftermath {
   change?: AutomaticChange
   /** The space before the caret is ours, not the user's. */
   hasAddedSpace?: boolean
@@ -44,11 +43,12 @@ export class Editor {
 
   type(text: string, focus: Focus, time: number, touch: Point | null): void {
     const last = this.takeAftermath()
-    const { before } = this.field
+    const { before, after } = this.field
+    const makesAddress = text === '.' && continuesAddress(after)
     if (text === ' ') this.typeSpace(focus, last, time)
     else if ((last.hasAddedSpace || last.owesSpace) && swallowsSpace(text, before)) {
       this.replace(last.hasAddedSpace ? ' ' : '', text)
-    } else if (isClosingPunctuation(text, before)) this.endWord(focus, text)
+    } else if (isClosingPunctuation(text, before) && !makesAddress) this.endWord(focus, text)
     else {
       if (endsWithEmoji(text)) this.keepAsTyped(focus)
       this.typeCharacter(text, last, touch)
@@ -166,8 +166,7 @@ export class Editor {
   private typeCharacter(text: string, { change, owesSpace }: Aftermath, touch: Point | null): void {
     const { field } = this
     if (owesSpace) this.replace('', ' ')
-    const continuesAddress = field.before.endsWith('.') && !field.selected && (isLetter(text[0]) || DIGIT.test(text))
-    if (!continuesAddress) return this.replace('', text, touch)
+    if (!field.before.endsWith('.') || field.selected || !continuesAddress(text)) return this.replace('', text, touch)
     this.learner.retractFrom(field.caret - 1)
     if (change?.cause === 'word' && field.before.endsWith(change.applied)) this.reverse(change, `.${text}`)
     else this.replace('', text, touch)

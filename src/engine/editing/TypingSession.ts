@@ -11,7 +11,7 @@ import type { SwipeSource, WordSource } from '../suggest/types'
 import { stepBack, stepForward } from '../text/clusters'
 import { isApostrophe } from '../text/words'
 import { Authorship } from './Authorship'
-import { barOfWords, sameBar, shortcutBar, wordBar } from './bar'
+import { barFor, sameBar } from './bar'
 import { Editor } from './Editor'
 import { type Focus, NOTHING_TO_OFFER, RANKING_CONTEXT, readFocus } from './focus'
 import { KeyMode } from './KeyMode'
@@ -239,21 +239,8 @@ export class TypingSession extends Observable<TypingState> {
     const { mode, focus } = this
     const { lang, page } = mode
     const { traits, before } = this.field
-    const { words, memory } = this.parts
-    const { alternatives, hasReturnedToWord = false } = this.editor.aftermath
     const shift = mode.shiftAfter(before, traits)
-    let bar: Suggestion[]
-    if (alternatives?.words.length) bar = barOfWords(alternatives.words, alternatives.replaces, memory)
-    else if (focus.kind === 'trigger') bar = shortcutBar(focus)
-    else if (focus.kind === 'word') bar = wordBar(focus, hasReturnedToWord, words, memory)
-    else {
-      const nextShift = mode.shiftAfter(beforeNextWord(before), traits)
-      bar = barOfWords(
-        focus.predictions.map((word) => withShift(word, nextShift)),
-        0,
-        memory,
-      )
-    }
+    const bar = barFor(focus, this.editor.aftermath, () => mode.shiftAfter(beforeNextWord(before), traits), this.parts)
     const last = this.getState()
     const isSameBar = sameBar(bar, last.bar)
     if (isSameBar && lang === last.lang && page === last.page && shift === last.shift && traits === last.traits) return

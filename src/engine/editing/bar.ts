@@ -1,15 +1,32 @@
 import type { TypingMemory } from '../learning/types'
 import type { WordSource } from '../suggest/types'
 import { trailingWord } from '../text/words'
-import type { TriggerFocus, WordFocus } from './focus'
-import type { Suggestion } from './state'
+import type { Aftermath } from './Editor'
+import type { Focus, TriggerFocus, WordFocus } from './focus'
+import { withShift } from './shift'
+import type { ShiftState, Suggestion } from './state'
 
 const SLOTS = 3
 const LONGEST_TRANSLITERATION = 4
 const HYPHENATED = /\p{L}-/u
 
+/** The bar for what is at the caret, best first. */
+export function barFor(
+  focus: Focus,
+  { alternatives, hasReturnedToWord = false }: Aftermath,
+  shiftOfNextWord: () => ShiftState,
+  { words, memory }: { words: WordSource; memory: TypingMemory },
+): Suggestion[] {
+  if (alternatives?.words.length) return barOfWords(alternatives.words, alternatives.replaces, memory)
+  if (focus.kind === 'trigger') return shortcutBar(focus)
+  if (focus.kind === 'word') return wordBar(focus, hasReturnedToWord, words, memory)
+  const shift = shiftOfNextWord()
+  const predictions = focus.predictions.map((word) => withShift(word, shift))
+  return barOfWords(predictions, 0, memory)
+}
+
 /** A bar of plain words, each of which replaces the same text. */
-export function barOfWords(words: readonly string[], replaces: number, memory: TypingMemory): Suggestion[] {
+function barOfWords(words: readonly string[], replaces: number, memory: TypingMemory): Suggestion[] {
   return fillSlots(words.slice(0, SLOTS + 1).map((word) => wordOffer(word, replaces, memory)))
 }
 
@@ -32,7 +49,7 @@ function wordOffer(text: string, replaces: number, memory: TypingMemory): Sugges
   return { text, kind: 'word', isPending: false, isLearned: memory.has(text), replaces }
 }
 
-export function shortcutBar({ head, matches, change }: TriggerFocus): Suggestion[] {
+function shortcutBar({ head, matches, change }: TriggerFocus): Suggestion[] {
   return fillSlots(
     matches.map(({ trigger, expansion }) => ({
       text: expansion,
@@ -45,7 +62,7 @@ export function shortcutBar({ head, matches, change }: TriggerFocus): Suggestion
   )
 }
 
-export function wordBar(focus: WordFocus, isRevisited: boolean, words: WordSource, memory: TypingMemory): Suggestion[] {
+function wordBar(focus: WordFocus, isRevisited: boolean, words: WordSource, memory: TypingMemory): Suggestion[] {
   const { head, tail, ranking, change, isOwn } = focus
   const offer = (text: string) => wordOffer(text, head.length, memory)
   const typed: Suggestion = { ...offer(head + tail), kind: 'typed' }

@@ -115,7 +115,7 @@ function readWord(head: string, inputs: FocusInputs): Focus {
   const { field, authorship, words, settings } = inputs
   const isFromKeys = field.caret - head.length >= authorship.ownFrom
   const following = leadingWord(field.after)
-  const tail = isFromKeys && areTwoWords(head, following, words) ? '' : following
+  const tail = isFromKeys && areTwoWords(head, following, inputs) ? '' : following
   const typed = head + tail
   const lang = langOfWord(typed)
   if (!lang || typed.length > MAX_WORD_LENGTH) return NOTHING_TO_OFFER
@@ -144,10 +144,20 @@ function readWord(head: string, inputs: FocusInputs): Focus {
 }
 
 /** Whether letters typed against the front of a word are a new word, whose space is yet to come. */
-function areTwoWords(typed: string, following: string, words: WordSource): boolean {
+function areTwoWords(typed: string, following: string, inputs: FocusInputs): boolean {
   if (following === '') return false
-  const standsAlone = !langOfWord(typed + following) || hasCapital(following[0]) || words.isKnown(following)
-  return standsAlone && !words.isKnown(typed + following)
+  const { field, words } = inputs
+  const joined = typed + following
+  const lang = langOfWord(joined)
+  if (!lang) return true
+  if (words.isKnown(joined) || !(hasCapital(following[0]) || words.isKnown(following))) return false
+  return !isOneSlipFromWord(joined, following, rank(lang, joined, field.before.slice(0, -typed.length), inputs))
+}
+
+/** Whether the letters are the mistyped front of a longer word: "wek" before "come", but not "teh" before "at". */
+function isOneSlipFromWord(joined: string, ending: string, { correction }: Ranking): boolean {
+  if (!correction || correction === ending || correction.includes(' ')) return false
+  return ending.length > 2 && correction.endsWith(ending) && Math.abs(correction.length - joined.length) <= 1
 }
 
 function readJoinedCapitals({ field, authorship, words, settings }: FocusInputs): Respelling | null {

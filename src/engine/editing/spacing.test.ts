@@ -53,6 +53,12 @@ describe('in front of another word', () => {
     expect(at('see |you').type(keys).text).toBe(text)
   })
 
+  test.each(['at', 'is', 'and'])('%s is not taken for the end of a longer word', (following) => {
+    for (const [keys, word] of Object.entries({ teh: 'the', wiht: 'with' })) {
+      expect(at(`|${following}`).type(`${keys} `).text).toBe(`${word} ${following}`)
+    }
+  })
+
   test('a name counts as such a word', () => {
     expect(at('see |Zorblax').type('teh ').text).toBe('see the Zorblax')
   })
@@ -63,6 +69,19 @@ describe('in front of another word', () => {
 
   test('letters that mend that word are part of it', () => {
     expect(at('see |omorow').type('t').pick('tomorrow').text).toBe('see tomorrow ')
+  })
+
+  test.each([
+    ['wek|come', 'welcome'],
+    ['satr|day', 'Saturday'],
+    ['ton|night', 'tonight'],
+  ])('%s is one mistyped word', (marked, word) => {
+    const [keys, following] = marked.split('|')
+    expect(at(`|${following}`).type(keys).pick(word).text).toBe(`${word} `)
+  })
+
+  test.each(['teh.', 'quran.', 'eid-ul-fitr.'])('%j starts an address, and is left alone', (keys) => {
+    expect(at('|me@example.org').type(keys).text).toBe(`${keys}me@example.org`)
   })
 
   test('a space inside a longer trigger expands nothing', () => {

@@ -8,6 +8,8 @@ import { MAX_WORD_LENGTH } from '../text/words'
 const RECITATION_MARK = /[\u064E-\u0650\u0652\u0653\u0670\u0671\u06D6-\u06ED]/
 /** 20:1, the only word that the mushaf writes with no mark at all. */
 const BARE_VERSE = 'طه'
+/** A du'a may have several lines, but an empty one lies between two passages. */
+const EMPTY_LINE = /\n\s*\n/
 const LAST_WORD = /([\p{L}\p{M}]*)([^\p{L}\p{M}]*)$/u
 const NEXT_WORD = /^([^\p{L}\p{M}]*)([\p{L}\p{M}]*)/u
 
@@ -21,7 +23,7 @@ export function isInsideVerse({ before, after }: FieldMirror): boolean {
   const [, gapAfter, next] = NEXT_WORD.exec(after.slice(0, MAX_WORD_LENGTH)) ?? []
   if (!next) return false
   const [, last, gapBefore] = LAST_WORD.exec(before.slice(-MAX_WORD_LENGTH)) ?? []
-  if (!last) return false
+  if (!last || EMPTY_LINE.test(gapBefore + gapAfter)) return false
   return gapBefore || gapAfter ? isRecited(last) && isRecited(next) : isRecited(last + next)
 }
 

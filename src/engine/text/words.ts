@@ -84,6 +84,11 @@ export function trailingToken(text: string): string {
   return text.slice(start)
 }
 
+/** Whether text that comes straight after a period makes it part of a link or a number. */
+export function continuesAddress(afterPeriod: string): boolean {
+  return CONTINUES_AS_ADDRESS.test(`.${afterPeriod.charAt(0)}`)
+}
+
 /** Whether a finished token is a link, address, tag, trigger or something with digits. */
 export function isAddress(token: string): boolean {
   return leadsAddress(token.replace(FINAL_PUNCTUATION, ''))
