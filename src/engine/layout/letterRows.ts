@@ -14,7 +14,7 @@ export interface PathPoint extends Point {
 /** People know their own phone's Arabic rows, and the two platforms differ. */
 export type RowStyle = 'android' | 'ios'
 
-export interface LetterRow {
+interface LetterRow {
   /** From the left edge of the screen. Rows are never mirrored. */
   letters: string
   /** Key widths between the left edge and the first letter. */

@@ -10,7 +10,7 @@ import salamTemplates from './templates/salam.json'
 import smallTalk from './templates/smallTalk.json'
 import wording from './templates/wording.json'
 
-export interface ReplyTemplate {
+interface ReplyTemplate {
   id: string
   /** One of greeting, eid, condolence and everyday. */
   category: string

@@ -7,7 +7,7 @@ const REACH = 4
 const DEEPEST_PAUSE = 1.3
 
 /** What the finger's speed says about each point of an evenly spaced path. */
-export interface Pace {
+interface Pace {
   /** The cost of a letter there. */
   hasteCosts: number[]
   /** The cost of passing there with no letter. */
