@@ -24,6 +24,16 @@ test.each(readdirSync(folderOf('en')))('%s has the same keys and placeholders in
   expect([...english, ...arabic].filter(([, text]) => text.trim() === '')).toEqual([])
 })
 
+test('the app and the keyboard give one English label one Arabic wording', () => {
+  const [english, arabic] = ['en', 'ar'].map((lang) =>
+    Object.fromEntries(readdirSync(folderOf(lang)).flatMap((file) => read(lang, file))),
+  )
+  // The space bar names its own layout.
+  const keys = Object.keys(english).filter((key) => key !== 'keyboard.json.language')
+  const firstAlike = (key) => keys.find((other) => english[other] === english[key])
+  expect(keys.filter((key) => arabic[key] !== arabic[firstAlike(key)])).toEqual([])
+})
+
 test('a trigger is isolated in the direction of its letters', () => {
   expect(isolate(';ia')).toBe('\u2066;ia\u2069')
   expect(isolate(';ان')).toBe('\u2067;ان\u2069')
