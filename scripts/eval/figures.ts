@@ -1,6 +1,7 @@
 import type { Lang } from '@/engine/language'
 
 import { simulateSwipes } from '../support/simulateSwipes'
+import type { BatchTypist } from './BatchTypist'
 import type { EvalData, Swipe } from './data'
 import {
   asAttempts,
@@ -13,7 +14,6 @@ import {
   swipeEach,
   typeEach,
 } from './measures'
-import type { BatchTypist } from './BatchTypist'
 
 export interface Target {
   atLeast?: number

@@ -2,9 +2,9 @@ import { existsSync } from 'node:fs'
 import path from 'node:path'
 import { parseArgs } from 'node:util'
 
+import { BatchTypist } from './BatchTypist'
 import { EvalData, HALVES } from './data'
 import { type Figure, MEASURES } from './figures'
-import { BatchTypist } from './BatchTypist'
 
 const USAGE = `Usage: npm run eval -- FOLDER [--half ${HALVES.join('|')}] [--only FILE_PREFIX] [--misses]
 FOLDER holds typing/ and text/.`

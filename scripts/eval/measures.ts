@@ -1,8 +1,8 @@
 import type { Lang } from '@/engine/language'
 import { twinKey } from '@/engine/lexicon/wordKey'
 
-import type { Attempt, PlacedWord, Swipe } from './data'
 import type { BatchTypist } from './BatchTypist'
+import type { Attempt, PlacedWord, Swipe } from './data'
 
 /** What became of one word: the bar before space was pressed, and what space then left. */
 export interface Outcome extends Attempt {
@@ -10,7 +10,7 @@ export interface Outcome extends Attempt {
   committed: string
 }
 
-export function same(a: string, b: string): boolean {
+function same(a: string, b: string): boolean {
   return a.toLowerCase() === b.toLowerCase()
 }
 

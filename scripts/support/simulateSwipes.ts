@@ -2,6 +2,8 @@ import type { Lang } from '@/engine/language'
 import { letterKeys, type PathPoint, type Point, type RowStyle } from '@/engine/layout/letterRows'
 import { hashText } from '@/engine/lexicon/lookup'
 
+import { seededRandom } from './seededRandom'
+
 /**
  * How far a finger misses a key's centre: the standard deviation, in key widths and row heights. As in the real English
  * swipes, about 95% of paths then start on their first key and 81% end on their last.
@@ -54,6 +56,6 @@ export function simulateSwipes<Word extends { intended: string }>(lang: Lang, wo
 }
 
 function normalSource(seed: number): () => number {
-  const uniform = () => ((seed = (Math.imul(seed, 1664525) + 1013904223) | 0) + 2 ** 31 + 0.5) / 2 ** 32
+  const uniform = seededRandom(seed)
   return () => Math.sqrt(-2 * Math.log(uniform())) * Math.cos(2 * Math.PI * uniform())
 }
