@@ -1,6 +1,8 @@
 import type { ExpoConfig } from 'expo/config'
 import { require as requireTypeScript } from 'tsx/cjs/api'
 
+import { version } from './package.json'
+
 // Expo compiles this file, but not the TypeScript that it imports.
 const { PALETTES }: typeof import('./src/theme/palette') = requireTypeScript('./src/theme/palette.ts', __filename)
 const { light, dark } = PALETTES
@@ -19,7 +21,7 @@ const UNUSED_PERMISSIONS = [
 const config: ExpoConfig = {
   name: 'Islamic Arabic Keyboard',
   slug: 'islamic-arabic-keyboard',
-  version: '1.0.0',
+  version,
   orientation: 'default',
   // On Android, expo-system-ui applies this.
   userInterfaceStyle: 'automatic',
