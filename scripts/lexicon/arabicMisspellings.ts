@@ -33,6 +33,7 @@ const MISPARSED: [RegExp, string][] = [
 export function markMisspellings(vocabulary: Vocabulary, standard: Set<string>): void {
   const share = (word: string) => vocabulary.get(word)?.probability ?? 0
   const realTwins = readListedWords('ar', 'real-twins')
+  const seldomMeant = readListedWords('ar', 'seldom-meant')
   const leaders = new Map<string, Entry>()
   for (const [word, entry] of vocabulary) {
     const leader = leaders.get(twinKey(word))
@@ -62,7 +63,7 @@ export function markMisspellings(vocabulary: Vocabulary, standard: Set<string>):
     } else if (leader && leader !== entry && isLooseFormOf(word, leader)) {
       entry.kind = Kind.Doubtful
       leader.probability += entry.probability
-    } else if (isSpelledByEar(word)) {
+    } else if (seldomMeant.has(word) || isSpelledByEar(word)) {
       entry.kind = Kind.Doubtful
     }
   }

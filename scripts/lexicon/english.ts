@@ -53,7 +53,7 @@ export function buildEnglish(): LanguageData {
     vocabulary.set(word, { spelling: word, kind: Kind.Protected, probability: TERM_SHARES[2] * VARIANT_SHARE })
   }
   const unverified = addUnverifiedWords(vocabulary, frequencies, spoken, ngrams)
-  for (const word of readListedWords('en', 'lacks-apostrophe')) {
+  for (const word of readListedWords('en', 'seldom-meant')) {
     vocabulary.set(word, {
       spelling: word,
       kind: Kind.Doubtful,

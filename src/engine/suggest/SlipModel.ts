@@ -13,6 +13,7 @@ const NOT_BY_TOUCH = 25
 /** Keys nearer than this are neighbours. Rows count for more, being taller than keys are wide. */
 const NEIGHBOUR_DISTANCE = 1.45
 const ROW_HEIGHT = 1.2
+/** Added for a neighbour in another row, and for a swap of two letters that have a third between them. */
 const DIAGONAL_EXTRA = 10
 const SWAP_ACROSS_A_LETTER = 30
 /** A touch is between two keys if the other costs less than this. */
@@ -54,6 +55,7 @@ export class SlipModel {
     this.isSilent = letters.map((letter) => silent.includes(letter))
     this.missed = Int32Array.from(letters, (letter, code) => {
       if (letter === "'") return weights.looseSpelling
+      if (this.isSilent[code]) return weights.missedSilent
       return this.isVowel[code] ? weights.missedVowel : weights.missedLetter
     })
     this.leastMissed = Math.min(weights.missedDouble, ...this.missed)
@@ -115,7 +117,8 @@ export class SlipModel {
     const second = codes[codes.length - 2]
     const third = codes[codes.length - 3]
     if (last !== second) {
-      rewrites.push({ typedLength: 2, codes: [last, second], cost: weights.swap })
+      const cost = this.isVowel[last] && this.isVowel[second] ? weights.swapVowels : weights.swap
+      rewrites.push({ typedLength: 2, codes: [last, second], cost })
       if (this.distance(last, second) < NEIGHBOUR_DISTANCE) {
         rewrites.push({ typedLength: 2, codes: [last], cost: weights.extraNextKey })
       }

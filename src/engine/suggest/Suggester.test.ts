@@ -65,7 +65,13 @@ describe('corrections', () => {
     ['see you on ', 'monday', 'Monday'],
     ['go ', 'im', "I'm"],
     ['thanks ', 'alot', 'a lot'],
+    ['', 'Alot', 'A lot'],
+    ['just ', 'incase', 'in case'],
     ['it is ', 'inthe', 'in the'],
+    ['', 'peice', 'piece'],
+    ['', 'definatly', 'definitely'],
+    ['he ', 'siad', 'said'],
+    ['go ', 'ot', 'to'],
     ['', 'thankbyou', 'thank you'],
     ['', 'Becuase', 'Because'],
     ['CALL MY ', 'FREIND', 'FRIEND'],
@@ -80,6 +86,8 @@ describe('corrections', () => {
     ['هذا ', 'الموضف', 'الموظف'],
     ['رحت ', 'الى', 'إلى'],
     ['انا رايح الى ', 'العائله', 'العائلة'],
+    ['ذهبت الى مكان ', 'اكبر', 'أكبر'],
+    ['انتظرت ', 'حتي', 'حتى'],
     ['بعد ', 'ذالك', 'ذلك'],
     ['عن ', 'ايجابياتها', 'إيجابياتها'],
     ['هذا ', 'لايمكن', 'لا يمكن'],
@@ -90,6 +98,8 @@ describe('corrections', () => {
 
   it.each([
     ['dictionary words, rare and British ones too', '', 'were its well colour judgement wombats obsequious'],
+    ['short names and abbreviations in lower case', 'ask ', 'tim ben amy jo zoe mr tv uk ny fri cfo'],
+    ['short names that open a sentence', '', 'Babu Jad Luay Marek'],
     ['a word with a contraction for a twin', 'she is ', 'ill'],
     ['possessives', 'the ', "plumber's kettle's masjid's"],
     ['compounds that no dictionary has', 'the ', 'interlibrary teachability rebooking halalness'],
@@ -101,11 +111,12 @@ describe('corrections', () => {
     ['the start of a longer word', 'see you ', 'tomorr'],
     ['romanised chat', '', 'mujhe kuch yalla ana habibti tumi sudah'],
     ['slips of English words in a sentence that is not English', 'woh keh rahi ', 'thi tha'],
-    ['letters from a long press', '', 'niño ڤيديو'],
+    ['letters from a long press', '', 'niño josé ڤيديو'],
     ['insults typed in full', '', 'shit'],
-    ['Arabic words with a twin', 'هذا ', 'علي ان مدرسه ايه انشاء اكتب كأن'],
+    ['Arabic words with a twin', 'هذا ', 'علي ان مدرسه ايه انشاء اكتب كأن استغفر اعتقد'],
     ['dialect and attached particles', '', 'شلونك دلوقتي خايفين وبسيارتهم فسنزوركم'],
     ['a loose hamza in dialect', 'شو بدك ', 'تاكل وانت اكيد'],
+    ["dialect's own spellings, with no dialect before them", 'ما ', 'تاكل ياخذ'],
     ['the pronoun that was typed', 'شفاه الله ', 'وعافاه'],
     ['vowel marks and tatweel', '', 'المستشقَى جميـل'],
     ['the divine name, and words near it', '', 'الله تالله عبدالله اللة اللخ'],
@@ -145,9 +156,20 @@ describe('corrections', () => {
     ['راجعوا ', 'وتأشيؤاتكم', 'وتأشيراتكم'],
     ['رحمة ', 'اللع', 'الله'],
     ['longer than ', 'q', 'a'],
+    ['open ', 'tue', 'the'],
   ])('%s%s becomes %s after a touch on the edge of its key, and never a third word', (before, typed, meant) => {
     expect(rank(typed, before, { touches: touchesToward(typed, meant, 0.46) }).correction).toBe(meant)
     expect([null, meant]).toContain(rank(typed, before, { touches: touchesToward(typed, meant, 0) }).correction)
+  })
+
+  it.each([
+    ['sam', 'dam'],
+    ['luke', 'like'],
+    ['زالله', 'والله'],
+  ])('leaves %s, though the touches lean to %s', (typed, other) => {
+    expect(rank(typed, '', { touches: touchesToward(typed, other, 0.46) }).correction?.toLowerCase() ?? typed).toBe(
+      typed,
+    )
   })
 
   it('follows the touch', () => {
@@ -193,6 +215,8 @@ describe('suggestions', () => {
     ['let me ', '', 'know'],
     ['السلام ', '', 'عليكم'],
     ['', 'مدرسه', 'مدرسة'],
+    ['كل ', 'شئ', 'شيء'],
+    ['هو ', 'مسؤل', 'مسؤول'],
   ])('after "%s%s" offers %s', (before, typed, word) => {
     expect(rank(typed, before).words.slice(0, 3)).toContain(word)
   })

@@ -33,9 +33,9 @@ interface ReadOut {
 
 /** How many of a sentence's words so far show that it is not in the standard language. */
 export interface Register {
-  /** Dialect, or a loose spelling that the user let stand. */
-  informal: number
-  /** In no list. */
+  /** On our dialect lists. */
+  dialect: number
+  /** In no list, or a loose spelling that the user let stand. */
   unknown: number
   /** Among the last few, those that are not English words: romanised ones, or any that were kept unverified. */
   foreign: number
@@ -93,7 +93,7 @@ export class WordContext {
 
   /** Whether an Arabic sentence so far is, or may be, in dialect. */
   get mayBeDialect(): boolean {
-    return this.register.informal + this.register.unknown > 0
+    return this.register.dialect + this.register.unknown > 0
   }
 
   /** A dictionary word's cost here by the packed model alone. It is quick enough for a search's inner loop. */
@@ -157,17 +157,17 @@ export class WordContext {
 }
 
 function registerOf(previous: readonly string[], lexicon: Lexicon): Register {
-  const register = { informal: 0, unknown: 0, foreign: 0 }
+  const register = { dialect: 0, unknown: 0, foreign: 0 }
   previous.forEach((key, index) => {
     if (langOfWord(key) !== lexicon.lang) return
     const word = lexicon.find(key)
     const kind = lexicon.kind(word)
-    if (kind === Kind.Informal || kind === Kind.Doubtful) register.informal++
-    if (kind === Kind.None) register.unknown++
+    const isUnknown = kind === Kind.None || kind === Kind.Doubtful
+    if (kind === Kind.Informal) register.dialect++
+    if (isUnknown) register.unknown++
 
     const isRomanised = kind === Kind.Protected && lexicon.cost(word) > LOANWORD_COST
-    const isForeign = isRomanised || kind === Kind.None || kind === Kind.Doubtful
-    if (isForeign && index >= previous.length - FOREIGN_REACH) register.foreign++
+    if ((isRomanised || isUnknown) && index >= previous.length - FOREIGN_REACH) register.foreign++
   })
   return register
 }

@@ -9,6 +9,7 @@ import type { WordContext } from './WordContext'
 /** The score of a word that no list has, from the cost of its letters in one of the file's letter tables. */
 interface Novelty {
   table: number
+  /** The score is `base`, plus `lettersShare` of the letters' cost and `perLetter` for each, and at least `least`. */
   base: number
   lettersShare: number
   perLetter: number
@@ -33,6 +34,8 @@ const CUT_OFF = 70
 /** Taken off for a capital at a sentence start, which may be a name's, and for what the words before show. */
 const CAUTION = {
   capital: 10,
+  /** In place of that for a short word, as nearly every short name is one slip from a common word. */
+  shortCapital: 24,
   /** Dialect has no fixed spelling, and many of its words are in no list. */
   dialect: 25,
   maybeDialect: 18,
@@ -40,6 +43,7 @@ const CAUTION = {
   romanisedWord: 36,
   romanisedSentence: 43,
 }
+const SHORT_NAME = 5
 
 /** The score of the typed letters being just what the user means, to set against a fix's. */
 export function scoreAsTyped({ typed, key, word }: TypedWord, context: WordContext): number {
@@ -60,10 +64,11 @@ export function scoreAsTyped({ typed, key, word }: TypedWord, context: WordConte
     start === NO_NODE ? Infinity : weight * (backoff + lexicon.bestCost(start)) + CUT_OFF,
   )
   if (lang === 'ar') {
-    if (register.informal > 0) return score - CAUTION.dialect
+    if (register.dialect > 0) return score - CAUTION.dialect
     return context.mayBeDialect || context.opensSentence ? score - CAUTION.maybeDialect : score
   }
   const asRomanised = asNovel(NOVELTY.romanised) - (register.foreign > 0 ? CAUTION.romanisedWord : 0)
-  const caution = (hasCapital(typed) ? CAUTION.capital : 0) + (register.foreign > 1 ? CAUTION.romanisedSentence : 0)
+  const capital = key.length <= SHORT_NAME ? CAUTION.shortCapital : CAUTION.capital
+  const caution = (hasCapital(typed) ? capital : 0) + (register.foreign > 1 ? CAUTION.romanisedSentence : 0)
   return Math.min(score, asRomanised) - caution
 }

@@ -13,6 +13,8 @@ const TRIPLED = /(.)\1\1/
 const ONE_PRESS_TOO_MANY = /([a-z])\1\1(?!\1|$)/
 const DIVINE_NAME = /لله[مي]?( |$)/
 const HAMZA_ALEF = /[أإآ]/g
+/** A protected word that is commoner than this is English first, and a name second (said). */
+const ENGLISH_FIRST_COST = 85
 const OPENS_WITH_AL = /^[وف]?([بك]?ال|لل)/
 
 /** A word as the user typed it, and what the dictionary makes of it. */
@@ -30,11 +32,11 @@ export function isDeliberate(typedWord: TypedWord, fix: Candidate, context: Word
   const { typed, key } = typedWord
   const { lexicon } = context
   const hasVowelMarks = typed.length !== key.length
-  const hasLongPressedLetter = lexicon.codesOf(key).includes(0)
+  const hasLongPressedLetter = lexicon.codesOf(key).includes(0) || key.includes('é')
   return (
     hasVowelMarks ||
     hasLongPressedLetter ||
-    (DIVINE_NAME.test(key) && touchesDivineName(typedWord, fix, lexicon)) ||
+    DIVINE_NAME.test(key) ||
     isStretched(key, fix) ||
     isName(typedWord, fix, context) ||
     (lexicon.lang === 'en'
@@ -49,9 +51,9 @@ export function isNearMiss({ key, touches }: TypedWord, fix: Candidate): boolean
   return isCheap && touches.some(Boolean) && twinKey(fix.key) !== twinKey(key)
 }
 
-/** Whether a fix would alter the divine name or make it of a word. Only a non-word that just missed its keys may. */
-export function touchesDivineName(typedWord: TypedWord, fix: Candidate, lexicon: Lexicon): boolean {
-  if (!DIVINE_NAME.test(fix.key)) return DIVINE_NAME.test(typedWord.key)
+/** Whether a fix would put the divine name in place of a word. Only a non-word that just missed its keys may become it. */
+export function makesDivineName(typedWord: TypedWord, fix: Candidate, lexicon: Lexicon): boolean {
+  if (!DIVINE_NAME.test(fix.key)) return false
   const isWord = typedWord.word !== NO_NODE && lexicon.kind(typedWord.word) !== Kind.Attested
   return isWord || fix.words[0] === NO_NODE || !isNearMiss(typedWord, fix)
 }
@@ -63,7 +65,7 @@ function isOwnPronoun(typedWord: TypedWord, fix: Candidate): boolean {
 
 /** Dialect drops the hamza of its verbs and pronouns (تاكل, وانت). What starts with ال is still a clear slip. */
 function isLooseDialect(key: string, fix: Candidate, { register }: WordContext): boolean {
-  return register.informal > 0 && fix.key.replace(HAMZA_ALEF, 'ا') === key && !OPENS_WITH_AL.test(key)
+  return register.dialect > 0 && fix.key.replace(HAMZA_ALEF, 'ا') === key && !OPENS_WITH_AL.test(key)
 }
 
 /** An apostrophe takes effort to type, so a fix may move or drop one but not rewrite the word around it (d'ali). */
@@ -90,7 +92,9 @@ function isPossessive(key: string, { lexicon, memory }: WordContext): boolean {
 /** Whether the typed word is one more way to romanise a protected one, as tayamum is of tayammum. */
 function isOwnRomanisation(key: string, fix: Candidate, lexicon: Lexicon): boolean {
   const isProtected = fix.words.length === 1 && lexicon.kind(fix.words[0]) >= Kind.Protected
-  return isProtected && romanisedShape(key) === romanisedShape(fix.key)
+  return (
+    isProtected && lexicon.cost(fix.words[0]) > ENGLISH_FIRST_COST && romanisedShape(key) === romanisedShape(fix.key)
+  )
 }
 
 const ROMANISED_ALIKE: Record<string, string> = { q: 'k', c: 's', v: 'w', t: 'd', z: 'd' }

@@ -14,6 +14,7 @@ const LIKENESS = {
   /** People mean the ending that they type. */
   endingLost: 12,
   endingAdded: 7,
+  /** The typed word is the fix without its last letters. */
   cutShort: 7,
 }
 /** Slips come together. This share of their cost past that of one is forgiven, per letter and for the same sounds. */
@@ -23,16 +24,22 @@ const UNLIKELY = { name: 27, possessive: 21, loneLetter: 30, unverified: 2, list
 /** Taken off a contraction typed without its apostrophe, which many people never type. */
 const BARE_CONTRACTION = 35
 
+/** The lengths from which, and up to which, the per-letter weights count. */
 const SHORT_WORD = 5
 const LONG_WORD = 11
+/** About what a single slip costs. */
 const ONE_SLIP = 50
 /** A slip that costs less than this is partly or wholly a touch on a key's edge, which says nothing of spelling. */
 const SPELLING_SLIP = 35
+/** A word is very common below the first cost, and rare above the second. */
 const COMMON_COST = 70
 const RARE_COST = 125
 const CONTRACTION = /^(i|.*'(t|m|d|ll|re|ve)|(it|he|she|that|what|there|here|who|where|how|let)'s)$/
 const ENDINGS = ['ing', 'ed', 'ly', 's']
 const MIN_STEM = 1
+/** The letters before which c and g are soft, and those after which h has no sound of its own. */
+const SOFTENING = 'eiy'
+const SILENCING = 'prw'
 
 /** Adds to each fix's score what only the whole word shows, which the letter-by-letter search cannot weigh. */
 export function rescoreEnglish(typed: string, key: string, fixes: Candidate[], context: WordContext): void {
@@ -91,8 +98,12 @@ function soundsOf(key: string): string {
   for (let index = 0; index < key.length; index++) {
     let sound = key[index]
     if ("aeiouy'".includes(sound)) sound = index === 0 ? 'a' : ''
-    else if (sound === 'z' || (sound === 'c' && 'eiy'.includes(key[index + 1]))) sound = 's'
-    else if (sound === 'c' || sound === 'q') sound = 'k'
+    else if (sound === 'c') sound = SOFTENING.includes(key[index + 1]) ? 's' : 'k'
+    else if (sound === 'g') sound = SOFTENING.includes(key[index + 1]) ? 'j' : 'g'
+    else if (sound === 'z') sound = 's'
+    else if (sound === 'q') sound = 'k'
+    else if (sound === 'p' && key[index + 1] === 'h') sound = 'f'
+    else if (sound === 'h' && SILENCING.includes(key[index - 1])) sound = ''
     if (!sounds.endsWith(sound)) sounds += sound
   }
   return sounds

@@ -3,7 +3,7 @@ import type { Lang } from '../language'
 /** How people misspell a language, as opposed to missing its keys. Written from the sounds of the letters. */
 export interface SpellingSlips {
   vowels: string
-  /** Letters that people add because they are hard to hear: a silent e, or a long vowel for a short one. */
+  /** Letters that people add or drop because they are hard to hear: a silent e, or a long vowel for a short one. */
   silent: string
   /** For a plain letter, the marked ones that people cannot be bothered to reach for. */
   markedForms: Record<string, string>
@@ -56,6 +56,8 @@ export const SPELLING_SLIPS: Record<Lang, SpellingSlips> = {
     respellings: {
       ن: ['ا'],
       ء: ['أ'],
+      ئ: ['يء'],
+      ؤ: ['ؤو'],
       و: ['وا'],
       اء: ['أ', 'ى'],
       ءا: ['آ'],

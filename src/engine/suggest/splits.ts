@@ -5,6 +5,8 @@ import type { WordContext } from './WordContext'
 
 /** Added when a letter was typed in place of the space. */
 const LETTER_FOR_SPACE = 15
+/** Taken off for English "a" and "in", which are unstressed and so heard as part of the next word (a lot, in fact). */
+const LEANING = { words: ['a', 'in'], saving: 16 }
 /** Arabic words are mostly run together after a letter that does not join the next, where it hardly shows. */
 const JOINS_ON = /[بت-خس-غف-هيئ]/
 const JOINED_WORDS = 35
@@ -34,7 +36,8 @@ export function splits(key: string, context: WordContext, slips: SlipModel): Can
     first = lexicon.walk(key[end - 1], first)
     if (first === NO_NODE) break
     if (!isPart(first, end)) continue
-    tryRest(first, end, end, weights.missedSpace + (JOINS_ON.test(key[end - 1]) ? JOINED_WORDS : 0))
+    const saving = LEANING.words.includes(key.slice(0, end)) ? LEANING.saving : 0
+    tryRest(first, end, end, weights.missedSpace - saving + (JOINS_ON.test(key[end - 1]) ? JOINED_WORDS : 0))
     if (slips.isAboveSpace(key[end])) tryRest(first, end, end + 1, weights.missedSpace + LETTER_FOR_SPACE)
   }
   return found

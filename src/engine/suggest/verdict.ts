@@ -3,13 +3,14 @@ import { twinKey } from '../lexicon/wordKey'
 import { scoreAsTyped } from './asTyped'
 import type { Candidate } from './candidates'
 import { hasCapital } from './casing'
-import { isDeliberate, isNearMiss, touchesDivineName, type TypedWord } from './deliberate'
+import { isDeliberate, isNearMiss, makesDivineName, type TypedWord } from './deliberate'
 import { WEIGHTS } from './weights'
 import type { WordContext } from './WordContext'
 
 /** A word that is this rare becomes its contraction (cant, can't) where that is this much likelier. */
 const CONTRACTION = { wordCost: 90, lead: 45 }
-const SHORT_NAME = 4
+/** From this cost on, a word this short, or a name or abbreviation this short (tue), is more often hit than meant. */
+const OBSCURE = { cost: 120, wordLength: 2, nameLength: 4 }
 const ONE_LETTER_WORD = /^[ai]$/
 /** The length at which a fix needs just the plain confidence, and the most that any needs. */
 const USUAL_LENGTH = 5
@@ -42,15 +43,16 @@ export function judge(typedWord: TypedWord, fixes: Candidate[], context: WordCon
   const share = 1 / fixes.reduce((sum, { score }) => sum + odds(score), odds(typedScore))
   const { confidence, confidencePerLetter } = WEIGHTS[lexicon.lang]
   const isSure = share >= Math.min(MAX_CONFIDENCE, confidence + confidencePerLetter * (key.length - USUAL_LENGTH))
-  return { fix: isSure && !touchesDivineName(typedWord, best, lexicon) ? best : null, isSlip: best.score < typedScore }
+  return { fix: isSure && !makesDivineName(typedWord, best, lexicon) ? best : null, isSlip: best.score < typedScore }
 }
 
-/** Dictionaries also list short names and abbreviations (te, dix) and each letter of the alphabet, which slips hit. */
+/** Dictionaries also list obscure abbreviations and each letter of the alphabet. Only the touches can overrule those. */
 function isBarelyAWord(typedWord: TypedWord, fix: Candidate, { lexicon }: WordContext): boolean {
   const { typed, key, word } = typedWord
-  if (lexicon.lang !== 'en' || hasCapital(typed)) return false
-  if (key.length === 1) return !ONE_LETTER_WORD.test(key) && ONE_LETTER_WORD.test(fix.key) && isNearMiss(typedWord, fix)
-  return key.length <= SHORT_NAME && lexicon.casing(word) !== Casing.Lower
+  if (lexicon.lang !== 'en' || hasCapital(typed) || !isNearMiss(typedWord, fix)) return false
+  if (key.length === 1) return !ONE_LETTER_WORD.test(key) && ONE_LETTER_WORD.test(fix.key)
+  const longest = lexicon.casing(word) === Casing.Lower ? OBSCURE.wordLength : OBSCURE.nameLength
+  return key.length <= longest && lexicon.cost(word) >= OBSCURE.cost
 }
 
 function isContractionOf({ key, word }: TypedWord, fix: Candidate, context: WordContext): boolean {

@@ -13,6 +13,9 @@ export interface Weights {
   otherLetter: number
   missedLetter: number
   missedVowel: number
+  /** A letter that is hard to hear, such as the e of completely. */
+  missedSilent: number
+  /** One of a doubled letter. */
   missedDouble: number
   /** Taken off two letters missed in a row, as when a syllable is swallowed. */
   missedTogether: number
@@ -22,6 +25,8 @@ export interface Weights {
   extraNextKey: number
   extraDouble: number
   swap: number
+  /** Two vowels in each other's place, which is a slip of spelling (wierd) as well as of the fingers. */
+  swapVowels: number
   /** A group of letters for another that sounds the same, such as f for ph. */
   respelling: number
   /** Added to any slip on a word's first letter, which people seldom get wrong. */
@@ -67,6 +72,7 @@ export const WEIGHTS: Record<Lang, Weights> = {
     otherLetter: 66,
     missedLetter: 42,
     missedVowel: 39,
+    missedSilent: 32,
     missedDouble: 30,
     missedTogether: 9,
     extraLetter: 63,
@@ -74,6 +80,7 @@ export const WEIGHTS: Record<Lang, Weights> = {
     extraNextKey: 62,
     extraDouble: 50,
     swap: 43,
+    swapVowels: 33,
     respelling: 60,
     firstLetter: 0,
     missedSpace: 64,
@@ -99,6 +106,7 @@ export const WEIGHTS: Record<Lang, Weights> = {
     otherLetter: 96,
     missedLetter: 55,
     missedVowel: 73,
+    missedSilent: 73,
     missedDouble: 51,
     missedTogether: 0,
     extraLetter: 92,
@@ -106,6 +114,7 @@ export const WEIGHTS: Record<Lang, Weights> = {
     extraNextKey: 75,
     extraDouble: 61,
     swap: 46,
+    swapVowels: 46,
     respelling: 63,
     firstLetter: 11,
     missedSpace: 16,
