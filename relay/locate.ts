@@ -1,15 +1,14 @@
 import type { AiIssue } from '@/engine/check/protocol'
-import { overlaps, type Span, splitsWord } from '@/engine/check/spans'
+import { isWholeWords, overlaps, type Span } from '@/engine/check/spans'
 
 import type { QuotedMistake } from './provider'
 
 function placesOf(text: string, quote: string): Span[] {
   const places: Span[] = []
   for (let start = text.indexOf(quote); start >= 0; start = text.indexOf(quote, start + 1)) {
-    const end = start + quote.length
-    if (!splitsWord(text, start) && !splitsWord(text, end)) places.push({ start, end })
+    places.push({ start, end: start + quote.length })
   }
-  return places
+  return places.filter((place) => isWholeWords(text, place))
 }
 
 function follows(text: string, { start }: Span, before: string): boolean {

@@ -13,8 +13,8 @@ import { knownRuns, runsOf, wordsOf, type Word } from './words'
 /** Translations are made of everyday words, so it takes more of them in a row to be sure. */
 const LATIN_RUN = 5
 
-/** Alef wasla, the dagger alef and the small signs of recitation, which only the mushaf's spelling has. */
-const MUSHAF_SIGN = /[\u0670\u0671\u06D6-\u06ED]/
+/** Alef wasla, the dagger alef, open tanween and the small signs of recitation, which only the mushaf's spelling has. */
+const MUSHAF_SIGN = /[\u0670\u0671\u06D6-\u06ED\u08F0-\u08F2]/
 /** Verses are set in ornate brackets, or in braces where a keyboard lacks those. */
 const BRACKETED = /[﴿﴾][^﴿﴾]+[﴿﴾]|\{[^{}A-Za-z\u0621-\u064A]*[\u0621-\u064A][^{}A-Za-z]*\}/g
 const MARK = /\p{M}/u
@@ -106,7 +106,7 @@ function merged(text: string, spans: Span[]): Span[] {
  */
 export async function findSacredSpans(text: string, loadAsset: LoadAsset): Promise<Span[]> {
   const words = wordsOf(text)
-  const hasArabic = words.some(({ start, end }) => langOfWord(text.slice(start, end)) === 'ar')
+  const hasArabic = words.some(({ key }) => langOfWord(key) === 'ar')
   const mayHoldDua = words.length >= ARABIC_RUN && (hasArabic || /\b(?:Allah|Lord)\b/.test(text))
   const found = await Promise.all([
     phraseSpans(text),

@@ -1,15 +1,13 @@
+import { hashText } from '@/engine/lexicon/lookup'
+
 import { lastAtOrBelow } from '../lastAtOrBelow'
 import { runsOf, wordsOf } from './words'
 
 /** Three Arabic words in a row are taken as a quotation. Pairs are too common in everyday writing. */
 export const ARABIC_RUN = 3
 
-/** 32-bit FNV-1a. With some 56,000 runs, one in 75,000 others is mistaken for one, and is merely left unchecked. */
-function fingerprint(run: string): number {
-  let hash = 0x811c9dc5
-  for (let at = 0; at < run.length; at++) hash = Math.imul(hash ^ run.charCodeAt(at), 0x01000193)
-  return hash >>> 0
-}
+/** With some 55,000 runs, one in 75,000 others is mistaken for one, and is merely left unchecked. */
+const fingerprint = (run: string) => hashText(run) >>> 0
 
 /** The sorted fingerprints of every run of words in the verses, and of each verse that is shorter than a run. */
 export function packFingerprints(verses: readonly string[]): ArrayBuffer {

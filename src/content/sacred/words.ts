@@ -1,5 +1,6 @@
 import { type Span, spansOf } from '@/engine/check/spans'
-import { foldArabic } from '@/engine/text/arabic'
+
+import { foldArabicScript } from '../quran/folding'
 
 export interface Word extends Span {
   /** The same for the spellings that a word has in the mushaf, in print and in chats. */
@@ -8,12 +9,14 @@ export interface Word extends Span {
 
 /** Many people type a space after the و that joins a word. */
 const WORD = /(?:و\p{M}* +)?\p{L}[\p{L}\p{M}]*/gu
+/** Editions differ in their marks, alefs and hamzas, and a writer's own "and" is joined to what is quoted. */
+const VARIABLE = /^و[و\p{M} ]*|[اء\p{M} ]/gu
 
 export function wordsOf(text: string): Word[] {
   return spansOf(text, WORD).map(({ start, end, typed }) => ({
     start,
     end,
-    key: foldArabic(typed).replace(/[اء ]/g, '').toLowerCase(),
+    key: foldArabicScript(typed.normalize('NFKC')).replace(VARIABLE, '').toLowerCase(),
   }))
 }
 

@@ -174,3 +174,12 @@ it('drops outside fixes that are out of range, overlapping, or on locked or prot
   const fixes = spans.map(([start, end]) => ({ start, end, replacement: 'meet' }))
   expect(screenFixes({ text, locked: [{ start: 37, end: 43 }] }, suggester, fixes)).toEqual([fixes[0]])
 })
+
+it.each([
+  [0, 4, 'ف'],
+  [18, 21, 'ا ثم'],
+  [18, 19, '\u064B '],
+])('drops an outside fix at %d-%d that would join a locked word', (start, end, replacement) => {
+  const message = { text: 'قال قل هو الله أحد ثم سكت', locked: [{ start: 4, end: 18 }] }
+  expect(screenFixes(message, suggester, [{ start, end, replacement }])).toEqual([])
+})

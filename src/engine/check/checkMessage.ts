@@ -1,7 +1,7 @@
 import { capitalise, startsSentence } from '../text/sentences'
 import { findGrammarFixes } from './grammar'
-import type { Fix, LocalFix } from './issues'
-import { overlaps, type Span, spansOf, splitsWord, tokensOf, withoutOverlaps } from './spans'
+import { applyFixes, type Fix, type LocalFix } from './issues'
+import { isWholeWords, overlaps, type Span, spansOf, tokensOf, withoutOverlaps } from './spans'
 import { type Dictionary, findSpellingFixes, LOOK_BACK, type Word } from './spelling'
 
 export interface Message {
@@ -88,7 +88,10 @@ export function screenFixes<Item extends Fix>(
   const { text } = message
   const isInRange = ({ start, end }: Fix) =>
     Number.isInteger(start) && Number.isInteger(end) && start >= 0 && start < end && end <= text.length
+  // Checked after the fix too, or it could add a letter or a vowel to the locked word beside it.
   const isClean = ({ start, end, replacement }: Fix) =>
-    !splitsWord(text, start) && !splitsWord(text, end) && replacement !== text.slice(start, end)
+    replacement !== text.slice(start, end) &&
+    isWholeWords(text, { start, end }) &&
+    isWholeWords(applyFixes(text, [{ start, end, replacement }]), { start, end: start + replacement.length })
   return withoutOverlaps(fixes.filter(isInRange).filter(isClean).filter(createGuard(message, dictionary)))
 }

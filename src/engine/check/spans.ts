@@ -44,3 +44,7 @@ export function splitsWord(text: string, offset: number): boolean {
     JOINED_BY_APOSTROPHE.test(text.slice(Math.max(0, offset - 2), offset + 1))
   )
 }
+
+export function isWholeWords(text: string, { start, end }: Span): boolean {
+  return !splitsWord(text, start) && !splitsWord(text, end)
+}
