@@ -26,6 +26,7 @@ describe.each([
       'ذهبت إلى المدرسه': 'ذهبت إلى المدرسة',
       'سوف أذهب الى الجامعة غدا مع أخي': 'سوف أذهب إلى الجامعة غدا مع أخي',
       'انشاء الله نراكم': 'إن شاء الله نراكم',
+      'وانشاء الله تكون بخير': 'وإن شاء الله تكون بخير',
       'Salam akhi, see you tomorow inshaAllah': 'Salam akhi, see you tomorrow inshaAllah',
     },
     [
@@ -42,11 +43,15 @@ describe.each([
   ['islamicCapital', { 'See you in ramadan': 'See you in Ramadan' }, ['See you in Ramadan']],
   [
     'doubledWord',
-    { 'Go to the the shop': 'Go to the shop', 'هو في في البيت': 'هو في البيت' },
+    { 'Go to the the shop': 'Go to the shop', 'Ask the the the imam': 'Ask the imam', 'هو في في البيت': 'هو في البيت' },
     [
       'He had had a very very long day',
       'I know that that is so',
       'Log in in the morning',
+      'Turn it in in time',
+      'What I asked for for Eid',
+      'What he has has gone',
+      'He he that is funny',
       'The man I spoke to to book it',
       'من من الإخوة سيحضر؟',
       'شوي شوي',
@@ -55,7 +60,12 @@ describe.each([
   [
     'article',
     { 'It is a apple': 'It is an apple', 'In a hour': 'In an hour', 'Buy an car': 'Buy a car' },
-    ['A university, a euro, a one and an honest man', 'Plan A always works', 'An MRI or an hour'],
+    [
+      'A university, a euro, a one and an honest man',
+      'Plan A always works',
+      'An MRI or an hour',
+      'A usb stick, a url and an mba',
+    ],
   ],
   [
     'capital',
@@ -70,6 +80,8 @@ describe.each([
       'Fruit, e.g. apples',
       'iPhone is here',
       'Come on Sat. and stay',
+      'It is 5 km. from here',
+      'Ṣalātuṣ-ṣubḥi',
       'We may march with turkey',
       'Steps: 1. wash 2. rinse',
     ],
@@ -87,13 +99,18 @@ describe.each([
   ],
   [
     'modalOf',
-    { 'I could of gone': 'I could have gone', "You shouldn't of": "You shouldn't have" },
-    ['I could of course go', 'The might of armies'],
+    {
+      'I could of gone': 'I could have gone',
+      "You shouldn't of": "You shouldn't have",
+      'I SHOULD OF GONE': 'I SHOULD HAVE GONE',
+    },
+    ['I could of course go', 'The might of armies', 'It is a must of modern life'],
   ],
   [
     'confusedWord',
     {
       'Your welcome!': "You're welcome!",
+      'Maybe your right': "Maybe you're right",
       'I think its a cat': "I think it's a cat",
       'Your welcome to come if its raining': "You're welcome to come if it's raining",
       'Tell me if your coming, its cold today': "Tell me if you're coming, it's cold today",
@@ -103,6 +120,10 @@ describe.each([
     [
       'Your welcome was warm',
       'Use your right hand',
+      'It is on your right, past the shop',
+      'That is your right!',
+      'Is your a/c working?',
+      'Thanks for your never ending support',
       'Its tail is long',
       'Thanks for your welcome to us, and for your coming.',
       'I hate winter and its cold.',

@@ -13,9 +13,10 @@ export interface Message {
 const WORD = /\p{L}[\p{L}\p{M}]*(?:['’]\p{L}+)*/gu
 /** A link, address, tag, shortcut, path or anything with a digit. */
 const ADDRESS = /[@#/\\=_\p{Nd}]|^;|\p{L}\.\p{L}/u
+const SHORT_FORMS =
+  'etc|no|vol|ch|pp?|km|kg|mins?|hrs?|Rd|Ave|Mon|Tues?|Wed|Thurs?|Fri|Sat|Sun|Jan|Feb|Mar|Apr|Ju[nl]|Aug|Sept?|Oct|Nov|Dec'
 /** A new line may be a list or a wrapped sentence, and a period after a short form or an item's number ends no sentence. */
-const DOUBTFUL_START =
-  /\n\s*$|["”)] $|\b(?:\d|etc|no|Mon|Tues?|Wed|Thurs?|Fri|Sat|Sun|Jan|Feb|Aug|Sept?|Oct|Nov|Dec|mins?|hrs?|Rd|Ave)\. $/
+const DOUBTFUL_START = new RegExp(String.raw`\n\s*$|["”)] $|\b(?:\d|${SHORT_FORMS})\. $`)
 /** The missing space has a fix of its own. */
 const UNSPACED_START = /\p{L}{2}[!?]$/u
 

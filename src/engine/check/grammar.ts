@@ -11,8 +11,10 @@ interface Rule {
 
 const ARABIC = '[\u0621-\u0652]'
 const LETTER = `[A-Za-z\u00C0-\u024F\u0621-\u0652]`
-const START = `(?<![\\w'’\u00C0-\u024F\u0621-\u0652-])`
-const END = `(?![\\w'’\u00C0-\u024F\u0621-\u0652-])`
+/** With the letters of transliteration (ḥ, ʿ), of Urdu and of the mushaf. */
+const IN_WORD = `[\\w'’\u00C0-\u036F\u0621-\u065F\u066E-\u06D3\u1E00-\u1EFF-]`
+const START = `(?<!${IN_WORD})`
+const END = `(?!${IN_WORD})`
 
 const words = (source: string, flags = 'gi') => new RegExp(`${START}${source}${END}`, flags)
 /** Matches `word` where one of `next` follows it. */
@@ -20,24 +22,38 @@ const followedBy = (word: string, next: string) => words(`(?:${word})(?= (?:${ne
 const inCaseOf = (typed: string, fixed: string) =>
   /^[^a-z]{2,}$/.test(typed) ? fixed.toUpperCase() : /^[A-Z]/.test(typed) ? capitalise(fixed) : fixed
 const becomes = (fixed: string) => (match: RegExpMatchArray) => inCaseOf(match[0], fixed)
-const CLAUSE_START = /(?:^|[.,!?\n] *|\b(?:if|when|because|but|so|that|think|hope|know|sure|glad|yes|yeah) )$/i
-/** For a word that may own the next one elsewhere in a clause: "thanks for your coming", "winter and its cold". */
+
+const PREPOSITION = 'to|of|for|with|at|from|in'
+const AFTER_PREPOSITION = new RegExp(`\\b(?:${PREPOSITION}) $`, 'i')
+const AFTER_DETERMINER = /\b(?:a|the|my|your|his|its|our|their) $/i
+const CLAUSE_START =
+  /(?:^|[.,!?\n] *|\b(?:if|when|because|but|so|that|think|guess|hope|know|sure|glad|maybe|ok|yes|yeah) )$/i
+/** For a word that owns the next one only after a preposition: "for your never ending help". */
+const unlessObject = (fixed: string) => (match: RegExpMatchArray, before: string) =>
+  AFTER_PREPOSITION.test(before) ? null : inCaseOf(match[0], fixed)
+/** For a word that may own the next one anywhere else in a clause: "that is your right", "winter and its cold". */
 const asSubject = (fixed: string) => (match: RegExpMatchArray, before: string) =>
   CLAUSE_START.test(before) ? inCaseOf(match[0], fixed) : null
 
-/** Other words are doubled on purpose: "had had", "very very", "شوي شوي". */
+const AUXILIARY = 'is|are|was|were|have|has'
+/** Other words are doubled on purpose: "had had", "very very", "he he", "شوي شوي". */
 const NEVER_DOUBLED =
-  'the|a|an|to|of|and|for|with|at|from|i|we|they|he|she|are|was|were|will|have|has|be|your|our|their|is|in|' +
+  `${PREPOSITION}|${AUXILIARY}|the|a|an|and|i|we|they|she|will|be|your|our|their|` +
   'في|من|على|إلى|الى|عن|مع|أن|هذا|هذه|التي|الذي'
-/** Up to the first of the two: "what it is is", "log in in the morning", "who I spoke to to ask", "مَن مِن". */
-const SOUND_DOUBLE =
-  /\b(?:it (?:is|was)|(?:log|sign|check|come|came|hand|drop) in|(?:spoke|spoken|talked|listened) to)$|(?:^|[.،؟!\n] ?)من$/i
-const VOWEL_SOUND = /^(?:hour|honest|hono|heir|[ai]|e(?![uw])|o(?!ne|nce|ui)|u(?:n(?![ai])|[bcglmprs][^aeiou]))/
-const CONSONANT_SOUND = /^(?:[bcdfgj-np-tv-z][a-z]*[aeiouy]|h(?:a|i(?!st)|u|ou[^r])|uni[fqtv]|us[eu]|eu|one$)/
+/** Each ends at the first of the two: "what I asked for for Eid", "hand it in in time", "مَن مِن". */
+const SOUND_DOUBLES = [
+  new RegExp(`\\b(?:what|who|which|one) (?:i|you|he|she|it|we|they) (?:\\w+ )*(?:${PREPOSITION}|${AUXILIARY})$`, 'i'),
+  /\b(?:it (?:is|was)|(?:log|sign|check|come|came|hand|drop|it|them) in|(?:spoke|spoken|talked|listened) to)$/i,
+  /(?:^|[.،؟!\n] ?)من$/,
+]
+/** Neither takes in a word that may be read letter by letter: "a usb stick", "an mba". */
+const VOWEL_SOUND = /^(?:hour|honest|hono|heir|[ai]|e(?![uw])|o(?!ne|nce|ui)|u(?:n[^ai]|[bcglmprs][^aeiou]+[aeiouy]))/
+const CONSONANT_SOUND =
+  /^(?![flmnrs][^aeiou].$)(?:[bcdfgj-np-tvwyz][a-z]*[aeiouy]|h(?:a|i(?!st)|u|ou[^r])|uni[fqtv]|us[eu]|eu|one$)/
 /** After these, "a" is a letter or a label, as in "plan a is" or "a and b". */
 const NEVER_AFTER_ARTICLE = /^(?:and|or|is|in|if|it|its|on|of|at|as|are|an|i|up|out|about|after|again|all)$/
 /** Nobody owns these, so "your" or "its" before one is short for "you are" or "it is". */
-const NOT_OWNED = 'a(?![ -]level)|an|the|not|so(?![ -]called)|too|gonna|going to'
+const NOT_OWNED = 'a(?= (?!level|game))|an|the|not|so(?![ -]called)|too|gonna|going to'
 const CLAUSE_END = '(?= *(?:[.,!?]|$))'
 const ARABIC_FORM: Record<string, string> = { ',': '،', '?': '؟', ';': '؛' }
 
@@ -53,24 +69,25 @@ function fixArticle([, article, next]: RegExpMatchArray, before: string): string
 const RULES: Rule[] = [
   {
     reason: 'doubledWord',
-    pattern: words(`(${NEVER_DOUBLED}) +\\1`),
-    fix: ([, word], before) => (SOUND_DOUBLE.test(`${before}${word}`) ? null : word),
+    pattern: words(`(${NEVER_DOUBLED})(?: +\\1)+`),
+    fix: ([, word], before) => (SOUND_DOUBLES.some((sound) => sound.test(before + word)) ? null : word),
   },
   {
     reason: 'modalOf',
     pattern: words(
       `((?:could|would|should|must|might)(?:n['’]?t)?) of(?! (?:course|necessity|the|a|his|its|Allah)\\b)`,
     ),
-    fix: ([, modal], before) => (/\b(?:the|his|its) $/i.test(before) ? null : `${modal.replace(/nt$/, "n't")} have`),
+    fix: ([typed, modal], before) =>
+      AFTER_DETERMINER.test(before) ? null : inCaseOf(typed, `${modal.replace(/nt$/i, "n't")} have`),
   },
   {
     reason: 'confusedWord',
-    pattern: followedBy('your', `${NOT_OWNED}|always|never|late again|(?:welcome|right|wrong|late)${CLAUSE_END}`),
-    fix: becomes("you're"),
+    pattern: followedBy('your', `${NOT_OWNED}|always|never|late again|(?:welcome|late)${CLAUSE_END}`),
+    fix: unlessObject("you're"),
   },
   {
     reason: 'confusedWord',
-    pattern: followedBy('your', `welcome to|(?:ready|coming)${CLAUSE_END}`),
+    pattern: followedBy('your', `welcome to|(?:ready|coming|right|wrong)${CLAUSE_END}`),
     fix: asSubject("you're"),
   },
   {
@@ -85,9 +102,9 @@ const RULES: Rule[] = [
     reason: 'confusedWord',
     pattern: followedBy(
       'its',
-      `${NOT_OWNED}|been|my|your|time to|because|raining|snowing|just (?:a|an|the|that)|(?:ok|okay|fine|me)${CLAUSE_END}`,
+      `${NOT_OWNED}|been|my|your|time to|because|raining|snowing|just (?:a|an|the|that)|(?:ok|okay|me)${CLAUSE_END}`,
     ),
-    fix: becomes("it's"),
+    fix: unlessObject("it's"),
   },
   {
     reason: 'confusedWord',
@@ -107,7 +124,7 @@ const RULES: Rule[] = [
   },
   { reason: 'spelling', pattern: words('alot'), fix: becomes('a lot') },
   { reason: 'spelling', pattern: words('noone'), fix: becomes('no one') },
-  { reason: 'spelling', pattern: words('[اإ]نشاء(?= الله(?! لل))'), fix: () => 'إن شاء' },
+  { reason: 'spelling', pattern: words('([وف]?)[اإ]نشاء(?= الله(?! لل))'), fix: ([, and]) => `${and}إن شاء` },
   // The rest cover no word, so that the word beside them can have a fix of its own.
   {
     reason: 'arabicPunctuation',
