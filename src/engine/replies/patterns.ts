@@ -9,9 +9,12 @@ const ARABIC_FORMS: Record<string, string> = { ی: 'ي', ک: 'ك', ہ: 'ه' }
 /** Arabic joins "and", "so", "with", "to" and "the" to the next word. */
 const CLITICS = '[وف]?(?:بال|ال|[بل])?'
 
+/** Leaves out the words that would become others: "the wedding of" is not "the wedding off". */
+const REPEATED_LETTER = new RegExp(`\\b(${wording.unfolded})\\b|([a-z\u0621-\u064A])\\2+`, 'g')
+
 /** People stretch letters and disagree on doubling them, so "Assalaam" and "asalam" must meet. */
 function foldLetters(text: string): string {
-  return foldArabic(text).replace(/([a-z\u0621-\u064A])\1+/g, '$1')
+  return foldArabic(text).replace(REPEATED_LETTER, '$1$2')
 }
 
 /** A message as patterns see it: folded words, question marks and emoji, each with a space on both sides. */

@@ -28,10 +28,14 @@ it('has three to five replies in the right script for every situation', () => {
   }
 })
 
-it('returns a salam before answering the rest', () => {
+it('returns a greeting before answering the rest', () => {
   expect(suggestReplies('Assalamu alaikum, Eid Mubarak!', 'en').replies.slice(0, 2)).toEqual([
     'Wa alaikum assalam',
     'Khair Mubarak!',
+  ])
+  expect(suggestReplies('Jumuah Mubarak! I got the job', 'en').replies).toEqual([
+    'Jumuah Mubarak.',
+    ...repliesOf('new-job', 'en'),
   ])
   expect(suggestReplies('Wa alaikum salam, how are you?', 'en').replies).toEqual(repliesOf('how-are-you', 'en'))
 })
@@ -47,6 +51,9 @@ it('offers only condolences for a death, whatever cheerful message it comes with
 
 it.each([
   ['Eid Mubarak! It is not the same this year', 'Eid Mubarak. May Allah accept from us all.'],
+  ['Eid Mubarak. Our son ran away last night', 'Eid Mubarak. May Allah accept from us all.'],
+  ['Jumuah Mubarak to you all, my mum has taken a turn', 'Jumuah Mubarak.'],
+  ['سنة سعيدة، ابني هرب من البيت', 'جعله الله عام خير وبركة'],
   ['We had a baby girl but she came far too soon', undefined],
   ['Salam, they took him through the big doors an hour ago', 'Wa alaikum assalam'],
   ['صباح الخير، وصلنا خبر من البلد قبل قليل عن الشيخ', 'صباح النور'],
@@ -65,7 +72,7 @@ it("uses the layout's language for a message without words", () => {
 })
 
 it('reads only the start of a huge clipboard', () => {
-  expect(suggestReplies(`Eid Mubarak ${'word '.repeat(1e6)} funeral`, 'en').situation).toBe('eid')
+  expect(suggestReplies(`Thank you ${'word '.repeat(1e6)} funeral`, 'en').situation).toBe('thanks')
 })
 
 it('gives three to five distinct replies for any text', () => {

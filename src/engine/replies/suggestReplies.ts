@@ -33,11 +33,12 @@ export interface ReplyIdeas {
 
 const [salamReturned, salam] = salamTemplates
 const SAD_TEMPLATES: ReplyTemplate[] = [...condolence, ...hardship]
+const FEASTS: ReplyTemplate[] = occasions
 
 /** The first match wins, so grief and bad news outrank the greeting or the Eid wish that they come with. */
 export const TEMPLATES: ReplyTemplate[] = [
   ...SAD_TEMPLATES,
-  ...occasions,
+  ...FEASTS,
   ...goodNews,
   ...everyday,
   ...greetings,
@@ -46,16 +47,18 @@ export const TEMPLATES: ReplyTemplate[] = [
 ]
 
 /** Greetings that open a message on any subject. Each is the situation only if little else is said. */
-const OPENERS = TEMPLATES.filter(({ id }) => ['salam-returned', 'salam', 'morning', 'evening'].includes(id))
+const GREETINGS = TEMPLATES.filter((template) => template.opening || template === salamReturned)
 const WORDS_BESIDE_GREETING = 2
 
 /** How much of a clipboard is looked at, which keeps a huge one cheap. */
 const READ_LIMIT = 3000
 const MOST_REPLIES = 5
 const LINK = /(?:https?:\/\/|www\.)\S+/gi
+const CLAUSE_END = /[.,!?،؟\n]/
 
 const HARMLESS = compilePatterns(wording.harmless)
 const UNEASE = compilePatterns(wording.unease)
+const WISHES = compilePatterns(wording.wishes)
 const GREETING_WORDS = compilePatterns([wording.greetingWords])
 const FORMULA_WORDS = new Set(normaliseMessage(wording.formulaWords).split(' '))
 
@@ -71,18 +74,27 @@ function mentions(template: ReplyTemplate, text: string): boolean {
   return text.search(triggerOf(template)) >= 0
 }
 
-/** Whether a message goes on from its greeting to news that no pattern knows, and that may be bad. */
+/** Whether a text goes on from its greetings to news that no pattern knows, and that may be bad. */
 function saysMore(text: string): boolean {
-  const rest = [...OPENERS.map(triggerOf), GREETING_WORDS].reduce((left, words) => left.replace(words, ''), text)
+  const rest = [...GREETINGS.map(triggerOf), GREETING_WORDS].reduce((left, words) => left.replace(words, ''), text)
   return rest.split(' ').filter(langOfWord).length > WORDS_BESIDE_GREETING
 }
 
-function situationOf(text: string): ReplyTemplate | undefined {
+/** A feast's greeting comes with wishes of any length, so only a clause that wishes nothing counts as news. */
+function tellsNews(message: string): boolean {
+  return message
+    .split(CLAUSE_END)
+    .map(normaliseMessage)
+    .some((clause) => clause.search(WISHES) < 0 && saysMore(clause))
+}
+
+function situationOf(text: string, message: string): ReplyTemplate | undefined {
   const isUneasy = text.search(UNEASE) >= 0
-  return TEMPLATES.find(
-    (template) =>
-      !(template.isCheerful && isUneasy) && mentions(template, text) && !(OPENERS.includes(template) && saysMore(text)),
-  )
+  return TEMPLATES.find((template) => {
+    if ((template.isCheerful && isUneasy) || !mentions(template, text)) return false
+    if (!GREETINGS.includes(template)) return true
+    return !(FEASTS.includes(template) ? tellsNews(message) : saysMore(text))
+  })
 }
 
 /** English writers quote Arabic formulas and Arabic writers borrow English words, so formulas carry no vote. */
@@ -98,7 +110,7 @@ function languageOf(text: string): Lang | null {
 function greetingsOwed(situation: ReplyTemplate | undefined, text: string): ReplyTemplate[] {
   if (situation && SAD_TEMPLATES.includes(situation)) return []
   const owesSalam = situation !== salam && mentions(salam, text) && !mentions(salamReturned, text)
-  const other = situation?.isCheerful
+  const other = situation?.opening
     ? undefined
     : TEMPLATES.find((template) => template.opening && template !== salam && mentions(template, text))
   return [...(owesSalam ? [salam] : []), ...(other ? [other] : [])]
@@ -106,10 +118,11 @@ function greetingsOwed(situation: ReplyTemplate | undefined, text: string): Repl
 
 /** Three to five replies in the message's language, or in `fallbackLang` if it has no words. */
 export function suggestReplies(message: string, fallbackLang: Lang): ReplyIdeas {
-  const whole = normaliseMessage(message.slice(0, READ_LIMIT).replace(LINK, ' '))
+  const read = message.slice(0, READ_LIMIT).replace(LINK, ' ')
+  const whole = normaliseMessage(read)
   const lang = languageOf(whole) ?? fallbackLang
   const text = whole.replace(HARMLESS, ' _')
-  const template = situationOf(text)
+  const template = situationOf(text, read)
   const openings = greetingsOwed(template, text).flatMap(({ opening }) => opening?.[lang] ?? [])
   const replies = [...openings, ...(template?.replies ?? wording.neutral)[lang]].slice(0, MOST_REPLIES)
   return { situation: template?.id ?? 'neutral', lang, replies }
