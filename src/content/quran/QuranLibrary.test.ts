@@ -41,6 +41,8 @@ describe('references', () => {
     ...['2_255', '۲۔۲۵۵', '2::255', '2:255?', 'ch 2 v 255', 'surah no 2 ayah no 255', 'سورۃ البقرۃ ۲۵۵'],
     ...['verse 255 of surah 2', 'ayah 255 baqarah', '2:255 baqarah', 'الآية 255 من سورة البقرة'],
     ...['the cow 255', 'al baqra 255', 'baqarh 255', 'surah e baqarah 255', 'surah baq 255'],
+    ...['Qur’an 2:255', "Al-Qur'an 2:255", 'the holy quran 2:255', 'القرآن الكريم ٢:٢٥٥', 'Āyat al-Kursī'],
+    ...['‘2:255’', '*2:255*', '2:255;', '2:255 ❤️', 'ayat ul kursi.', 'Al-Baqarah 2 255', 'Al-Baqarah 2/255'],
   ])('%s is 2:255', async (query) => expect(await found(query)).toEqual(['2:255']))
 
   test.each([
@@ -168,6 +170,10 @@ describe('word search', () => {
       'God is with the patient': '2:153',
       "don't despair": '39:53',
       'inna lillahi': '2:156',
+      inshallah: '18:69',
+      mashallah: '18:39',
+      'mosquito ❤️': '2:26',
+      'مَعَ ٱلۡعُسۡرِ یُسۡرࣰا': '94:6',
       مسؤولا: '17:34',
       رؤوف: '2:143',
       لاكن: '2:12',

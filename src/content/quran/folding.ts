@@ -12,8 +12,16 @@ export function foldArabicScript(text: string): string {
   return foldArabic(text).replace(OTHER_FORMS, (letter) => ARABIC_FORM[letter])
 }
 
+/** For names, which are written with and without accents and apostrophes: Qur’an, Āl ʿImrān. */
+export function plainSpelling(text: string): string {
+  return foldArabicScript(text)
+    .normalize('NFD')
+    .replace(/[\p{M}'‘’`ʿʾ]/gu, '')
+    .toLowerCase()
+}
+
 const foldSpelling: Fold = (character) => {
-  if (/[[\]\p{Cf}\u0300-\u036F]/u.test(character)) return ''
+  if (/[[\]\p{Cf}\u0300-\u036F\u08D3-\u08FF\uFE00-\uFE0F]/u.test(character)) return ''
   if (/\p{Script=Latin}/u.test(character)) return character.normalize('NFD')[0].toLowerCase()
   if (/[\p{L}\p{M}0-9]/u.test(character)) return foldArabicScript(character).toLowerCase()
   return ' '

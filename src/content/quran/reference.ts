@@ -1,6 +1,6 @@
 import { toLatinDigits } from '@/engine/text/arabic'
 
-import { foldArabicScript } from './folding'
+import { plainSpelling } from './folding'
 import { surahNamed } from './surahNames'
 import type { ReferenceFault, Surah, VerseRange } from './types'
 
@@ -22,19 +22,22 @@ const NAMED_VERSES: [RegExp, string][] = [
 ]
 
 const SURAH_WORD = /(?:^|\s)(?:s(?:u|oo|ou)ra[ht]?(?:ul|u|[ -]?e)?|chapter|ch|سوره|سورت)(?!\p{L})/u
-const VERSE_WORDS = /(?<!\p{L})(?:qur'?an|q|verses?|v|a+y(?:a|ah|ahs|at)|no|number|(?:ال)?(?:ايه|ايات)|رقم)(?!\p{L})/gu
+const VERSE_WORDS =
+  /(?<!\p{L})(?:(?:al[ -]?|the |holy )*quran|q|verses?|v|a+y(?:a|ah|ahs|at)|no|number|(?:ال)?(?:قران|كريم|ايه|ايات)|رقم)(?!\p{L})/gu
 const DASHES = /[-~\u2010-\u2015\u2212]+|(?<=\d ?)(?:ـ+|\.{2,})(?= ?\d)/g
 const UP_TO = /(?<=\d\s*)(?:to|الي)(?=\s*\d)/g
 const FROM = / (?:from|من)(?= ?\d)/
 const VERSE_LIST = /(?<=: ?)\d+(?: ?(?:[,،&و]|and) ?\d+)+/
 /** `255 of baqarah`, `255 of 2` and `2:255 baqarah`. */
 const SURAH_LAST = /^([\d:. -]+) (?:(?:of|from|in|من) (.+)|(\p{L}\D*))$/u
-/** Brackets, quotation marks and other punctuation around a reference, and invisible direction marks. */
-const WRAPPING = /[()[\]{}﴾﴿"“”«»?؟!\p{Cf}]/gu
+/** Whatever no reference is written with: brackets, quotation marks, emoji and invisible direction marks. */
+const WRAPPING = /[^\p{L}\p{N}:.,;/_&،؛٫۔-]+/gu
+/** An unfinished `2:` or `2:255-` is read as far as it goes. */
+const LOOSE_END = /[^\p{L}\p{N}]+$/u
 
 const SEPARATOR = String.raw`(?: ?[:.,;/_،؛٫۔-] ?| )`
-/** What follows the surah: nothing, a verse or a range. An unfinished `2:` or `2:255-` is read as far as it goes. */
-const VERSES = String.raw`(?:(?<first>\d+)(?: ?- ?(?:(?<again>\d+) ?: ?)?(?<last>\d+))?)?[ :.,،۔-]*$`
+/** What follows the surah: nothing, a verse or a range. */
+const VERSES = String.raw`(?:(?<first>\d+)(?: ?- ?(?:(?<again>\d+) ?: ?)?(?<last>\d+))?)?$`
 const BY_NUMBER = new RegExp(String.raw`^(?<surah>\d+)(?:${SEPARATOR}|$)${VERSES}`)
 const AFTER_NAME = new RegExp(`^${VERSES}`)
 
@@ -50,13 +53,12 @@ function asRange(list: string): string {
 }
 
 function tidy(query: string): string {
-  return foldArabicScript(toLatinDigits(query.normalize('NFKC')).replace(DASHES, '-'))
-    .toLowerCase()
+  return plainSpelling(toLatinDigits(query.normalize('NFKC')).replace(DASHES, '-'))
     .replace(WRAPPING, ' ')
     .replace(UP_TO, '-')
     .replace(/:+/g, ':')
     .replace(VERSE_LIST, asRange)
-    .replace(/\s+/g, ' ')
+    .replace(LOOSE_END, '')
     .trim()
 }
 
@@ -111,6 +113,6 @@ export function readReference(query: string, surahs: readonly Surah[]): Referenc
   // A word after a number is more likely what it counts: "4 quls".
   const surah = surahNamed(surahs, name, saysSurah || !/^\d/.test(typed))
   if (!surah) return saysSurah || numbers.includes(':') ? fault('unknownSurah') : { kind: 'words' }
-  const verses = AFTER_NAME.exec(numbers.replace(new RegExp(`^${surah.number} ?[:.] ?(?=\\d)`), ''))?.groups
+  const verses = AFTER_NAME.exec(numbers.replace(new RegExp(`^${surah.number}(?: ?[:./] ?| )(?=\\d)`), ''))?.groups
   return verses ? rangeIn(surah, verses) : fault('malformed')
 }

@@ -1,6 +1,6 @@
 import { langOfWord } from '@/engine/language'
 
-import { foldArabicScript } from './folding'
+import { plainSpelling } from './folding'
 import type { Surah } from './types'
 
 type Likeness = (surah: Surah) => boolean
@@ -25,11 +25,7 @@ const LATIN_SOUNDS: [RegExp, string][] = [
 const MIN_GUESSED_LETTERS = 3
 
 function plain(name: string): string {
-  return foldArabicScript(name)
-    .normalize('NFD')
-    .replace(/[\p{M}ء'‘’`ʿʾ]/gu, '')
-    .toLowerCase()
-    .replace(/^[ -]+|[ -]+$/g, '')
+  return plainSpelling(name).replace(/ء|^[ -]+|[ -]+$/g, '')
 }
 
 function soundKey(name: string): string {

@@ -1,6 +1,6 @@
 import { PHRASES } from '../phrases'
 import { inTranslatorsWords, withoutEndings } from './englishForms'
-import { foldOf, foldText } from './folding'
+import { foldOf, foldText, plainSpelling } from './folding'
 import type { Edges, SearchIndex } from './SearchIndex'
 
 export const MAX_RESULTS = 20
@@ -30,8 +30,8 @@ const ARABIC_RESPELLINGS: [RegExp, string][] = [
 ]
 const ARABIC_ARTICLE = /(^| )ال(?=\S{3})/g
 
-/** Enough of a phrase's romanised opening to mean it: "inna lillahi". */
-const MIN_PHRASE_LETTERS = 9
+/** Enough of a phrase's romanised opening to mean it, with doubled letters counted once: "inna lillahi". */
+const MIN_PHRASE_LETTERS = 8
 
 export interface WordHits {
   /** Positions among the 6,236 verses, best first. */
@@ -121,7 +121,10 @@ export function* closeInEnglish(english: SearchIndex, query: string): Generator<
 
 /** The Arabic of a phrase of the phrase row, such as "alhamdulillah", which no translation spells out. */
 export function arabicOfPhrase(query: string): string | undefined {
-  const lettersOf = (text: string) => text.toLowerCase().replace(/[^a-z]/g, '')
+  const lettersOf = (text: string) =>
+    plainSpelling(text)
+      .replace(/[^a-z]/g, '')
+      .replace(/(.)\1+/g, '$1')
   const typed = lettersOf(query)
   if (typed.length < MIN_PHRASE_LETTERS) return undefined
   return PHRASES.find(({ latin }) => lettersOf(latin).startsWith(typed))?.arabic
