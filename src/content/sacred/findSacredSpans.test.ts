@@ -28,10 +28,14 @@ test('every verse is locked, in the spelling of the mushaf and in everyday spell
   }
 })
 
-test.each(['2:255', '20:1', '55:64', '94:5-6', '3:8'])('%s is locked with its reference', async (reference) => {
-  const { verses } = await library.search(reference, 'en')
-  for (const lang of ['en', 'ar']) expect(await locked(`teh ${quote(verses, lang)} adn`)).toEqual([quote(verses, lang)])
-})
+test.each(['2:255', '20:1', '20:1-2', '80:1', '55:64', '94:5-6', '3:8'])(
+  '%s is locked with its reference',
+  async (reference) => {
+    const { verses } = await library.search(reference, 'en')
+    for (const lang of ['en', 'ar'])
+      expect(await locked(`teh ${quote(verses, lang)} adn`)).toEqual([quote(verses, lang)])
+  },
+)
 
 test.each(TRANSLATIONS)('an inserted $lang translation is locked', async ({ lang, translator }) => {
   const { verses } = await library.search('2:152', lang)

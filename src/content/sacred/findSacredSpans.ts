@@ -21,7 +21,7 @@ const MARK = /\p{M}/u
 const LETTER_OR_MARK = /[\p{L}\p{M}]/u
 
 /** A bracketed reference with a name in it, as in "(Al-Baqarah 2:255)" or "[Quran 94:5-6]". */
-const CITATION = /[([]\p{L}[\p{L}'’ ,-]{0,30} \p{Nd}{1,3}:\p{Nd}{1,3}(?:[-–]\p{Nd}{1,3})?[)\]]/gu
+const CITATION = /[([]'?\p{L}[\p{L}'’ ,-]{0,30} \p{Nd}{1,3}:\p{Nd}{1,3}(?:[-–]\p{Nd}{1,3})?[)\]]/gu
 /** A message that cites more than this still has its Arabic recognised, and its credited translations. */
 const MAX_CITATIONS = 20
 
@@ -68,9 +68,9 @@ async function citedSpans(text: string, words: readonly Word[], loadAsset: LoadA
 
 async function verseSpans(text: string, words: readonly Word[], loadAsset: LoadAsset): Promise<Span[]> {
   const isKnown = readFingerprints(await loadAsset(ASSETS.fingerprints))
-  // A verse of one word may be an everyday word too (والعصر), so it also needs its vowels or a reference.
+  // A verse of one word may be an everyday word too (والعصر), so it also needs its vowels, a reference or a verse sign.
   const isQuoted = ({ start, end }: Span) =>
-    MARK.test(text.slice(start, end)) || /^ ?[(﴾]/.test(text.slice(end, end + 2))
+    MARK.test(text.slice(start, end)) || /^ ?[(﴾\u06DD]/.test(text.slice(end, end + 2))
   return [
     ...knownRuns(words, ARABIC_RUN, isKnown),
     ...knownRuns(words, 2, isKnown),
