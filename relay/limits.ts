@@ -21,7 +21,7 @@ export function identifyClient(peer: string, forwardedFor: string | undefined, t
 }
 
 /** Counts a request and resolves to 0, or to the seconds to wait if it is over a limit. */
-export type Admit = (client: string) => Promise<number>
+type Admit = (client: string) => Promise<number>
 
 /** The counts live in memory, under a keyed hash of the address, and expire with their window. */
 export function createLimits(config: RelayConfig): Admit {

@@ -24,6 +24,11 @@ it('picks among repeats by the words before, and otherwise does not guess', () =
   expect(starts('so gud so gud', mistake('gud', 'so'), mistake('gud', 'so'))).toEqual([3, 10])
 })
 
+it('finds a quote whatever the shape of its apostrophes', () => {
+  expect(starts('it’s you’re car, you’re late', mistake("you're", "it's"))).toEqual([5])
+  expect(starts('it’s here', mistake('it’s', '', "it's"))).toEqual([])
+})
+
 it('drops a fix that changes nothing', () => {
   expect(starts('all good', mistake('good', 'all', 'good'))).toEqual([])
 })

@@ -32,7 +32,7 @@ const mistakeSchema = object({
 /** A mistake in the model's own words. Models cannot count characters, so they are never asked for offsets. */
 export type QuotedMistake = InferType<typeof mistakeSchema>
 
-export type Proofread = (text: string, signal: AbortSignal) => Promise<QuotedMistake[]>
+type Proofread = (text: string, signal: AbortSignal) => Promise<QuotedMistake[]>
 
 /** Drops a malformed item among good ones, but an answer with nothing usable must not pass for "no mistakes". */
 function readAnswer(content: string): QuotedMistake[] {

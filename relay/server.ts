@@ -9,7 +9,7 @@ import { AI_TIMEOUT_MS } from '@/engine/check/protocol'
 import { createApp } from './app'
 import type { RelayConfig } from './config'
 
-export interface RunningServer {
+interface RunningServer {
   url: string
   close(): Promise<void>
 }

@@ -5,7 +5,7 @@ import { readConfig } from '../config'
 import type { QuotedMistake } from '../provider'
 import { listen, startRelay } from '../server'
 
-export type Behaviour = (response: ServerResponse) => void
+type Behaviour = (response: ServerResponse) => void
 
 export function sends(status: number, body: unknown): Behaviour {
   return (response) => response.writeHead(status, { 'Content-Type': 'application/json' }).end(JSON.stringify(body))
