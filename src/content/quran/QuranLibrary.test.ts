@@ -21,7 +21,8 @@ describe('the search cases', () => {
     .split('\n')
     .filter((line) => line && !line.startsWith('#'))
     .slice(1)
-    .map((line) => line.split('\t').slice(0, 3))
+    .map((line) => line.split('\t'))
+    .map(([query, expectation, value = '']) => [query, expectation, value])
 
   test.each(cases)('%s: %s %s', async (query, expectation, value) => {
     const { verses, notice } = await step(query)
