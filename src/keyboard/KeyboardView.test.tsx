@@ -77,6 +77,16 @@ it('lets a screen reader press a key and choose an alternative', async () => {
   expect(field.text).toBe(',;')
 })
 
+it('shows a bracket and its alternatives as Arabic text will, and types the opening one', async () => {
+  const { field } = await show()
+  tap('language', 'symbols', '(')
+  touch('onTouchStart', '(')
+  act(() => jest.advanceTimersByTime(500))
+  expect(screen.getByTestId('key-(')).toHaveTextContent(')')
+  expect(screen.getByTestId('key-alternatives', { includeHiddenElements: true })).toHaveTextContent('\uFD3F]}>')
+  expect(field.text).toBe('(')
+})
+
 it('tells the host its height, and again when the phone turns', async () => {
   const { host, change } = await show()
   await change({ screenHeight: 390 })

@@ -49,8 +49,8 @@ const ALTERNATIVES: Record<string, string> = {
   $: '£ € ¥ ₹ ₺ ¢',
   '"': '« » “ ”',
   "'": '’ ‘ ʿ ʾ',
-  '(': '\uFD3F [ { <',
-  ')': '\uFD3E ] } >',
+  '(': '[ { <',
+  ')': '] } >',
   '=': '≠ ≈',
 }
 
@@ -64,7 +64,11 @@ const MIRROR_IMAGES: Record<string, string> = {
   '}': '{',
   '<': '>',
   '>': '<',
+  '«': '»',
+  '»': '«',
 }
+/** The brackets around a verse. No text mirrors them, so they face the right way only in Arabic. */
+const ORNATE_BRACKETS: Record<string, string> = { '(': '\uFD3F', ')': '\uFD3E' }
 
 const takesAddress = ({ fieldKind }: LayoutChoice) => fieldKind === 'email' || fieldKind === 'url'
 
@@ -76,6 +80,11 @@ function writesArabic(choice: LayoutChoice): boolean {
 /** Digits as this layout types them. */
 export function localDigits(digits: string, choice: LayoutChoice): string {
   return writesArabic(choice) && choice.arabicDigits ? toArabicDigits(digits) : digits
+}
+
+/** Right-to-left text mirrors brackets, so in Arabic the opening one looks like ")", and the reverse. */
+export function mirrored(sign: string, choice: LayoutChoice): string {
+  return writesArabic(choice) ? (MIRROR_IMAGES[sign] ?? sign) : sign
 }
 
 function alternativesOf(character: string): string[] {
@@ -95,9 +104,8 @@ export function symbolKey(symbol: string, choice: LayoutChoice): TextKey {
     return textKey(digit, [digit === symbol ? toArabicDigits(symbol) : symbol])
   }
   if (symbol in ARABIC_TWINS) return textKey(ARABIC_TWINS[symbol], [symbol])
-  // Right-to-left text mirrors brackets, so the key that looks like ")" types the opening one.
-  const text = MIRROR_IMAGES[symbol] ?? symbol
-  return { ...textKey(text, alternativesOf(text)), label: symbol }
+  const text = mirrored(symbol, choice)
+  return textKey(text, [...(ORNATE_BRACKETS[text] ?? ''), ...alternativesOf(text)])
 }
 
 /** The semicolon comes first, since every shortcut starts with it. */

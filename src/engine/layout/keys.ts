@@ -7,8 +7,6 @@ export interface TextKey {
   kind: 'text'
   id: string
   text: string
-  /** What the key shows, where that is not its text. */
-  label?: string
   /** What a long press offers. The first is typed unless the finger slides to another. */
   alternatives: readonly string[]
 }

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check'
 
 import { centreOf, distanceToBox } from './box'
-import { standalone } from './characters'
+import { mirrored, standalone } from './characters'
 import { keyboardFrame } from './frame'
 import { keyAt, layOutKeys, toLetterPoint } from './geometry'
 import { letterKeys, nearestLetter } from './letterRows'
@@ -107,8 +107,19 @@ describe('characters', () => {
     expect(standalone('\u064E')).toBe('\u25CC\u064E')
   })
 
-  it('show the opening bracket as it will look in Arabic text', () => {
-    expect(find(layoutOf({ lang: 'ar', page: 'symbols' }), '(').key.label).toBe(')')
+  it.each([
+    ['symbols', '(', ')'],
+    ['moreSymbols', '[', ']'],
+    ['moreSymbols', '«', '»'],
+  ])('put the opening sign on the right of the Arabic %s page, as it will look: %s', (page, opening, closing) => {
+    const layout = layoutOf({ lang: 'ar', page })
+    expect(find(layout, opening).face.left).toBeGreaterThan(find(layout, closing).face.left)
+    expect([mirrored(opening, layout.choice), mirrored(opening, A_MESSAGE)]).toEqual([closing, opening])
+  })
+
+  it("offer a verse's ornate bracket only in Arabic, where it faces the right way", () => {
+    expect(held({ lang: 'ar', page: 'symbols' }, '(')).toEqual([...'\uFD3F[{<'])
+    expect(held({ page: 'symbols' }, '(')).toEqual([...'[{<'])
   })
 })
 

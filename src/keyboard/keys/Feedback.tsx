@@ -43,7 +43,6 @@ const Marks = memo(function Marks({ feedback, layout, shift }: Look & { feedback
   if (feedback.kind === 'trail') return <Trail points={feedback.points} bounds={layout.size} />
 
   const { key, face } = feedback.placed
-  const size = characterSize(layout)
   // A preview would show a password to anyone looking on, and a number pad's keys are large already.
   const hasPreview =
     feedback.kind === 'pressed' && key.kind === 'text' && !['password', 'number'].includes(layout.choice.fieldKind)
@@ -52,13 +51,13 @@ const Marks = memo(function Marks({ feedback, layout, shift }: Look & { feedback
       <View style={[styles.pressed, face, { backgroundColor: palette.text }]} />
       {hasPreview && (
         <Bubble testID='key-preview' box={previewBox(layout, feedback.placed)}>
-          <Label font='system' size={size + 8}>
-            {key.label ?? shownAs(key.text, shift)}
+          <Label font='system' size={characterSize(layout) + 8}>
+            {shownAs(key.text, shift, layout.choice)}
           </Label>
         </Bubble>
       )}
       {feedback.kind === 'alternatives' && (
-        <Menu menu={feedback.menu} chosen={feedback.chosen} size={size} shift={shift} />
+        <Menu menu={feedback.menu} chosen={feedback.chosen} layout={layout} shift={shift} />
       )}
     </>
   )
@@ -76,18 +75,9 @@ function Bubble({ box, testID, children }: { box: Box; testID: string; children:
   )
 }
 
-function Menu({
-  menu,
-  chosen,
-  size,
-  shift,
-}: {
-  menu: AlternativesMenu
-  chosen: string | null
-  size: number
-  shift: ShiftState
-}) {
+function Menu({ menu, chosen, layout, shift }: Look & { menu: AlternativesMenu; chosen: string | null }) {
   const palette = usePalette()
+  const size = characterSize(layout)
   // Vowel marks are tiny beside their dotted circle, and ".com" is wide.
   const sizeOf = (text: string) => (standalone(text) !== text ? size + 7 : text.length > 2 ? 16 : size + 3)
   return (
@@ -108,7 +98,7 @@ function Menu({
             color={text === chosen ? 'onAccent' : 'text'}
             style={hasArabic(text) && styles.lifted}
           >
-            {shownAs(text, shift)}
+            {shownAs(text, shift, layout.choice)}
           </Label>
         </View>
       ))}

@@ -1,7 +1,7 @@
 import type { ShiftState } from '@/engine/editing/state'
-import { standalone } from '@/engine/layout/characters'
+import { mirrored, standalone } from '@/engine/layout/characters'
 import type { KeyLayout } from '@/engine/layout/geometry'
-import type { CommandKey, Key } from '@/engine/layout/keys'
+import type { CommandKey, Key, LayoutChoice } from '@/engine/layout/keys'
 import type { Palette } from '@/theme/palette'
 
 import type { KeyboardIconName } from '../parts'
@@ -24,10 +24,14 @@ export interface KeyLook {
 const SHIFT_ICONS = { off: 'shift-off', once: 'shift-on', locked: 'shift-locked' } as const
 const ICON_SIZE = 22
 
-/** A character as its key, preview or menu shows it. */
-export function shownAs(text: string, shift: ShiftState): string {
+function inCase(text: string, shift: ShiftState): string {
   const capital = text.toUpperCase()
-  return standalone(shift !== 'off' && capital.length === 1 ? capital : text)
+  return shift !== 'off' && capital.length === 1 ? capital : text
+}
+
+/** A character as its key, preview or menu shows it. */
+export function shownAs(text: string, shift: ShiftState, choice: LayoutChoice): string {
+  return standalone(mirrored(inCase(text, shift), choice))
 }
 
 export function characterSize({ choice, keyWidth, rowHeight }: KeyLayout): number {
@@ -101,8 +105,8 @@ export function keyLook(key: Key, layout: KeyLayout, shift: ShiftState, text: Ke
   const names: Record<string, string> = { ',': text.keys.comma, '،': text.keys.comma, '.': text.keys.period }
   const name = names[key.text]
   return {
-    spoken: name ?? shownAs(key.text, shift),
-    caption: key.label ?? shownAs(key.text, shift),
+    spoken: name ?? inCase(key.text, shift),
+    caption: shownAs(key.text, shift, layout.choice),
     size: characterSize(layout),
     isBold: name !== undefined,
     rise: key.text === ',' || key.text === '.' ? 5 : 1,
