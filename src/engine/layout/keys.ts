@@ -17,7 +17,8 @@ export interface PageKey {
   label: string
 }
 
-export type PanelName = 'settings' | 'islamic' | 'pictures'
+const PANEL_NAMES = ['settings', 'islamic', 'pictures'] as const
+export type PanelName = (typeof PANEL_NAMES)[number]
 
 export interface CommandKey {
   kind: 'command'
@@ -52,6 +53,10 @@ export interface LayoutChoice {
 
 export function textKey(text: string, alternatives: readonly string[] = []): TextKey {
   return { kind: 'text', id: text, text, alternatives }
+}
+
+export function opensPanel({ id }: Key): boolean {
+  return PANEL_NAMES.some((name) => name === id)
 }
 
 export function commandKey(id: CommandKey['id']): CommandKey {

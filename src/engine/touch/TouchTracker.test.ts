@@ -96,6 +96,22 @@ describe('tapping', () => {
     expect(log).toEqual([])
   })
 
+  it.each([
+    ['the upper edge of the mosque in mid-flow', 'islamic', -10, 200, 'space'],
+    ['the upper edge of the gear in mid-flow', 'settings', -10, 200, 'symbols'],
+    ['the upper edge of the sticker key in mid-flow', 'pictures', -18, 200, 'm'],
+    ['the middle of the mosque in mid-flow', 'islamic', 0, 200, 'islamic'],
+    ['the upper edge of the mosque after a pause', 'islamic', -10, 700, 'islamic'],
+  ])('finds the key meant by a touch on %s', (_, id, dy, pause, meant) => {
+    const { hand, at, log } = setUp()
+    hand.down(at('a'))
+    hand.up()
+    hand.wait(pause)
+    hand.down(at(id, 0, dy))
+    hand.up()
+    expect(log).toEqual(['a', meant])
+  })
+
   it('follows a sliding finger to another key when swiping is off', () => {
     const { hand, at, log } = setUp({ acceptsSwipe: false })
     hand.down(at('q'))

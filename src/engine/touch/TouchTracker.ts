@@ -1,10 +1,11 @@
-import { keyAt } from '../layout/geometry'
+import { keyAt, type PlacedKey } from '../layout/geometry'
+import { opensPanel } from '../layout/keys'
 import { Observable } from '../Observable'
 import { BackspaceGesture } from './BackspaceGesture'
 import { CommandGesture } from './CommandGesture'
 import { SpaceGesture } from './SpaceGesture'
 import { TextGesture } from './TextGesture'
-import { type Gesture, type KeyTarget, NO_FEEDBACK, type TouchFeedback, type TouchSample } from './types'
+import { type Gesture, type KeyTarget, NEAR_MISS, NO_FEEDBACK, type TouchFeedback, type TouchSample } from './types'
 
 /** A finger that lands this soon after a tap is part of fast typing. */
 const HURRIED_WITHIN_MS = 250
@@ -63,8 +64,16 @@ export class TouchTracker extends Observable<TouchFeedback> {
     this.publish()
   }
 
+  /** In mid-flow a low space must not open the panel under it, where the next letters would land on a du'a. */
+  private keyMeant({ x, y, time }: TouchSample): PlacedKey {
+    const layout = this.target.layout()
+    const placed = keyAt(layout, { x, y })
+    const mayBeLow = opensPanel(placed.key) && time - this.lastTapTime < NEAR_MISS.withinMs
+    return mayBeLow ? keyAt(layout, { x, y: y - NEAR_MISS.points }) : placed
+  }
+
   private begin(sample: TouchSample): Gesture {
-    const placed = keyAt(this.target.layout(), sample)
+    const placed = this.keyMeant(sample)
     if (placed.key.kind === 'text') {
       const pace = sample.time - this.lastTapTime < HURRIED_WITHIN_MS ? 'hurried' : 'calm'
       return new TextGesture(this.target, placed, sample, pace)

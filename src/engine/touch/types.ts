@@ -47,3 +47,9 @@ export interface Gesture {
 }
 
 export const LONG_PRESS_MS = 400
+
+/**
+ * A touch this many points into a phrase's chip or a panel's key, which is about a third of it, is a key that was
+ * missed if it comes this soon after the last. It takes longer to stop typing and aim elsewhere.
+ */
+export const NEAR_MISS = { points: 12, withinMs: 600 }

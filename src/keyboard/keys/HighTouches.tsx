@@ -2,14 +2,10 @@ import { useEffect, useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import type { TouchTracker } from '@/engine/touch/TouchTracker'
+import { NEAR_MISS } from '@/engine/touch/types'
 
 import { TouchSurface } from './TouchSurface'
 import type { FingerListener } from './useTouches'
-
-/** Points above the keys, which is about the lowest third of a phrase's chip. */
-const REACH = 12
-/** It takes longer than this to stop typing and aim at a phrase. */
-const PAUSE_MS = 600
 
 /** While someone is typing, a touch just above the top row is a letter aimed too high, not a tap on a phrase. */
 export function HighTouches({ tracker, listener }: { tracker: TouchTracker; listener: FingerListener }) {
@@ -19,7 +15,7 @@ export function HighTouches({ tracker, listener }: { tracker: TouchTracker; list
     let pause: ReturnType<typeof setTimeout> | undefined
     const unsubscribe = tracker.subscribe(() => {
       clearTimeout(pause)
-      pause = setTimeout(() => setTyping(false), PAUSE_MS)
+      pause = setTimeout(() => setTyping(false), NEAR_MISS.withinMs)
       setTyping(true)
     })
     return () => {
@@ -31,7 +27,8 @@ export function HighTouches({ tracker, listener }: { tracker: TouchTracker; list
   const fromKeysTop = useMemo<FingerListener>(
     () => ({
       ...listener,
-      onFinger: (phase, finger, sample) => listener.onFinger(phase, finger, { ...sample, y: sample.y - REACH }),
+      onFinger: (phase, finger, sample) =>
+        listener.onFinger(phase, finger, { ...sample, y: sample.y - NEAR_MISS.points }),
     }),
     [listener],
   )
@@ -44,6 +41,6 @@ export function HighTouches({ tracker, listener }: { tracker: TouchTracker; list
 }
 
 const styles = StyleSheet.create({
-  strip: { position: 'absolute', top: -REACH, left: 0, right: 0, height: REACH },
+  strip: { position: 'absolute', top: -NEAR_MISS.points, left: 0, right: 0, height: NEAR_MISS.points },
   idle: { pointerEvents: 'none' },
 })
