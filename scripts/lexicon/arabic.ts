@@ -4,6 +4,7 @@ import { foldArabic } from '@/engine/text/arabic'
 import { markMisspellings } from './arabicMisspellings'
 import { NgramBuilder } from './ngrams'
 import type { LanguageData } from './pack'
+import { addSacredWords, hamzaPairs, readSacredTexts, slipLikePairs } from './sacredWords'
 import { type Frequencies, readArabicSubtitles, readNpmFile, readWordfreq, standardArabic } from './sources'
 import { addTo, type Vocabulary } from './vocabulary'
 import { NO_CLASSES } from './wordClasses'
@@ -54,12 +55,17 @@ export function buildArabic(): LanguageData {
   }
   markMisspellings(vocabulary, standard)
   addPluralAddress(vocabulary)
+  const rare = [...vocabulary].filter(([, { kind, probability }]) => kind !== Kind.Doubtful && probability < RARE)
+  const sacredTexts = readSacredTexts()
+  addSacredWords(vocabulary, sacredTexts)
   blockInsults(vocabulary)
 
   const model = new NgramBuilder(vocabulary, new Map())
   model.addPhrases(readLists('ar', 'phrases'), PHRASE_SHARES)
+  model.mixIn(hamzaPairs(vocabulary, sacredTexts))
   model.prune(Infinity, Infinity)
-  const rare = [...vocabulary].filter(([, { kind, probability }]) => kind !== Kind.Doubtful && probability < RARE)
+  // After pruning, which drops the words that are not offered.
+  model.mixIn(slipLikePairs(vocabulary, sacredTexts))
   return {
     lang: 'ar',
     vocabulary,

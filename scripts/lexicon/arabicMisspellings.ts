@@ -1,5 +1,6 @@
 import { Kind } from '@/engine/lexicon/format'
 import { twinKey } from '@/engine/lexicon/wordKey'
+import { withBareAlefs } from '@/engine/text/arabic'
 
 import type { Entry, Vocabulary } from './vocabulary'
 import { readListedWords } from './wordlists'
@@ -44,7 +45,7 @@ export function markMisspellings(vocabulary: Vocabulary, standard: Set<string>):
     if (!standard.has(word)) return probability >= LEAD_OVER_NON_WORD * share(word)
     // The dictionary accepts many forms that are words only in theory, such as كبيره, "his big one".
     if (probability < LEAD_OVER_BARE_ALEF * share(word)) return false
-    if (word === spelling.replace(/[أإآ]/g, 'ا')) return true
+    if (word === withBareAlefs(spelling)) return true
     if (!word.endsWith('ه') || !spelling.endsWith('ة')) return false
     return probability >= LEAD_OVER_PRONOUN * (share(`${word}ا`) + share(`${word}م`) + share(`${word.slice(0, -1)}ك`))
   }

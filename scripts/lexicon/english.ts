@@ -14,7 +14,7 @@ import { readListedWords, readLists } from './wordlists'
 
 const WORD = /^[a-zé]+(?:'[a-z]+)*$/
 const PAIRS = 380_000
-const TRIPLES = 110_000
+const TRIPLES = 100_000
 const CLASSED_WORDS = 28_000
 /** The weight of the speech model's frequencies beside wordfreq's, which lean on written text. */
 const SPEECH_WEIGHT = 0.4

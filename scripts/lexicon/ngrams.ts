@@ -30,6 +30,11 @@ export class NgramBuilder {
         }
       }
     }
+    this.mixIn(shares)
+  }
+
+  /** Mixes in pairs and triples by their shares of running text. */
+  mixIn(shares: Ngrams): void {
     // A triple builds on its pair, so pairs go first.
     for (const history of [...shares.keys()].sort((a, b) => Number(isLong(a)) - Number(isLong(b)))) {
       const added = followersOf(shares, history)

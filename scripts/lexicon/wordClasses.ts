@@ -1,4 +1,5 @@
 import { CLASS_BITS, toCost } from '@/engine/lexicon/format'
+import { hashText } from '@/engine/lexicon/lookup'
 
 import type { Ngrams } from './sphinx'
 import { isOffered, type Vocabulary } from './vocabulary'
@@ -36,7 +37,8 @@ export function clusterWords(vocabulary: Vocabulary, ngrams: Ngrams, count: numb
     }),
   )
 
-  const classes = [0, 1].map(() => words.map((_, place) => place % CLASSES))
+  // By its hash and not its place, so that adding a word to a list does not reshuffle all the others.
+  const classes = [0, 1].map(() => words.map(([word]) => (hashText(word) >>> 0) % CLASSES))
   for (let round = 0; round < ROUNDS; round++) {
     for (const side of [1, 0]) classes[side] = bestClasses(pairs, classes, side)
   }

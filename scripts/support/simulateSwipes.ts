@@ -1,5 +1,6 @@
 import type { Lang } from '@/engine/language'
 import { letterKeys, type PathPoint, type Point, type RowStyle } from '@/engine/layout/letterRows'
+import { withBareAlefs } from '@/engine/text/arabic'
 import { hashText } from '@/engine/lexicon/lookup'
 
 import { seededRandom } from './seededRandom'
@@ -21,7 +22,7 @@ export function swipePath(
 ): PathPoint[] {
   const keys = letterKeys(lang, style)
   const keyOf = (letter: string) => keys.find((key) => key.letter === letter)
-  const centres = [...word.toLowerCase().replace(/[أإآ]/g, 'ا').replace(/ئ/g, 'ء')]
+  const centres = [...withBareAlefs(word.toLowerCase()).replace(/ئ/g, 'ء')]
     .flatMap((letter) => keyOf(letter) ?? (letter === 'ؤ' ? keyOf('و') : undefined) ?? [])
     .filter((key, index, all) => key !== all[index - 1])
   const normal = normalSource(hashText(`${seed} ${word}`))

@@ -1,16 +1,7 @@
-import { foldArabic } from '@/engine/text/arabic'
+import { foldArabicScript } from '@/engine/text/arabic'
 
 /** What one character becomes in a search index: a letter, a space that parts words, or nothing. */
 export type Fold = (character: string) => string
-
-/** Persian and Urdu forms of letters that our Arabic keys type. */
-const ARABIC_FORM: Record<string, string> = { ی: 'ي', ے: 'ي', ک: 'ك', ہ: 'ه', ھ: 'ه', ۃ: 'ه', ں: 'ن' }
-const OTHER_FORMS = new RegExp(`[${Object.keys(ARABIC_FORM).join('')}]`, 'g')
-
-/** One spelling for Arabic words, on whichever keys they were typed. */
-export function foldArabicScript(text: string): string {
-  return foldArabic(text).replace(OTHER_FORMS, (letter) => ARABIC_FORM[letter])
-}
 
 /** For names, which are written with and without accents and apostrophes: Qur’an, Āl ʿImrān. */
 export function plainSpelling(text: string): string {

@@ -1,6 +1,5 @@
 import { type Span, spansOf } from '@/engine/check/spans'
-
-import { foldArabicScript } from '../quran/folding'
+import { foldArabicScript } from '@/engine/text/arabic'
 
 export interface Word extends Span {
   /** The same for the spellings that a word has in the mushaf, in print and in chats. */

@@ -10,6 +10,8 @@ export class Authorship {
   /** One entry for each of the last UTF-16 units before the caret. */
   private touches: (Point | null)[] = []
   private insisted: { text: string; end: number }[] = []
+  /** The last word whose spelling we chose, by a correction or a swipe, while it stands untouched. */
+  guess: { text: string; end: number } | null = null
 
   /** The caret has gone elsewhere, so the remembered offsets mean nothing. */
   reset(caret: number): void {
@@ -21,11 +23,13 @@ export class Authorship {
   disown(caret: number): void {
     this.ownFrom = caret
     this.touches = []
+    this.guess = null
   }
 
   /** Follows an edit at the caret, which is now at `caret`. A touch belongs to a single inserted unit. */
   follow(removed: number, inserted: number, caret: number, touch: Point | null = null): void {
     this.ownFrom = Math.min(this.ownFrom, caret - inserted)
+    if (this.guess && caret - inserted < this.guess.end) this.guess = null
     this.touches.length = Math.max(0, this.touches.length - removed)
     for (let unit = 0; unit < Math.min(inserted, MAX_WORD_LENGTH); unit++) {
       this.touches.push(inserted === 1 ? touch : null)

@@ -1,11 +1,12 @@
 import type { FieldMirror } from '../field/FieldMirror'
 import type { Point } from '../layout/letterRows'
+import type { WordSource } from '../suggest/types'
 import { endsWithEmoji } from '../text/clusters'
 import { continuesAddress, isClosingPunctuation, lastPiece } from '../text/words'
 import type { Authorship } from './Authorship'
-import { type Focus, RANKING_CONTEXT, respellingOf } from './focus'
-import type { Respelling } from './joinedCapitals'
+import { type Focus, RANKING_CONTEXT } from './focus'
 import type { Learner } from './Learner'
+import { type Respelling, withLastWord } from './respelling'
 import { needsSpaceAfter, spacedEdit, swallowsSpace, takesPeriod } from './spacing'
 import type { Suggestion } from './state'
 
@@ -39,6 +40,7 @@ export class Editor {
     private readonly field: FieldMirror,
     private readonly authorship: Authorship,
     private readonly learner: Learner,
+    private readonly words: WordSource,
   ) {}
 
   type(text: string, focus: Focus, time: number, touch: Point | null): void {
@@ -102,8 +104,10 @@ export class Editor {
     if (alternatives) this.learner.retractFrom(start + 1)
     const word = focus.kind === 'word' && !alternatives ? focus : null
     if (word && kind !== 'typed') this.retractRevisited(word)
-    const joined = word && kind === 'word' ? respellingOf(word, text) : null
-    const end = this.insertWords(joined?.applied ?? text, joined?.original.length ?? replaces, word?.tail)
+    const replaced = field.before.slice(field.before.length - replaces)
+    const earlier = kind === 'word' ? (word?.joinedCapitals ?? this.secondGuess(replaced, text)) : null
+    const { original, applied } = withLastWord(earlier, replaced, text)
+    const end = this.insertWords(applied, original.length, word?.tail)
     if (kind === 'word') this.learner.keepOffered(text, before, end)
     else if (kind === 'typed' && word) this.learner.keepTyped({ ...word, isInsisted: true }, end)
     else {
@@ -143,7 +147,7 @@ export class Editor {
     const { field } = this
     const { ownFrom } = this.authorship
     const caret = field.caret
-    const respelling = needsSpaceAfter(field.before) ? this.finishWord(focus) : null
+    const respelling = needsSpaceAfter(field.before) ? this.finishWord(focus) : this.secondGuess('', word)
     if (respelling) this.replace(respelling.original, respelling.applied)
     const original = respelling?.original ?? ''
     const end = this.insertWords(word)
@@ -151,6 +155,7 @@ export class Editor {
     const replaces = field.caret - end + word.length
     this.learner.keepOffered(word, field.before.slice(0, -replaces).slice(-RANKING_CONTEXT), end)
     this.authorship.insist(word, end)
+    this.authorship.guess = { text: word, end }
     this.aftermath.change = { cause: 'insertion', original, applied, ownFrom }
     this.aftermath.alternatives = { words: others, replaces }
   }
@@ -183,17 +188,30 @@ export class Editor {
     const respelling = this.finishWord(focus)
     if (respelling) this.applyChange('word', respelling.original, respelling.applied + separator)
     else this.replace('', separator)
+    if (focus.kind === 'word' && focus.change) this.authorship.guess = { text: focus.change, end: field.caret - 1 }
   }
 
   /** Counts the word at the caret as it is going to stand, and returns the change that is due. */
   private finishWord(focus: Focus): Respelling | null {
     if (focus.kind === 'trigger') return null
-    if (focus.kind === 'gap' || focus.change === null) {
+    if (focus.kind === 'gap') return focus.joinedCapitals
+    const { head, change, isOwn, isInsisted } = focus
+    const earlier = focus.joinedCapitals ?? (isOwn && !isInsisted ? this.secondGuess(head, change ?? head) : null)
+    if (change === null) {
       this.keepAsTyped(focus)
-      return focus.joinedCapitals
+      return earlier
     }
-    this.learner.keepOffered(focus.change, focus.before, this.field.caret - focus.head.length + focus.change.length)
-    return respellingOf(focus, focus.change)
+    this.learner.keepOffered(change, focus.before, this.field.caret - head.length + change.length)
+    return withLastWord(earlier, head, change)
+  }
+
+  /** Mends the hamza that we gave the word before `head`, if `head` becoming `word` shows that we chose wrongly. */
+  private secondGuess(head: string, word: string): Respelling | null {
+    const { guess } = this.authorship
+    if (guess?.end !== this.field.caret - head.length - 1) return null
+    const original = `${guess.text} ${head}`
+    const better = this.field.before.endsWith(original) && this.words.hamzaBefore(guess.text, word)
+    return better ? { original, applied: `${better} ${head}` } : null
   }
 
   private keepAsTyped(focus: Focus): void {

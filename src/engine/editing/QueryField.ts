@@ -8,6 +8,7 @@ import { TypingSession } from './TypingSession'
 const NO_WORDS: WordSource = {
   rank: () => ({ words: [], correction: null, standing: 'unknown' }),
   isKnown: () => false,
+  hamzaBefore: () => null,
   islamicCapital: () => null,
   transliterate: () => null,
 }

@@ -46,7 +46,7 @@ export class TypingSession extends Observable<TypingState> {
     super({ lang: 'en', shift: 'off', page: 'letters', traits: PLAIN_TEXT_FIELD, bar: [] })
     this.field = new FieldMirror(parts.send)
     this.learner = new Learner(this.field, parts.memory, parts.now)
-    this.editor = new Editor(this.field, this.authorship, this.learner)
+    this.editor = new Editor(this.field, this.authorship, this.learner, parts.words)
   }
 
   configure(settings: TypingSettings): void {

@@ -17,7 +17,8 @@ import {
   wordSetting,
 } from '../text/words'
 import type { Authorship } from './Authorship'
-import { joinedCapitals, type Respelling } from './joinedCapitals'
+import { joinedCapitals } from './joinedCapitals'
+import type { Respelling } from './respelling'
 import { beforeNextWord } from './spacing'
 import { isInsideVerse, mayBeOfVerse } from './verses'
 
@@ -77,12 +78,6 @@ export function readFocus(inputs: FocusInputs): Focus {
   if (selected) return readSelection(inputs)
   const head = trailingWord(before)
   return head ? readWord(head, inputs) : readGap(inputs)
-}
-
-/** All that a separator changes if the word at the caret is to be `word`: that word, and any joined to it. */
-export function respellingOf({ head, joinedCapitals: joined }: WordFocus, word: string): Respelling {
-  if (!joined || joined.original.length <= head.length) return { original: head, applied: word }
-  return { original: joined.original, applied: joined.applied.slice(0, -head.length) + word }
 }
 
 function readTrigger(head: string, { field, authorship, shortcuts, lang }: FocusInputs): Focus {

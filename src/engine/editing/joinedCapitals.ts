@@ -2,12 +2,7 @@ import type { FieldMirror } from '../field/FieldMirror'
 import type { WordSource } from '../suggest/types'
 import { isAddress, isLetter, leadingWord, trailingToken, wordSetting } from '../text/words'
 import type { Authorship } from './Authorship'
-
-/** Text that ends at the caret, and what takes its place. */
-export interface Respelling {
-  original: string
-  applied: string
-}
+import type { Respelling } from './respelling'
 
 const SIGN_AFTER_LETTER = /[a-z][^a-z]/i
 

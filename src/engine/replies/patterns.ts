@@ -1,10 +1,8 @@
-import { foldArabic, toLatinDigits } from '../text/arabic'
+import { foldArabicScript, toLatinDigits } from '../text/arabic'
 import wording from './templates/wording.json'
 
 /** Digits that stand for Arabic letters in romanised chat, as in "yer7amo" and "3eid". */
 const ARABIZI: Record<string, string> = { 2: '', 3: 'a', 5: 'kh', 7: 'h', 9: 'q' }
-/** The forms that Persian and Urdu layouts type. */
-const ARABIC_FORMS: Record<string, string> = { ی: 'ي', ک: 'ك', ہ: 'ه' }
 
 /** Arabic joins "and", "so", "with", "to" and "the" to the next word. */
 const CLITICS = '[وف]?(?:بال|ال|[بل])?'
@@ -14,7 +12,7 @@ const REPEATED_LETTER = new RegExp(`\\b(${wording.unfolded})\\b|([a-z\u0621-\u06
 
 /** People stretch letters and disagree on doubling them, so "Assalaam" and "asalam" must meet. */
 function foldLetters(text: string): string {
-  return foldArabic(text).replace(REPEATED_LETTER, '$1$2')
+  return foldArabicScript(text).replace(REPEATED_LETTER, '$1$2')
 }
 
 /** A message as patterns see it: folded words, question marks and emoji, each with a space on both sides. */
@@ -22,7 +20,6 @@ export function normaliseMessage(message: string): string {
   const plain = toLatinDigits(message.normalize('NFKD').toLowerCase())
     .replace(/i['’]ll/g, 'i will')
     .replace(/[\u0300-\u036F\u200B-\u200F'’‘`ʿʾ]/g, '')
-    .replace(/[یکہ]/g, (letter) => ARABIC_FORMS[letter])
     .replace(/[23579](?=[a-z]{2})|(?<=[a-z])[23579]/g, (digit) => ARABIZI[digit])
     .replace(/؟/g, '?')
   const tokens = foldLetters(plain).match(/[\p{L}\d]+|\?|\p{Extended_Pictographic}/gu) ?? []

@@ -103,10 +103,10 @@ describe('corrections', () => {
     ['a word with a contraction for a twin', 'she is ', 'ill'],
     ['possessives', 'the ', "plumber's kettle's masjid's"],
     ['compounds that no dictionary has', 'the ', 'interlibrary teachability rebooking halalness'],
-    ['chat', '', 'lol idk pls gonna'],
-    ['stretched words', '', 'sooooo yesss pleaseee goooood مبروووك'],
+    ['chat', '', 'lol idk pls gonna yh gc ws'],
+    ['stretched words', '', 'sooooo yesss pleaseee goood goooood مبروووك'],
     ['names in the middle of a sentence', 'I met ', 'Teh Freind NASDQ'],
-    ["people's own romanisations", '', 'tayamum miswaak tashahud'],
+    ["people's own romanisations", '', 'tayamum miswaak tashahud subhanallahil'],
     ['a word with its own apostrophe', '', "d'ali ma'an sha'ar"],
     ['the start of a longer word', 'see you ', 'tomorr'],
     ['romanised chat', '', 'mujhe kuch yalla ana habibti tumi sudah'],
@@ -157,6 +157,8 @@ describe('corrections', () => {
     ['رحمة ', 'اللع', 'الله'],
     ['longer than ', 'q', 'a'],
     ['open ', 'tue', 'the'],
+    ['early on ', 'Mondau', 'Monday'],
+    ['after ', 'Isga', 'Isha'],
   ])('%s%s becomes %s after a touch on the edge of its key, and never a third word', (before, typed, meant) => {
     expect(rank(typed, before, { touches: touchesToward(typed, meant, 0.46) }).correction).toBe(meant)
     expect([null, meant]).toContain(rank(typed, before, { touches: touchesToward(typed, meant, 0) }).correction)
@@ -219,6 +221,11 @@ describe('suggestions', () => {
     ['هو ', 'مسؤل', 'مسؤول'],
   ])('after "%s%s" offers %s', (before, typed, word) => {
     expect(rank(typed, before).words.slice(0, 3)).toContain(word)
+  })
+
+  it('offers no misspelling of the divine name', () => {
+    const offered = ['الل', 'الله', 'ألل', 'اللة'].flatMap((typed) => rank(typed).words)
+    expect(offered.filter((word) => /^[أإآ]لله|^اللة$|^اللهي$/.test(word))).toEqual([])
   })
 
   it('adds no Islamic capital when those are off', () => {

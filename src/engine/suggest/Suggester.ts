@@ -7,6 +7,7 @@ import { exactTransliterationKey, looseTransliterationKey } from '../lexicon/tra
 import { wordKey } from '../lexicon/wordKey'
 import { affixedCost } from './affixes'
 import { Decoder } from './Decoder'
+import { hamzaBefore } from './hamzaBefore'
 import type { Ranking, WordQuery, WordSource } from './types'
 import type { WordContext } from './WordContext'
 
@@ -51,6 +52,11 @@ export class Suggester implements WordSource {
     const lexicon = this.lexiconOf(word)
     const key = wordKey(word).replace(POSSESSIVE, '')
     return this.memory.has(key) || (lexicon !== undefined && lexicon.kind(lexicon.find(key)) >= Kind.Protected)
+  }
+
+  hamzaBefore(word: string, next: string): string | null {
+    const lexicon = this.decoders.ar?.lexicon
+    return lexicon ? hamzaBefore(word, wordKey(next), lexicon) : null
   }
 
   islamicCapital(word: string): string | null {

@@ -80,7 +80,8 @@ export function completions(beam: Beam, context: WordContext, isCapitalised: boo
     let limit = costLimit() - backoff
     for (let place = ngrams.seek(history, from), end = ngrams.seek(history, to); place < end; place++) {
       if ((followers[place] & costMask) >= limit) continue
-      offer(followers[place] >> FOLLOWER_SHIFT)
+      const word = followers[place] >> FOLLOWER_SHIFT
+      if (lexicon.isOffered(word)) offer(word)
       limit = costLimit() - backoff
     }
   }

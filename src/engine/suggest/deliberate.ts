@@ -1,7 +1,8 @@
 import type { Point } from '../layout/letterRows'
-import { Kind, NO_NODE } from '../lexicon/format'
+import { Casing, Kind, NO_NODE } from '../lexicon/format'
 import type { Lexicon } from '../lexicon/Lexicon'
 import { twinKey } from '../lexicon/wordKey'
+import { withBareAlefs } from '../text/arabic'
 import { affixedCost } from './affixes'
 import { differInPronoun } from './arabicAffixes'
 import type { Candidate } from './candidates'
@@ -10,11 +11,13 @@ import { NEAR_MISS } from './SlipModel'
 import type { WordContext } from './WordContext'
 
 const TRIPLED = /(.)\1\1/
-const ONE_PRESS_TOO_MANY = /([a-z])\1\1(?!\1|$)/
+/** Never an o, which is the letter that people stretch (goood, sooon). */
+const ONE_PRESS_TOO_MANY = /([a-np-z])\1\1(?!\1|$)/
 const DIVINE_NAME = /لله[مي]?( |$)/
-const HAMZA_ALEF = /[أإآ]/g
 /** A protected word that is commoner than this is English first, and a name second (said). */
 const ENGLISH_FIRST_COST = 85
+/** Stricter than for other words, as a name that we lack is often one key from a name that we have. */
+const NAME_MISS = 24
 const OPENS_WITH_AL = /^[وف]?([بك]?ال|لل)/
 
 /** A word as the user typed it, and what the dictionary makes of it. */
@@ -65,7 +68,7 @@ function isOwnPronoun(typedWord: TypedWord, fix: Candidate): boolean {
 
 /** Dialect drops the hamza of its verbs and pronouns (تاكل, وانت). What starts with ال is still a clear slip. */
 function isLooseDialect(key: string, fix: Candidate, { register }: WordContext): boolean {
-  return register.dialect > 0 && fix.key.replace(HAMZA_ALEF, 'ا') === key && !OPENS_WITH_AL.test(key)
+  return register.dialect > 0 && withBareAlefs(fix.key) === key && !OPENS_WITH_AL.test(key)
 }
 
 /** An apostrophe takes effort to type, so a fix may move or drop one but not rewrite the word around it (d'ali). */
@@ -79,10 +82,18 @@ function isStretched(key: string, fix: Candidate): boolean {
 }
 
 /** A capital in the middle of a sentence marks a name, unless the sentence is in capitals or it is the I of I'm. */
-function isName({ typed, key, before }: TypedWord, fix: Candidate, context: WordContext): boolean {
+function isName(typedWord: TypedWord, fix: Candidate, context: WordContext): boolean {
+  const { typed, key, before } = typedWord
   if (!hasCapital(typed) || context.opensSentence) return false
   if (isAllCapitals(typed)) return !/[A-Z]{2}\W*$/.test(before.slice(-8))
-  return !(fix.key.startsWith("i'") && twinKey(fix.key) === key)
+  return !(fix.key.startsWith("i'") && twinKey(fix.key) === key) && !justMissesName(typedWord, fix, context.lexicon)
+}
+
+/** Whether the touches fell on the very edges of the keys of a name that we know (Mondau). */
+function justMissesName(typedWord: TypedWord, fix: Candidate, lexicon: Lexicon): boolean {
+  const [word] = fix.words
+  const takesCapital = lexicon.casing(word) !== Casing.Lower || lexicon.kind(word) >= Kind.Protected
+  return takesCapital && typedWord.word === NO_NODE && fix.slipCost < NAME_MISS && isNearMiss(typedWord, fix)
 }
 
 function isPossessive(key: string, { lexicon, memory }: WordContext): boolean {
@@ -92,11 +103,12 @@ function isPossessive(key: string, { lexicon, memory }: WordContext): boolean {
 /** Whether the typed word is one more way to romanise a protected one, as tayamum is of tayammum. */
 function isOwnRomanisation(key: string, fix: Candidate, lexicon: Lexicon): boolean {
   const isProtected = fix.words.length === 1 && lexicon.kind(fix.words[0]) >= Kind.Protected
-  return (
-    isProtected && lexicon.cost(fix.words[0]) > ENGLISH_FIRST_COST && romanisedShape(key) === romanisedShape(fix.key)
-  )
+  if (!isProtected || lexicon.cost(fix.words[0]) <= ENGLISH_FIRST_COST) return false
+  return romanisedShape(key) === romanisedShape(fix.key) || key.replace(JOINED_ARTICLE, '$1') === fix.key
 }
 
+/** Recitation runs the next word's article onto a last vowel: subhanallahil azeem. */
+const JOINED_ARTICLE = /([aiu])(sh|[lrnstdz])$/
 const ROMANISED_ALIKE: Record<string, string> = { q: 'k', c: 's', v: 'w', t: 'd', z: 'd' }
 
 /** A word without what romanisations differ in: which vowels, doubling, h, a last vowel, and some pairs of consonants. */

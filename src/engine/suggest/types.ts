@@ -30,6 +30,8 @@ export interface WordSource {
    */
   rank(query: WordQuery): Ranking
   isKnown(word: string): boolean
+  /** An Arabic word with another hamza, if the word after it clearly calls for that (إنا before لله), or null. */
+  hamzaBefore(word: string, next: string): string | null
   /** The word with its Islamic capital (`allah's` gives `Allah's`), or null if it is due none. */
   islamicCapital(word: string): string | null
   /** The Arabic for one to four Latin words, whatever their case and usual spelling, or null. */

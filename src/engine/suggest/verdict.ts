@@ -36,7 +36,9 @@ export function judge(typedWord: TypedWord, fixes: Candidate[], context: WordCon
     const lacksApostrophe = isContractionOf(typedWord, best, context) && !isDeliberate(typedWord, best, context)
     return lacksApostrophe ? { fix: best, isSlip: true } : KEEP
   }
-  if (isDeliberate(typedWord, best, context)) return KEEP
+  // The model has seen a doubtful word only in a verse or a du'a.
+  const isQuoted = kind === Kind.Doubtful && lexicon.ngrams.hasSeen(context.afterOne, word)
+  if (isQuoted || isDeliberate(typedWord, best, context)) return KEEP
 
   const typedScore = scoreAsTyped(typedWord, context)
   const odds = (score: number) => toProbability(score - best.score)
