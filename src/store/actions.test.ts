@@ -17,7 +17,7 @@ import {
 } from './slices/shortcuts'
 import { addSticker, deleteSticker, selectStickers } from './slices/stickers'
 import { selectWords } from './slices/words'
-import { refreshFromKeyboard } from './sync'
+import { refreshFromKeyboard, saveChanges } from './sync'
 
 const STICKER = {
   id: 'one',
@@ -148,12 +148,17 @@ describe('a sticker', () => {
     expect((await device.openKeyboard()).store.getState().stickers).toMatchObject([{ ...STICKER, strokes: null }])
   })
 
-  test('keeps its pictures if its deletion could not be saved', async () => {
+  test('keeps its pictures until its deletion is saved', async () => {
     app.dispatch(addSticker(STICKER))
     await settle()
     device.onAccess = () => Promise.reject(new Error('Disk full'))
-    await app.dispatch(deleteSticker('one'))
+    app.dispatch(deleteSticker('one'))
+    await settle()
     expect(device.removedPictures).toEqual([])
+
+    device.onAccess = () => {}
+    await app.dispatch(saveChanges())
+    expect(device.removedPictures).toEqual(['one.gif'])
   })
 })
 

@@ -28,7 +28,7 @@ const EDITABLE_SLICES = [settingsSlice, personalSlice, shortcutsSlice, phrasesSl
 /** A store that saves every edit. Dispatch `refreshFromKeyboard()` to load what was saved before. */
 export function createAppStore(services: Services) {
   const files = new AppFiles(services.storage, services.phone, services.onSharedFileWritten)
-  const extraArgument: ThunkServices = { ...services, files, queue: new TaskQueue() }
+  const extraArgument: ThunkServices = { ...services, files, queue: new TaskQueue(), deletedStickers: [] }
 
   const autosave = createListenerMiddleware<RootState, AppDispatch>()
   autosave.startListening({

@@ -5,6 +5,7 @@ import { setInterfaceLanguage, updateSettings } from './slices/settings'
 import { resetShortcuts } from './slices/shortcuts'
 import { deleteSticker, selectStickers } from './slices/stickers'
 import { deleteAllWords } from './slices/words'
+import { saveChanges } from './sync'
 import type { AppThunk } from './types'
 
 const { updatedAt, ...DEFAULT_VALUES } = DEFAULT_SETTINGS
@@ -18,6 +19,7 @@ export function resetAll(): AppThunk<Promise<void>> {
     dispatch(resetPhrases())
     // Without Full Access the keyboard might hear of this only much later, and would lose all it had learned by then.
     if (getState().keyboardStatus.fullAccess) dispatch(deleteAllWords())
-    await Promise.all(selectStickers(getState()).map(({ id }) => dispatch(deleteSticker(id))))
+    for (const { id } of selectStickers(getState())) dispatch(deleteSticker(id))
+    await dispatch(saveChanges())
   }
 }

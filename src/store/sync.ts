@@ -18,11 +18,14 @@ function absorb(found: Snapshot[]): AppThunk {
 
 /** Resolves to whether everything is saved. A failure also shows in `selectSaveFailed`, until a save succeeds. */
 export function saveChanges(): AppThunk<Promise<boolean>> {
-  return (dispatch, getState, { files, queue }) =>
+  return (dispatch, getState, { files, queue, deletedStickers, removeStickerFiles }) =>
     queue.run(async () => {
       dispatch(absorb(await files.readOwn()))
+      const deletionsInSave = deletedStickers.length
       const isSaved = await files.write(snapshotOf(getState()))
       dispatch(storageErrorsSlice.actions.found({ saveFailed: !isSaved, loadFailed: files.loadFailed }))
+      // A picture that cannot be removed only wastes space: nothing refers to it any more.
+      if (isSaved) await Promise.allSettled(deletedStickers.splice(0, deletionsInSave).map(removeStickerFiles))
       return isSaved
     })
 }

@@ -31,6 +31,8 @@ export interface RootState extends Snapshot {
 export interface ThunkServices extends Services {
   files: AppFiles
   queue: TaskQueue
+  /** Their pictures go only once the deletion is saved, so that no record is ever left without them. */
+  deletedStickers: Sticker[]
 }
 
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkServices, UnknownAction>

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
 
-import { SectionTitle } from '@/components/RowGroup'
 import { ConfirmDialog } from '@/components/ConfirmDialog'
 import { EmptyState } from '@/components/EmptyState'
 import { IconButton } from '@/components/IconButton'
 import { Notice } from '@/components/Notice'
+import { SectionTitle } from '@/components/RowGroup'
 import { Text } from '@/components/Text'
 import { isolate } from '@/i18n/direction'
 import { usePictureUri } from '@/keyboard/panels/pictures/usePictureUri'
@@ -53,7 +53,7 @@ export const SavedStickers = memo(function SavedStickers() {
           onCancel={() => setDoomed(null)}
           onConfirm={() => {
             setDoomed(null)
-            void dispatch(deleteSticker(doomed.id))
+            dispatch(deleteSticker(doomed.id))
           }}
         />
       )}
@@ -81,6 +81,8 @@ function Tile({ sticker, moves, onDelete }: TileProps) {
               source={{ uri }}
               accessible
               accessibilityLabel={name}
+              // A copy in the disk cache would outlive a deleted photo.
+              cachePolicy='memory'
               contentFit='contain'
               onError={onError}
               style={{ flex: 1 }}

@@ -4,7 +4,6 @@ import type { Sticker } from '@/sharing/records'
 import { withValues } from '@/sharing/stamped'
 import { creationTime, stickersOf } from '@/sharing/views'
 
-import { saveChanges } from '../sync'
 import type { AppThunk, RootState } from '../types'
 import { createSavedSlice } from './savedSlice'
 
@@ -20,13 +19,11 @@ export function addSticker({ id, ...sticker }: Omit<Sticker, 'createdAt'>): AppT
   }
 }
 
-/** The pictures go only once the deletion is saved, so that no record is ever left without them. */
-export function deleteSticker(id: string): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { now, removeStickerFiles }) => {
+export function deleteSticker(id: string): AppThunk {
+  return (dispatch, getState, { now, deletedStickers }) => {
     const sticker = selectStickers(getState()).find((other) => other.id === id)
     if (!sticker) return
+    deletedStickers.push(sticker)
     dispatch(stickersSlice.edited(withValues(getState().stickers, { [id]: null }, now())))
-    // A picture that cannot be removed only wastes space: nothing refers to it any more.
-    if (await dispatch(saveChanges())) await removeStickerFiles(sticker).catch(() => undefined)
   }
 }
