@@ -24,6 +24,17 @@ test('fifteen keys a second with overlapping fingers lose and reorder nothing', 
   await expect(keyboard.field).toHaveValue(sentence)
 })
 
+test('a suggestion is taken even if the next finger lands before the first lifts', async ({ page }) => {
+  const keyboard = await Keyboard.open(page)
+  const { fingers } = keyboard
+  await keyboard.type('See you tomor')
+  await fingers.down(await keyboard.centreOf(keyboard.view.getByText('tomorrow', { exact: true })), 0)
+  await fingers.down(await keyboard.centreOf('a'), 1)
+  await fingers.up(0)
+  await fingers.up(1)
+  await expect(keyboard.field).toHaveValue('See you tomorrow a')
+})
+
 test('a pressed key shows a preview, and types when the finger lifts', async ({ page }) => {
   const keyboard = await Keyboard.open(page)
   await keyboard.fingers.down(await keyboard.centreOf('k'))

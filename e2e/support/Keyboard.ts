@@ -101,7 +101,7 @@ export class Keyboard {
   /** The bar's words, best first, without the quotation marks around the typed word. */
   async suggestions(): Promise<string[]> {
     const slots = await Promise.all([0, 1, 2].map((rank) => this.suggestion(rank).innerText()))
-    return slots.map((words) => words.replace(/^“|”$/g, '')).filter(Boolean)
+    return slots.map((words) => words.replace(/^[“«]|[”»]$/g, '')).filter(Boolean)
   }
 
   /** Replaces the field's text from outside the keyboard, as pasting does. */

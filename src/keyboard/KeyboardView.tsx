@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react'
-import { Platform, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { type Frame, keyboardFrame } from '@/engine/layout/frame'
 import type { PanelName } from '@/engine/layout/keys'
@@ -8,12 +8,10 @@ import { PALETTES } from '@/theme/palette'
 import { KeyboardContext, useObserved } from './context'
 import type { KeyboardRuntime } from './KeyboardRuntime'
 import { Panel } from './panels/Panel'
+import { flowing } from './parts'
 import { TypingView } from './TypingView'
 
-// Keys are never mirrored, whatever the phone's language. A phone is told so by a style, a browser by an attribute.
-const IS_WEB = Platform.OS === 'web'
-
-/** The whole keyboard, as the app and both phones host it. */
+/** The whole keyboard, as the app and both phones host it. It is never mirrored, whatever the phone's language. */
 export function KeyboardView({ runtime }: { runtime: KeyboardRuntime }) {
   const { visible, scheme, screenHeight } = useObserved(runtime, (environment) => environment)
   const [width, setWidth] = useState(0)
@@ -25,8 +23,7 @@ export function KeyboardView({ runtime }: { runtime: KeyboardRuntime }) {
     <KeyboardContext value={runtime}>
       <View
         testID='keyboard'
-        {...(IS_WEB && { dir: 'ltr' })}
-        style={[styles.keyboard, { height: frame.height, backgroundColor: PALETTES[scheme].tray }]}
+        {...flowing('en', [styles.keyboard, { height: frame.height, backgroundColor: PALETTES[scheme].tray }])}
         onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
       >
         {width > 0 && <KeysOrPanel width={width} frame={frame} visible={visible} />}
@@ -39,10 +36,10 @@ function KeysOrPanel({ width, frame, visible }: { width: number; frame: Frame; v
   const [panel, setPanel] = useState<PanelName | null>(null)
   // A hidden keyboard lets go of its panel, and of all the data that the panel holds.
   if (panel && !visible) setPanel(null)
-  if (panel) return <Panel name={panel} height={frame.height} onClose={() => setPanel(null)} />
+  if (panel) return <Panel name={panel} frame={frame} onClose={() => setPanel(null)} />
   return <TypingView width={width} frame={frame} onOpenPanel={setPanel} />
 }
 
 const styles = StyleSheet.create({
-  keyboard: { overflow: 'hidden', userSelect: 'none', ...(!IS_WEB && { direction: 'ltr' }) },
+  keyboard: { overflow: 'hidden', userSelect: 'none' },
 })

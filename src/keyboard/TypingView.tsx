@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { FIELD_PIECES } from '@/engine/layout/characters'
-import type { Frame } from '@/engine/layout/frame'
+import { type Frame, PHRASE_ROW_HEIGHT } from '@/engine/layout/frame'
 import type { PanelName } from '@/engine/layout/keys'
 
 import { FieldChips } from './bar/FieldChips'
@@ -16,19 +16,20 @@ import { CheckStrip } from './strips/check/CheckStrip'
 import { PhraseRow } from './strips/PhraseRow'
 import { ReplyCard } from './strips/replies/ReplyCard'
 import { useReplyOffer } from './strips/replies/useReplyOffer'
+import type { StripProps } from './strips/strip'
 
 type StripName = 'check' | 'replies'
 
 /** Without the phrase row the bar takes this much of its height, and the keys take the rest. */
-const LONE_BAR_BONUS = 10
+const LONE_BAR_BONUS = 14
 
 // The keyboard's bundle runs a module when it is first named, so these are named only when they are shown.
-function Strip({ name, ...props }: { name: StripName; height: number; onClose(): void }) {
+function Strip({ name, ...props }: StripProps & { name: StripName }) {
   return name === 'check' ? <CheckStrip {...props} /> : <ReplyCard {...props} />
 }
 
-function Phrases({ height }: { height: number }) {
-  return <PhraseRow height={height} />
+function Phrases() {
+  return <PhraseRow />
 }
 
 interface Props {
@@ -42,7 +43,10 @@ export function TypingView({ width, frame, onOpenPanel }: Props) {
   const runtime = useKeyboard()
   const visible = useObserved(runtime, (environment) => environment.visible)
   const fieldKind = useObserved(runtime.session, (state) => state.traits.kind)
-  const hasPhrases = useObserved(runtime.store, (state) => state.settings.phraseRowEnabled)
+  const hasPhrases = useObserved(
+    runtime.store,
+    ({ settings, phrases }) => settings.phraseRowEnabled && phrases.some((phrase) => phrase.visible),
+  )
   const flow = useFlow()
   const reply = useReplyOffer()
   const [isChecking, setChecking] = useState(false)
@@ -52,20 +56,25 @@ export function TypingView({ width, frame, onOpenPanel }: Props) {
   const strip = isChecking ? 'check' : takesMessages && reply.isOffered ? 'replies' : null
   const closeStrip = isChecking ? () => setChecking(false) : reply.dismiss
 
-  const { isLandscape, phraseRowHeight, stripHeight, slimRowHeight } = frame
+  const { isLandscape, slimRowHeight } = frame
   const barHeight = frame.barHeight + (hasPhrases || isLandscape ? 0 : LONE_BAR_BONUS)
   const hasTwoRows = hasPhrases && !isLandscape
-  const topHeight = strip || hasTwoRows ? stripHeight : barHeight
+  const topHeight = barHeight + (hasTwoRows ? PHRASE_ROW_HEIGHT : 0)
+  const barWidth = hasPhrases && isLandscape ? width / 2 : width
 
   const bar = (
     <View style={isLandscape && [flow.row, styles.sideBySide]}>
       <View style={isLandscape && styles.half}>
-        <SuggestionBar height={barHeight} onCheck={takesMessages ? () => setChecking(true) : undefined} />
+        <SuggestionBar
+          width={barWidth}
+          height={barHeight}
+          onCheck={takesMessages ? () => setChecking(true) : undefined}
+        />
       </View>
       {hasPhrases && (
         <View style={isLandscape && styles.half}>
           <Boundary fallback={null}>
-            <Phrases height={phraseRowHeight} />
+            <Phrases />
           </Boundary>
         </View>
       )}
@@ -79,7 +88,7 @@ export function TypingView({ width, frame, onOpenPanel }: Props) {
     if (!strip) return bar
     return (
       <Boundary key={strip} fallback={bar}>
-        <Strip name={strip} height={stripHeight} onClose={closeStrip} />
+        <Strip name={strip} shape={isLandscape ? 'line' : hasTwoRows ? 'tall' : 'low'} onClose={closeStrip} />
       </Boundary>
     )
   }

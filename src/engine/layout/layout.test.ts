@@ -2,7 +2,7 @@ import * as fc from 'fast-check'
 
 import { centreOf, distanceToBox } from './box'
 import { mirrored, standalone } from './characters'
-import { keyboardFrame } from './frame'
+import { keyboardFrame, PHRASE_ROW_HEIGHT } from './frame'
 import { keyAt, layOutKeys, toLetterPoint } from './geometry'
 import { letterKeys, nearestLetter } from './letterRows'
 import { alternativeAt, alternativesMenu, previewBox } from './popups'
@@ -28,8 +28,8 @@ const anyLayout = fc
     screen: fc.constantFrom([320, 568], [360, 740], [390, 844], [568, 320], [844, 390], [820, 1180], [1366, 1024]),
   })
   .map(({ screen: [width, screenHeight], ...choice }) => {
-    const { height, slimRowHeight, isLandscape, barHeight, stripHeight } = keyboardFrame(width, screenHeight)
-    const headroom = isLandscape ? barHeight : stripHeight
+    const { height, slimRowHeight, isLandscape, barHeight } = keyboardFrame(width, screenHeight)
+    const headroom = barHeight + (isLandscape ? 0 : PHRASE_ROW_HEIGHT)
     return layoutOf(choice, { width, height: height - headroom, slimRowHeight, headroom })
   })
 const always = (...args) => fc.assert(fc.property(...args), { seed: 7, numRuns: 300 })

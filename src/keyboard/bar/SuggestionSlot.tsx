@@ -4,7 +4,7 @@ import { Pressable, StyleSheet } from 'react-native'
 import type { Suggestion } from '@/engine/editing/state'
 
 import { useKeyboard, useObserved } from '../context'
-import { CORNER, Label, usePalette } from '../parts'
+import { CORNER, Label, OVERLAPPED_TAPS, usePalette } from '../parts'
 import { hasArabic } from '../parts/Label'
 import { useKeyboardText } from '../parts/useKeyboardText'
 
@@ -12,8 +12,20 @@ const FORGOTTEN_NOTICE_MS = 1200
 /** More than any slot can show. Laying out a whole pasted page or expansion would stall the key. */
 const MOST_SHOWN = 60
 
-/** One of the bar's three places. */
-export function SuggestionSlot({ rank }: { rank: number }) {
+const MARGIN = 2
+/** About the room that a letter takes at the usual size. */
+const LETTER_WIDTH = 9.5
+/** How much of its share a side keeps when the best word needs more than its own. */
+const LEAST_OF_SHARE = 0.7
+
+interface Props {
+  rank: number
+  /** The width of a slot while all three are equal. */
+  share: number
+}
+
+/** One of the bar's three places. The best word's grows, since space may apply that word and it must be read whole. */
+export function SuggestionSlot({ rank, share }: Props) {
   const runtime = useKeyboard()
   const palette = usePalette()
   const text = useKeyboardText()
@@ -47,11 +59,14 @@ export function SuggestionSlot({ rank }: { rank: number }) {
       aria-hidden={isEmpty && !hasForgotten}
       disabled={isEmpty || hasForgotten}
       accessibilityHint={isLearned ? text.bar.holdToForget : undefined}
+      {...OVERLAPPED_TAPS}
       onPress={pick}
       onLongPress={isLearned ? forget : undefined}
       style={({ pressed }) => [
         styles.slot,
-        isShortcut && styles.wide,
+        rank === 0
+          ? { flexShrink: 1, minWidth: share - 2 * MARGIN }
+          : { flex: isShortcut ? 4 : 1, minWidth: isEmpty ? 0 : share * LEAST_OF_SHARE },
         pressed && { backgroundColor: palette.functionKey },
       ]}
     >
@@ -60,13 +75,14 @@ export function SuggestionSlot({ rank }: { rank: number }) {
           {text.bar.forgotten}
         </Label>
       ) : (
-        <Words rank={rank} />
+        <Words rank={rank} share={share} />
       )}
     </Pressable>
   )
 }
 
-function Words({ rank }: { rank: number }) {
+function Words({ rank, share }: Props) {
+  const isLong = useSuggestion(rank, (suggestion) => shownText(suggestion).length * LETTER_WIDTH > share)
   const isPending = useSuggestion(rank, (suggestion) => suggestion?.isPending)
   const isArabic = useSuggestion(rank, (suggestion) => suggestion && hasArabic(suggestion.text))
   const trigger = useSuggestion(rank, (suggestion) => suggestion?.trigger)
@@ -74,11 +90,12 @@ function Words({ rank }: { rank: number }) {
     <>
       {/* A text of its own keeps the trigger's semicolon at its start, whichever way the expansion runs. */}
       {trigger && (
-        <Label size={12} color='secondaryText' numberOfLines={1}>
+        <Label size={11} color='secondaryText' numberOfLines={1} style={styles.trigger}>
           {trigger}
         </Label>
       )}
       <Label
+        size={trigger ? 14 : isLong ? 13 : 16}
         font={isArabic ? 'system' : undefined}
         weight={rank === 0 ? 'semibold' : 'regular'}
         color={isPending ? 'onTint' : 'text'}
@@ -93,10 +110,13 @@ function Words({ rank }: { rank: number }) {
 
 /** For most keys, this string is all that React has to redraw. */
 function Characters({ rank }: { rank: number }) {
-  return useSuggestion(rank, (suggestion) => {
-    const shown = suggestion?.text.slice(0, MOST_SHOWN) ?? ''
-    return suggestion?.kind === 'typed' ? `“${shown}”` : shown
-  })
+  return useSuggestion(rank, shownText)
+}
+
+function shownText(suggestion: Suggestion | undefined): string {
+  const shown = suggestion?.text.slice(0, MOST_SHOWN) ?? ''
+  if (suggestion?.kind !== 'typed') return shown
+  return hasArabic(shown) ? `«${shown}»` : `“${shown}”`
 }
 
 function useSuggestion<Detail>(rank: number, select: (suggestion: Suggestion | undefined) => Detail): Detail {
@@ -105,16 +125,14 @@ function useSuggestion<Detail>(rank: number, select: (suggestion: Suggestion | u
 
 const styles = StyleSheet.create({
   slot: {
-    flex: 1,
-    flexDirection: 'row',
-    gap: 6,
-    margin: 2,
+    margin: MARGIN,
     paddingHorizontal: 2,
     borderRadius: CORNER,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
   },
-  wide: { flex: 4 },
-  words: { flexShrink: 1, lineHeight: 28 },
+  // The two lines overlap, since each keeps room for Arabic's marks and tails.
+  trigger: { maxWidth: '100%', lineHeight: 18, marginBottom: -8 },
+  words: { maxWidth: '100%', lineHeight: 28 },
 })

@@ -6,13 +6,12 @@ import { Boundary } from '../Boundary'
 import { Label, PanelHeader } from '../parts'
 import { useKeyboardText } from '../parts/useKeyboardText'
 import { IslamicPanel } from './islamic/IslamicPanel'
+import type { PanelProps } from './PanelProps'
 import { PicturesPanel } from './pictures/PicturesPanel'
 import { SettingsPanel } from './settings/SettingsPanel'
 
-interface Props {
+interface Props extends PanelProps {
   name: PanelName
-  height: number
-  onClose(): void
 }
 
 // The keyboard's bundle runs a module when it is first named, so no panel may be named outside this function.

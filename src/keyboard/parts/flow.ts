@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native'
+import { Platform, StyleSheet, type ViewProps } from 'react-native'
 
 import type { Lang } from '@/engine/language'
 
@@ -17,6 +17,12 @@ export const RIGHT_TO_LEFT = StyleSheet.create({
 
 export function flowOf(lang: Lang) {
   return lang === 'ar' ? RIGHT_TO_LEFT : LEFT_TO_RIGHT
+}
+
+/** Props that lay a view out in a language's direction. A phone is told by a style, a browser by an attribute. */
+export function flowing(lang: Lang, style: ViewProps['style']): ViewProps {
+  const direction = lang === 'ar' ? 'rtl' : 'ltr'
+  return Platform.OS === 'web' ? { style, ...{ dir: direction } } : { style: [style, { direction }] }
 }
 
 /** The direction of the current layout's language. */

@@ -1,11 +1,5 @@
 import type { ReactNode } from 'react'
-import { Platform, ScrollView, StyleSheet, View, type ViewProps } from 'react-native'
-
-/** Props that lay a view out from the right or the left. A phone is told by a style, a browser by an attribute. */
-export function flowing(isRtl: boolean, style: ViewProps['style']): ViewProps {
-  const direction = isRtl ? 'rtl' : 'ltr'
-  return Platform.OS === 'web' ? { style, ...{ dir: direction } } : { style: [style, { direction }] }
-}
+import { ScrollView, StyleSheet, View } from 'react-native'
 
 /** A strip's chips, which scroll sideways. */
 export function ChipRow({ children }: { children: ReactNode }) {

@@ -1,16 +1,17 @@
 import { ScrollView, StyleSheet } from 'react-native'
 
 import { type Lang, otherLang } from '@/engine/language'
+import { PHRASE_ROW_HEIGHT } from '@/engine/layout/frame'
 import type { Phrase } from '@/sharing/records'
 
 import { useKeyboard, useObserved } from '../context'
 import { useIslamicText } from '../panels/islamic/useIslamicText'
-import { Chip, useLang } from '../parts'
+import { Chip, OVERLAPPED_TAPS, useLang } from '../parts'
 
 const writtenIn = (phrase: Phrase, lang: Lang) => (lang === 'ar' ? phrase.arabic : phrase.latin)
 
 /** The user's phrases in the layout's script. Holding one inserts it in the other script. */
-export function PhraseRow({ height }: { height: number }) {
+export function PhraseRow() {
   const runtime = useKeyboard()
   const phrases = useObserved(runtime.store, (state) => state.phrases)
   const lang = useLang()
@@ -29,7 +30,7 @@ export function PhraseRow({ height }: { height: number }) {
       aria-label={text.row}
       testID='phrase-row'
       showsHorizontalScrollIndicator={false}
-      style={[styles.row, { height }, flip]}
+      style={[styles.row, flip]}
       contentContainerStyle={styles.chips}
     >
       {phrases
@@ -40,6 +41,7 @@ export function PhraseRow({ height }: { height: number }) {
             label={writtenIn(phrase, lang)}
             accessibilityHint={text.holdHint}
             style={flip}
+            {...OVERLAPPED_TAPS}
             onPress={() => insert(writtenIn(phrase, lang))}
             onLongPress={() => insert(writtenIn(phrase, otherLang(lang)))}
           />
@@ -49,7 +51,7 @@ export function PhraseRow({ height }: { height: number }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 0 },
+  row: { flexGrow: 0, height: PHRASE_ROW_HEIGHT },
   chips: { alignItems: 'center', gap: 6, paddingHorizontal: 4 },
   flipped: { transform: [{ scaleX: -1 }] },
 })

@@ -1,8 +1,8 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list'
 import { StyleSheet, View } from 'react-native'
 
-import { Label } from '../../parts'
 import { GUTTER } from './Card'
+import { SmallPrint } from './SmallPrint'
 import { useIslamicText } from './useIslamicText'
 
 interface Props<Item> extends Pick<
@@ -12,12 +12,12 @@ interface Props<Item> extends Pick<
   /** Small print after the last card. */
   footnote?: string
   /** In landscape the hint goes to the end of the list, to leave room for the cards. */
-  isShort: boolean
+  isLandscape: boolean
 }
 
 const Gap = () => <View style={styles.gap} />
 
-export function CardList<Item>({ footnote, isShort, ...list }: Props<Item>) {
+export function CardList<Item>({ footnote, isLandscape, ...list }: Props<Item>) {
   const hint = <SmallPrint>{useIslamicText().insertHint}</SmallPrint>
   return (
     <View style={styles.fill}>
@@ -27,21 +27,13 @@ export function CardList<Item>({ footnote, isShort, ...list }: Props<Item>) {
         ItemSeparatorComponent={Gap}
         ListFooterComponent={
           <>
-            {isShort && hint}
+            {isLandscape && hint}
             {footnote && <SmallPrint>{footnote}</SmallPrint>}
           </>
         }
       />
-      {!isShort && hint}
+      {!isLandscape && hint}
     </View>
-  )
-}
-
-export function SmallPrint({ children }: { children: string }) {
-  return (
-    <Label size={12} color='secondaryText' style={styles.smallPrint}>
-      {children}
-    </Label>
   )
 }
 
@@ -49,5 +41,4 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   cards: { paddingHorizontal: GUTTER },
   gap: { height: GUTTER },
-  smallPrint: { textAlign: 'center', lineHeight: 16, paddingVertical: 5, paddingHorizontal: 12 },
 })

@@ -2,9 +2,8 @@ import { StyleSheet } from 'react-native'
 
 import { creditedTranslation, type DuaEntry, duaWithTranslation } from '@/content/dua/dua'
 
-import { fillIn, Label, LEFT_TO_RIGHT, RIGHT_TO_LEFT, useFlow, useLang } from '../../parts'
+import { fillIn, Label, LEFT_TO_RIGHT, RIGHT_TO_LEFT, useFlow, useInsertPassage, useLang } from '../../parts'
 import { FoldingCard } from './FoldingCard'
-import { useInsertPassage } from './useInsertPassage'
 import { useIslamicText } from './useIslamicText'
 
 /** About two lines of vowelled Arabic. */

@@ -13,7 +13,7 @@ import type { SegmentProps } from './segment'
 import { useIslamicText } from './useIslamicText'
 import { useLoaded } from './useLoaded'
 
-export function DuaSegment({ isShort, header }: SegmentProps) {
+export function DuaSegment({ isLandscape, header }: SegmentProps) {
   const { host } = useKeyboard()
   const text = useIslamicText().dua
   const flow = useFlow()
@@ -44,7 +44,7 @@ export function DuaSegment({ isShort, header }: SegmentProps) {
           keyExtractor={(entry) => entry.id}
           renderItem={({ item }) => <DuaCard entry={item} />}
           footnote={text.credit}
-          isShort={isShort}
+          isLandscape={isLandscape}
         />
       ) : (
         <LoadNotice loaded={entries} />

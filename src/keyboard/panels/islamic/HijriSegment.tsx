@@ -4,16 +4,26 @@ import { dayAndMonth, formatHijri, type HijriDate, hijriDateOf, MAX_HIJRI_OFFSET
 import { type Lang, otherLang } from '@/engine/language'
 
 import { useKeyboard, useObserved } from '../../context'
-import { CORNER, flowOf, Label, Lattice, useFlow, useLang, useLocalDigits, usePalette, useToday } from '../../parts'
+import {
+  CORNER,
+  flowOf,
+  Label,
+  Lattice,
+  useFlow,
+  useInsertPassage,
+  useLang,
+  useLocalDigits,
+  usePalette,
+  useToday,
+} from '../../parts'
 import { Card, GUTTER } from './Card'
-import { SmallPrint } from './CardList'
 import { HijriStep } from './HijriStep'
 import { Notice } from './Notice'
 import type { SegmentProps } from './segment'
-import { useInsertPassage } from './useInsertPassage'
+import { SmallPrint } from './SmallPrint'
 import { useIslamicText } from './useIslamicText'
 
-export function HijriSegment({ isShort, header }: SegmentProps) {
+export function HijriSegment({ isLandscape, header }: SegmentProps) {
   const offset = useObserved(useKeyboard().store, (state) => state.settings.hijriOffset)
   const lang = useLang()
   const flow = useFlow()
@@ -25,11 +35,11 @@ export function HijriSegment({ isShort, header }: SegmentProps) {
       {header()}
       {date ? (
         <ScrollView contentContainerStyle={styles.page}>
-          <View style={[styles.parts, isShort && flow.row]}>
-            <View style={isShort ? styles.half : styles.grown}>
+          <View style={[styles.parts, isLandscape && flow.row]}>
+            <View style={isLandscape ? styles.half : styles.grown}>
               <Banner today={today} date={date} offset={offset} />
             </View>
-            <View style={[styles.choices, isShort && styles.half]}>
+            <View style={[styles.choices, isLandscape && styles.half]}>
               <WrittenDate date={date} lang={lang} />
               <WrittenDate date={date} lang={otherLang(lang)} />
             </View>

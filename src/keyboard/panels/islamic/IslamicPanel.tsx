@@ -2,6 +2,7 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { PanelHeader, Segments, useFlow } from '../../parts'
+import type { PanelProps } from '../PanelProps'
 import { GUTTER } from './Card'
 import { DuaSegment } from './DuaSegment'
 import { HijriSegment } from './HijriSegment'
@@ -11,15 +12,11 @@ import { useIslamicText } from './useIslamicText'
 
 const SEGMENTS = ['dua', 'quran', 'hijri'] as const
 
-/** A keyboard lower than this is in landscape. */
-const SHORT_BELOW = 260
-
 /** Each segment holds its own data, so leaving it or closing the panel lets that data go. */
-export function IslamicPanel({ height, onClose }: { height: number; onClose(): void }) {
+export function IslamicPanel({ frame: { height, isLandscape }, onClose }: PanelProps) {
   const text = useIslamicText()
   const flow = useFlow()
   const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('dua')
-  const isShort = height < SHORT_BELOW
   const header: SegmentProps['header'] = ({ tools, isTyping = false } = {}) => (
     <>
       <PanelHeader onBack={onClose} hasBackspace={!isTyping}>
@@ -30,13 +27,13 @@ export function IslamicPanel({ height, onClose }: { height: number; onClose(): v
             onChange={setSegment}
             style={styles.segments}
           />
-          {isShort && !isTyping && <View style={styles.toolsBeside}>{tools}</View>}
+          {isLandscape && !isTyping && <View style={styles.toolsBeside}>{tools}</View>}
         </View>
       </PanelHeader>
-      {!isShort && tools && <View style={styles.toolsBelow}>{tools}</View>}
+      {!isLandscape && tools && <View style={styles.toolsBelow}>{tools}</View>}
     </>
   )
-  const props = { isShort, header }
+  const props = { isLandscape, header }
   return (
     <View testID='islamic-panel' style={{ height }}>
       {segment === 'dua' && <DuaSegment {...props} />}

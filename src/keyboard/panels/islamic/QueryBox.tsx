@@ -44,7 +44,6 @@ export function QueryBox({ field, isTyping, onStartTyping, children }: Props) {
         <Pressable
           role='button'
           aria-label={query ? `${text.field}: ${query}` : text.field}
-          testID='quran-query'
           style={[styles.input, flow.row]}
           onPress={onStartTyping}
         >

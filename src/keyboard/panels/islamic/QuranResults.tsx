@@ -7,8 +7,9 @@ import { MAX_RESULTS } from '@/content/quran/wordSearch'
 
 import { Chip, fillIn, useLang } from '../../parts'
 import { GUTTER } from './Card'
-import { CardList, SmallPrint } from './CardList'
+import { CardList } from './CardList'
 import { LoadNotice, Notice } from './Notice'
+import { SmallPrint } from './SmallPrint'
 import { useIslamicText } from './useIslamicText'
 import type { Loaded } from './useLoaded'
 import { useQuoting, VerseCard } from './VerseCards'
@@ -36,11 +37,11 @@ function InsertRange({ verses }: { verses: readonly QuranVerse[] }) {
 
 interface Props {
   found: FoundVerses
-  isShort: boolean
+  isLandscape: boolean
   onOpenSurah(surah: Surah): void
 }
 
-export function QuranResults({ found, isShort, onOpenSurah }: Props) {
+export function QuranResults({ found, isLandscape, onOpenSurah }: Props) {
   const text = useIslamicText().quran
   const lang = useLang()
   const { kind, verses, namesake } = found
@@ -64,7 +65,7 @@ export function QuranResults({ found, isShort, onOpenSurah }: Props) {
         </>
       }
       footnote={verses.length === MAX_RESULTS ? fillIn(text.capped, { count: MAX_RESULTS }) : undefined}
-      isShort={isShort}
+      isLandscape={isLandscape}
     />
   )
 }

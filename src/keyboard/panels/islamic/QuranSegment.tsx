@@ -5,7 +5,7 @@ import type { FoundVerses, Surah } from '@/content/quran/types'
 import { QueryField } from '@/engine/editing/QueryField'
 
 import { KeyArea } from '../../keys/KeyArea'
-import { BackButton, Chip, fillIn, useFlow, useLang } from '../../parts'
+import { BackButton, Chip, fillIn, PANEL_HEADER_HEIGHT, useFlow, useLang } from '../../parts'
 import { GUTTER } from './Card'
 import { QueryBox } from './QueryBox'
 import { QuranNotice, QuranResults } from './QuranResults'
@@ -22,7 +22,7 @@ interface Props extends SegmentProps {
   onClose(): void
 }
 
-export function QuranSegment({ height, isShort, header, onClose }: Props) {
+export function QuranSegment({ height, isLandscape, header, onClose }: Props) {
   const lang = useLang()
   const text = useIslamicText().quran
   const flow = useFlow()
@@ -50,13 +50,7 @@ export function QuranSegment({ height, isShort, header, onClose }: Props) {
         />
       )}
       {isTyping && found && (
-        <Chip
-          icon='chevron-down'
-          label={resultsLabel(found)}
-          testID='quran-show-results'
-          style={styles.besideQuery}
-          onPress={putKeysAway}
-        />
+        <Chip icon='chevron-down' label={resultsLabel(found)} style={styles.besideQuery} onPress={putKeysAway} />
       )}
     </QueryBox>
   )
@@ -66,7 +60,7 @@ export function QuranSegment({ height, isShort, header, onClose }: Props) {
       <>
         {header({ tools: queryBox })}
         {found ? (
-          <QuranResults found={found} isShort={isShort} onOpenSurah={openSurah} />
+          <QuranResults found={found} isLandscape={isLandscape} onOpenSurah={openSurah} />
         ) : (
           <QuranNotice answer={answer} />
         )}
@@ -76,7 +70,7 @@ export function QuranSegment({ height, isShort, header, onClose }: Props) {
 
   return (
     <>
-      <View style={[styles.fill, isShort && flow.row]}>
+      <View style={[styles.fill, isLandscape && flow.row]}>
         <View style={styles.fill}>
           {found ? (
             <View style={[styles.fill, styles.result, flow.row]}>
@@ -93,11 +87,11 @@ export function QuranSegment({ height, isShort, header, onClose }: Props) {
             </>
           )}
         </View>
-        <View style={[styles.query, isShort && styles.besideResult]}>{queryBox}</View>
+        <View style={[styles.query, isLandscape && styles.besideResult]}>{queryBox}</View>
       </View>
       <KeyArea
         session={field.session}
-        height={height - OVER_KEYS[isShort ? 'sideBySide' : 'stacked']}
+        height={height - OVER_KEYS[isLandscape ? 'sideBySide' : 'stacked']}
         onEnter={putKeysAway}
       />
     </>
@@ -108,6 +102,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   result: { paddingHorizontal: 2 },
   query: { paddingHorizontal: GUTTER, paddingBottom: 4 },
-  besideResult: { width: '40%', justifyContent: 'center' },
+  besideResult: { width: '40%', height: PANEL_HEADER_HEIGHT, paddingBottom: 0, justifyContent: 'center' },
   besideQuery: { height: 38 },
 })

@@ -12,10 +12,9 @@ import { translationFor } from '@/content/quran/translations'
 import type { QuranVerse } from '@/content/quran/types'
 
 import { useKeyboard, useObserved } from '../../context'
-import { Label, LEFT_TO_RIGHT, RIGHT_TO_LEFT, useFlow, useLang } from '../../parts'
+import { Label, LEFT_TO_RIGHT, RIGHT_TO_LEFT, useFlow, useInsertPassage, useLang } from '../../parts'
 import { Card, GUTTER } from './Card'
 import { FoldingCard } from './FoldingCard'
-import { useInsertPassage } from './useInsertPassage'
 
 /** About a line of the mushaf's spelling. */
 const FOLD_ABOVE = 70

@@ -8,7 +8,6 @@ interface HeaderOptions {
 }
 
 export interface SegmentProps {
-  /** The keyboard is in landscape. */
-  isShort: boolean
+  isLandscape: boolean
   header(options?: HeaderOptions): ReactNode
 }

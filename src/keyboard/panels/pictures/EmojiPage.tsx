@@ -1,9 +1,8 @@
 import { useState } from 'react'
 import { Platform, Pressable, StyleSheet, View } from 'react-native'
 
-import { useKeyboard } from '@/keyboard/context'
-import { CORNER, Icon, Label, PRESSED, TOUCH_SIZE, usePalette } from '@/keyboard/parts'
-
+import { useKeyboard } from '../../context'
+import { CORNER, Icon, Label, PRESSED, TOUCH_SIZE, usePalette } from '../../parts'
 import { CATEGORY_SIGNS, type EmojiCategory, emojiOf } from './emojiCatalogue'
 import { Grid } from './Grid'
 import { usePicturesText } from './usePicturesText'

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list'
 import { type ReactElement, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { Icon, type KeyboardIconName, Label } from '@/keyboard/parts'
+import { Icon, type KeyboardIconName, Label } from '../../parts'
 
 interface Props<Item> {
   items: readonly Item[]

@@ -1,7 +1,7 @@
 import { AccessibilityInfo, StyleSheet, View } from 'react-native'
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message'
 
-import { CORNER, Icon, Label, useFlow, usePalette } from '@/keyboard/parts'
+import { CORNER, Icon, Label, useFlow, usePalette } from '../../parts'
 
 type Tone = 'success' | 'failure'
 

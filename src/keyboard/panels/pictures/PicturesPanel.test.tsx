@@ -25,7 +25,7 @@ async function tapSticker(platform, outcome) {
   })
   render(
     <KeyboardContext value={runtime}>
-      <PicturesPanel height={314} onClose={() => {}} />
+      <PicturesPanel frame={{ height: 314 }} onClose={() => {}} />
     </KeyboardContext>,
   )
   await act(async () => fireEvent.press(screen.getByLabelText('Salam')))

@@ -1,9 +1,9 @@
 import { useState } from 'react'
 import { View } from 'react-native'
 
-import { useKeyboard, useObserved } from '@/keyboard/context'
-import { PanelHeader, Segments } from '@/keyboard/parts'
-
+import { useKeyboard, useObserved } from '../../context'
+import { PanelHeader, Segments } from '../../parts'
+import type { PanelProps } from '../PanelProps'
 import { EmojiPage } from './EmojiPage'
 import { StickerPage } from './StickerPage'
 import { usePicturesText } from './usePicturesText'
@@ -11,7 +11,7 @@ import { usePicturesText } from './usePicturesText'
 type Page = 'stickers' | 'emoji'
 
 /** Stickers, which need Full Access, and emoji, for which iOS has a keyboard of its own. */
-export function PicturesPanel({ height, onClose }: { height: number; onClose(): void }) {
+export function PicturesPanel({ frame: { height }, onClose }: PanelProps) {
   const runtime = useKeyboard()
   const text = usePicturesText()
   const fullAccess = useObserved(runtime, (environment) => environment.fullAccess)

@@ -1,7 +1,7 @@
 import { Image, Pressable, StyleSheet } from 'react-native'
 
-import { useKeyboard, useObserved } from '@/keyboard/context'
-import { CORNER, Icon, PRESSED, usePalette } from '@/keyboard/parts'
+import { useKeyboard, useObserved } from '../../context'
+import { CORNER, Icon, PRESSED, usePalette } from '../../parts'
 import type { Sticker } from '@/sharing/records'
 
 import { Grid } from './Grid'

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react'
 
-import type { KeyboardHost } from '@/keyboard/host/KeyboardHost'
+import type { KeyboardHost } from '../../host/KeyboardHost'
 
 /** The address of a picture in the shared container, once it is known. Pass `onError` to the view that shows it. */
 export function usePictureUri(source: Pick<KeyboardHost, 'pictureUri'>, fileName: string) {

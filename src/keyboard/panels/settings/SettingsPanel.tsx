@@ -4,11 +4,12 @@ import { Platform, ScrollView, StyleSheet, View } from 'react-native'
 import { useKeyboard, useObserved } from '../../context'
 import { Chip, CORNER, Label, PanelHeader, useFlow, usePalette } from '../../parts'
 import { useKeyboardText } from '../../parts/useKeyboardText'
+import type { PanelProps } from '../PanelProps'
 import { Question } from './Question'
 import { SettingsList } from './SettingsList'
 
 /** The gear's panel: the app's settings in compact form. */
-export function SettingsPanel({ height, onClose }: { height: number; onClose(): void }) {
+export function SettingsPanel({ frame: { height }, onClose }: PanelProps) {
   const runtime = useKeyboard()
   const { store } = runtime
   const text = useKeyboardText().settings

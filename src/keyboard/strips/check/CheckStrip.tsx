@@ -7,18 +7,18 @@ import { leadingWord, trailingWord } from '@/engine/text/words'
 
 import { relayService } from '../../ai/relayService'
 import { useKeyboard, useObserved } from '../../context'
-import { Chip, CORNER, fillIn, Icon, IconButton, Label, useLang, usePalette } from '../../parts'
-import { ChipRow, flowing } from '../ChipRow'
+import { Chip, CORNER, fillIn, flowing, Icon, IconButton, Label, useLang, usePalette } from '../../parts'
+import { ChipRow } from '../ChipRow'
+import type { StripProps } from '../strip'
 import { useAssistText } from '../useAssistText'
 import { IssuePreview } from './IssuePreview'
 import { MessageCheck } from './MessageCheck'
 
 const MOST_CHIPS = 30
-/** A lower strip, as in landscape, has no room for a third line and shows its note at the side. */
-const THREE_LINES = 72
+const NOTE_LINES = { tall: 1, low: 3, line: 2 }
 
 /** Checks the message once, when it opens, and gives the bar back when the user types on. */
-export function CheckStrip({ height, onClose }: { height: number; onClose(): void }) {
+export function CheckStrip({ shape, onClose }: StripProps) {
   const runtime = useKeyboard()
   const strings = useAssistText()
   const palette = usePalette()
@@ -30,22 +30,22 @@ export function CheckStrip({ height, onClose }: { height: number; onClose(): voi
   useEffect(() => runtime.session.subscribe(() => check.isStale() && onClose()), [runtime, check, onClose])
 
   const { phase, ai, text, open, accepted } = state
-  const isTextRtl = (langOfWord(/\p{L}/u.exec(text)?.[0] ?? '') ?? layoutLang) === 'ar'
+  const textLang = langOfWord(/\p{L}/u.exec(text)?.[0] ?? '') ?? layoutLang
   const hasIssues = phase === 'ready' && open.length > 0
   // Until the AI has answered, the message is not known to be clean.
   const isDone = phase === 'ready' && ai !== 'waiting'
   const verdict = isDone ? strings.check[accepted.length > 0 ? 'fixed' : 'clean'] : strings.ai.waiting
   const isWarning = ai === 'limit' || ai === 'unavailable'
-  const aboutIssues = ai === 'waiting' ? strings.ai.waiting : open[0]?.message
+  const aboutIssues = ai === 'waiting' ? strings.ai.waiting : shape !== 'low' && open[0]?.message
   const noteText = isWarning ? strings.ai[ai] : hasIssues && aboutIssues
-  const isNoteBelow = height >= THREE_LINES
+  const isNoteBelow = shape === 'tall'
   const note = !!noteText && (
     <Label
       role='status'
       size={11}
       color={isWarning ? 'amber' : 'secondaryText'}
-      numberOfLines={isNoteBelow ? 1 : 3}
-      style={[styles.note, isNoteBelow ? styles.noteBelow : styles.noteBeside]}
+      numberOfLines={NOTE_LINES[shape]}
+      style={noteStyles[shape]}
     >
       {noteText}
     </Label>
@@ -62,30 +62,31 @@ export function CheckStrip({ height, onClose }: { height: number; onClose(): voi
   }
 
   return (
-    <View
-      testID='check-strip'
-      {...flowing(layoutLang === 'ar', [styles.card, { height: height - 4, backgroundColor: palette.card }])}
-    >
-      <View style={styles.row}>
+    <View testID='check-strip' {...flowing(layoutLang, [styles.card, { backgroundColor: palette.card }])}>
+      <View style={[styles.row, !isNoteBelow && styles.fill]}>
         {hasIssues ? (
-          <View {...flowing(isTextRtl, styles.body)}>
-            <IssuePreview state={state} isRtl={isTextRtl} onAccept={(issue) => accept([issue])} />
-            <ChipRow>
-              {open.slice(0, MOST_CHIPS).map((issue) => (
-                <Chip
-                  key={issue.start}
-                  testID='check-fix'
-                  label={labelOf(issue)}
-                  aria-label={`${labelOf(issue)}: ${issue.message}`}
-                  icon={issue.source === 'ai' ? 'sparkles' : undefined}
-                  style={styles.fix}
-                  onPress={() => accept([issue])}
-                />
-              ))}
-            </ChipRow>
+          <View {...flowing(textLang, [styles.body, shape === 'line' && styles.sideBySide])}>
+            <View style={shape === 'line' && styles.fill}>
+              <IssuePreview state={state} lang={textLang} onAccept={(issue) => accept([issue])} />
+            </View>
+            <View style={shape === 'line' && styles.fill}>
+              <ChipRow>
+                {open.slice(0, MOST_CHIPS).map((issue) => (
+                  <Chip
+                    key={issue.start}
+                    testID='check-fix'
+                    label={labelOf(issue)}
+                    aria-label={`${labelOf(issue)}: ${issue.message}`}
+                    icon={issue.source === 'ai' ? 'sparkles' : undefined}
+                    style={shape !== 'line' && styles.fix}
+                    onPress={() => accept([issue])}
+                  />
+                ))}
+              </ChipRow>
+            </View>
           </View>
         ) : (
-          <View style={[styles.body, styles.status]}>
+          <View style={[styles.body, styles.sideBySide]}>
             {isDone && <Icon name='check' size={18} color='accent' />}
             <Label role='status' size={14} weight='medium' numberOfLines={2} style={styles.shrinks}>
               {phase === 'ready' ? verdict : strings.check[phase]}
@@ -94,7 +95,12 @@ export function CheckStrip({ height, onClose }: { height: number; onClose(): voi
         )}
         {!isNoteBelow && note}
         {hasIssues && (
-          <Chip label={strings.check.fixAll} tone='solid' style={styles.fixAll} onPress={() => accept(open)} />
+          <Chip
+            label={strings.check.fixAll}
+            tone='solid'
+            style={shape !== 'line' && styles.fixAll}
+            onPress={() => accept(open)}
+          />
         )}
         <IconButton icon='x' size={18} color='secondaryText' label={strings.close} onPress={onClose} />
       </View>
@@ -104,14 +110,18 @@ export function CheckStrip({ height, onClose }: { height: number; onClose(): voi
 }
 
 const styles = StyleSheet.create({
-  card: { marginVertical: 2, marginHorizontal: 4, borderRadius: CORNER, justifyContent: 'center' },
+  card: { flex: 1, marginVertical: 2, marginHorizontal: 4, borderRadius: CORNER, justifyContent: 'center' },
   row: { minHeight: 44, flexDirection: 'row', alignItems: 'center' },
   body: { flex: 1, marginHorizontal: 10 },
-  status: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  fill: { flex: 1, minHeight: 0 },
+  sideBySide: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   fix: { height: 25 },
   shrinks: { flexShrink: 1 },
-  note: { paddingHorizontal: 10, lineHeight: 17 },
-  noteBelow: { alignSelf: 'flex-start', maxWidth: '100%' },
-  noteBeside: { maxWidth: 180 },
   fixAll: { height: 38 },
+})
+
+const noteStyles = StyleSheet.create({
+  tall: { alignSelf: 'flex-start', maxWidth: '100%', paddingHorizontal: 10, lineHeight: 17 },
+  low: { maxWidth: 108, paddingEnd: 4, lineHeight: 16 },
+  line: { maxWidth: 170, paddingEnd: 10, lineHeight: 17 },
 })

@@ -2,8 +2,9 @@ import { Fragment } from 'react'
 import { StyleSheet } from 'react-native'
 
 import { applyFixes, type CheckIssue } from '@/engine/check/issues'
+import type { Lang } from '@/engine/language'
 
-import { Label, usePalette } from '../../parts'
+import { flowOf, Label, usePalette } from '../../parts'
 import type { CheckState } from './MessageCheck'
 
 /** One line holds little, so it starts this close to the first open issue and moves on as fixes are accepted. */
@@ -13,12 +14,12 @@ const MOST_SHOWN = 12
 
 interface Props {
   state: CheckState
-  isRtl: boolean
+  lang: Lang
   onAccept(issue: CheckIssue): void
 }
 
 /** The message on one line, with its open issues underlined. */
-export function IssuePreview({ state: { text, open, accepted }, isRtl, onAccept }: Props) {
+export function IssuePreview({ state: { text, open, accepted }, lang, onAccept }: Props) {
   const underline = { textDecorationLine: 'underline', textDecorationColor: usePalette().error } as const
   const between = (from: number, to: number) => {
     const inside = accepted.filter(({ start, end }) => start >= from && end <= to)
@@ -27,7 +28,7 @@ export function IssuePreview({ state: { text, open, accepted }, isRtl, onAccept 
   }
   const head = between(0, open[0].start)
   return (
-    <Label testID='check-preview' size={14} font='system' numberOfLines={1} style={isRtl ? styles.rtl : styles.ltr}>
+    <Label size={14} font='system' numberOfLines={1} style={[styles.line, flowOf(lang).text]}>
       {head.length > LONGEST_LEAD_IN ? `…${LEAD_IN.exec(head.slice(-LONGEST_LEAD_IN))?.[0] ?? ''}` : head}
       {open.slice(0, MOST_SHOWN).map((issue, index) => (
         <Fragment key={issue.start}>
@@ -50,6 +51,4 @@ export function IssuePreview({ state: { text, open, accepted }, isRtl, onAccept 
 
 const styles = StyleSheet.create({
   line: { lineHeight: 22 },
-  ltr: { lineHeight: 22, writingDirection: 'ltr' },
-  rtl: { lineHeight: 22, writingDirection: 'rtl' },
 })

@@ -1,4 +1,4 @@
-import { useKeyboard } from '../../context'
+import { useKeyboard } from '../context'
 
 /** Puts text into the chat exactly as it is given. */
 export function useInsertPassage(): (passage: string) => void {
