@@ -1,6 +1,6 @@
-import { AxeBuilder } from '@axe-core/playwright'
 import { expect, type Page, test } from '@playwright/test'
 
+import { axeFaults } from './support/axe'
 import { tour } from './app/tour'
 
 const THUMB = 44
@@ -37,14 +37,7 @@ for (const locale of ['en', 'ar']) {
       test.use({ locale, colorScheme })
 
       test('every screen and dialog passes axe', async ({ page }) => {
-        await tour(page, locale, async (name) => {
-          const { violations } = await new AxeBuilder({ page })
-            .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
-            .setLegacyMode()
-            .analyze()
-          const found = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))
-          expect.soft(found, name).toEqual([])
-        })
+        await tour(page, locale, async (name) => expect.soft(await axeFaults(page), name).toEqual([]))
       })
     })
   }

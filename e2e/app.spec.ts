@@ -52,15 +52,15 @@ test('acceptance 12: Delete all empties My Words and the suggestions, also after
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(new RegExp(NEW_WORDS.join('|'), 'i'))
 })
 
-test('deleting one word takes only that word out of the suggestions', async ({ page }) => {
+test('deleting one word, even by a double tap, takes only that word out of the suggestions', async ({ page }) => {
   const keyboard = await Keyboard.open(page, { fullAccess: true })
   await teachNewWords(keyboard)
   await openTab(page, 'My Words')
-  await button(page, 'Delete zubrakh').tap()
+  await button(page, 'Delete qwolmith').dblclick()
   await expect(page.getByText('Words: 2')).toBeVisible()
   await openTab(page, 'Home')
-  expect(await suggestionsFor(keyboard, 'zubrakh')).not.toContain('zubrakh')
-  expect(await suggestionsFor(keyboard, 'qwolmith')).toContain('qwolmith')
+  expect(await suggestionsFor(keyboard, 'qwolmith')).not.toContain('qwolmith')
+  expect(await suggestionsFor(keyboard, 'zubrakh')).toContain('zubrakh')
 })
 
 test('My Words shows language and count, searches loosely, and keeps all on Cancel', async ({ page }) => {
@@ -107,6 +107,21 @@ test('Home opens on the keyboard, with the Full Access switch in sight and no de
   await expect(keyboard.view).toBeInViewport({ ratio: 1 })
   await expect(toggle(page, 'Full Access')).toBeInViewport()
   await expect(page.getByRole('link')).toHaveCount(process.env.EXPO_PUBLIC_DONATION_URL ? 1 : 0)
+})
+
+test('a toast covers neither the storage alert nor the keys on Home', async ({ page }) => {
+  const keyboard = await Keyboard.open(page)
+  await openTab(page, 'Shortcuts')
+  await setStorageFull(page, true)
+  await button(page, /^;sa /).tap()
+  await answer(page, 'Delete shortcut')
+  await button(page, 'Undo').tap({ trial: true })
+  const [toast, alert] = [await page.getByRole('status').boundingBox(), await page.getByRole('alert').boundingBox()]
+  expect(toast.y + toast.height).toBeLessThan(alert.y)
+
+  await openTab(page, 'Home')
+  await expect(keyboard.view).toBeVisible()
+  expect(await button(page, 'Undo').count()).toBe(0)
 })
 
 test('a failed save is shown until a retry works, and nothing is lost', async ({ page }) => {

@@ -64,6 +64,16 @@ test('a switch and the phrase list change the keyboard', async ({ page }) => {
   await expect(keyboard.field).toHaveValue('teh ')
 })
 
+test('a moved phrase keeps the focus, so that it can be moved again', async ({ page }) => {
+  await openSettings(page)
+  await button(page, /^Edit phrases/).tap()
+  for (const way of ['down', 'up']) {
+    const arrow = button(page, `Move Alhamdulillah ${way}`)
+    await arrow.press('Enter')
+    await expect(arrow).toBeFocused()
+  }
+})
+
 test('the AI check turns on only after its disclosure is accepted', async ({ page }) => {
   await openSettings(page)
   const ai = toggle(page, 'AI check')
@@ -93,7 +103,7 @@ test('the Hijri preview follows the adjustment, and midnight', async ({ page }) 
   await expect(page.getByText(/Today is 2 Ramadan 1448/)).toBeVisible()
 })
 
-test('choosing Arabic mirrors the app at once, and lasts', async ({ page }) => {
+test('choosing Arabic mirrors the app at once, and lasts until Reset all', async ({ page }) => {
   const leftOf = async (name: string) => (await page.getByRole('tab', { name }).boundingBox()).x
   await openSettings(page)
   expect(await leftOf('Home')).toBeLessThan(await leftOf('Settings'))
@@ -101,6 +111,11 @@ test('choosing Arabic mirrors the app at once, and lasts', async ({ page }) => {
   expect(await leftOf('الرئيسية')).toBeGreaterThan(await leftOf('الإعدادات'))
   await page.reload()
   expect(await leftOf('الرئيسية')).toBeGreaterThan(await leftOf('الإعدادات'))
+
+  await openTab(page, 'الإعدادات')
+  await button(page, 'إعادة ضبط الكل').tap()
+  await answer(page, 'إعادة ضبط الكل')
+  await expect(page.getByRole('status')).toHaveText('Reset to defaults')
 })
 
 test('the credits carry Tanzil’s notice and links, and name each translator', async ({ page }) => {

@@ -8,7 +8,6 @@ import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { Provider as StoreProvider } from 'react-redux'
 
 import { Surface } from '@/components/Surface'
-import { Toasts } from '@/components/Toasts'
 import { useStartup } from '@/hooks/useStartup'
 import { i18n } from '@/i18n'
 import { Tabs } from '@/navigation/Tabs'
@@ -26,7 +25,6 @@ export function App() {
               <Surface>
                 <StatusBar style='auto' />
                 <Tabs />
-                <Toasts />
               </Surface>
             </KeyboardProvider>
           </SafeAreaProvider>

@@ -8,6 +8,7 @@ import { NOTHING_LEARNED } from '../../src/sharing/learned'
 export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true })
 export const toggle = (page: Page, name: string) => page.getByRole('switch', { name, exact: true })
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true }).tap()
+export const choose = (page: Page, name: string) => page.getByRole('radio', { name, exact: true }).tap()
 export const answer = (page: Page, name: string) =>
   page.getByRole('dialog').getByRole('button', { name, exact: true }).tap()
 

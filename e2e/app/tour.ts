@@ -2,12 +2,13 @@ import { readFileSync } from 'node:fs'
 
 import { expect, type Page } from '@playwright/test'
 
-import { answer, button, openTab, openWithWords, setStorageFull, toggle } from './pages'
+import { draw } from '../support/pictures'
+import { answer, button, choose, openTab, openWithWords, setStorageFull, toggle } from './pages'
 
-/** Visits every screen and dialog of the app but Stickers, and calls `inspect` at each. */
+/** Visits every screen and dialog of the app, and calls `inspect` at each. */
 export async function tour(page: Page, lang: string, inspect: (name: string) => Promise<void>) {
-  const [common, shortcuts, words, settings, privacy, credits, home] =
-    'common shortcuts words settings privacy credits home'
+  const [common, shortcuts, words, stickers, settings, privacy, credits, home] =
+    'common shortcuts words stickers settings privacy credits home'
       .split(' ')
       .map((topic) => JSON.parse(readFileSync(`src/i18n/locales/${lang}/${topic}.json`, 'utf8')))
 
@@ -22,6 +23,10 @@ export async function tour(page: Page, lang: string, inspect: (name: string) => 
     { word: 'Abdurrahmaniyyahsupercalifragilisticexpialid', lang: 'en', count: 2 },
   ])
   await visit('home', home.title)
+  await page.getByTestId('field-kind').tap()
+  await expect(page.getByRole('radiogroup')).toBeVisible()
+  await inspect('kinds of field')
+  await page.getByTestId('field-kind').tap()
 
   await openTab(page, common.tabs.Shortcuts)
   await button(page, shortcuts.add).tap()
@@ -49,11 +54,26 @@ export async function tour(page: Page, lang: string, inspect: (name: string) => 
   await visit('words', common.tabs.Words)
   await button(page, words.deleteAll.action).tap()
   await visit('delete all', words.deleteAll.title)
-  await answer(page, common.cancel)
+  await answer(page, words.deleteAll.action)
+  await expect(page.getByText(words.empty)).toBeVisible()
+  await inspect('no words')
   await openTab(page, common.tabs.Home)
   await toggle(page, home.fullAccess.switch).tap()
   await openTab(page, common.tabs.Words)
   await visit('words without Full Access', common.tabs.Words)
+
+  await openTab(page, common.tabs.Stickers)
+  await visit('no stickers', common.tabs.Stickers)
+  await draw(page, [[0.4, 0.2]], [[0.6, 0.3]])
+  await inspect('drawing')
+  await button(page, stickers.save).tap()
+  await page.getByRole('listitem').getByRole('button').tap()
+  await visit('delete sticker', stickers.deleteTitle)
+  await answer(page, common.cancel)
+  await choose(page, stickers.ways.typed)
+  await page.getByRole('textbox', { name: stickers.words }).fill('🎉')
+  await expect(page.getByRole('alert')).toBeVisible()
+  await inspect('refused words, with a saved sticker')
 
   await openTab(page, common.tabs.Settings)
   await visit('settings', common.tabs.Settings)

@@ -1,4 +1,4 @@
-import { Pressable } from 'react-native'
+import { type GestureResponderEvent, Pressable } from 'react-native'
 
 import type { IconName } from '@/theme/icons'
 
@@ -8,7 +8,7 @@ interface IconButtonProps {
   icon: IconName
   /** What a screen reader says. */
   label: string
-  onPress: () => void
+  onPress: (event: GestureResponderEvent) => void
   disabled?: boolean
 }
 

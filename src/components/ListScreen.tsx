@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native'
 import { FlashList } from '@shopify/flash-list'
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { Platform, View } from 'react-native'
 
 import { isolate } from '@/i18n/direction'
 import { COLUMN_WIDTH } from '@/theme/column'
@@ -32,6 +32,8 @@ const FIRST_DRAW = { initialDrawBatchSize: 16 }
 const AS_COLUMN = { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', paddingHorizontal: 16 } as const
 const DRAW_AHEAD = 250
 const KEEP_SCROLL_OFFSET = { disabled: true }
+/** Android makes no room for the keyboard under a list, so it must leave for the last rows to be reached. */
+const DISMISS_MODE = Platform.OS === 'android' ? 'on-drag' : 'interactive'
 
 /** A page that is one long, searchable list. */
 export function ListScreen<Item>({
@@ -69,7 +71,7 @@ export function ListScreen<Item>({
         overrideProps={FIRST_DRAW}
         contentContainerStyle={AS_COLUMN}
         keyboardShouldPersistTaps='handled'
-        keyboardDismissMode='interactive'
+        keyboardDismissMode={DISMISS_MODE}
         automaticallyAdjustKeyboardInsets
         maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
         ListHeaderComponent={<View className='gap-4'>{header}</View>}

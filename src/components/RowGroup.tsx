@@ -1,4 +1,4 @@
-import { Children, Fragment, type ReactNode } from 'react'
+import { Children, Fragment, isValidElement, type ReactNode } from 'react'
 import { View } from 'react-native'
 
 import { Text } from './Text'
@@ -18,7 +18,7 @@ export function RowGroup({ title, children }: { title?: string; children: ReactN
       {title && <SectionTitle>{title}</SectionTitle>}
       <View className='overflow-hidden rounded bg-card'>
         {Children.toArray(children).map((row, index) => (
-          <Fragment key={index}>
+          <Fragment key={isValidElement(row) ? row.key : index}>
             {index > 0 && <View className='h-px bg-divider' />}
             {row}
           </Fragment>

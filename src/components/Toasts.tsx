@@ -1,8 +1,6 @@
-import { AccessibilityInfo, Pressable, View } from 'react-native'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useIsFocused } from '@react-navigation/native'
+import { AccessibilityInfo, Keyboard, Pressable, View } from 'react-native'
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message'
-
-import { useIsShortWindow } from '@/hooks/useIsShortWindow'
 
 import { Text } from './Text'
 
@@ -13,10 +11,11 @@ interface ToastAction {
 
 const READING_MS = 3000
 const ACTING_MS = 8000
-const TAB_BAR_CLEARANCE = { upright: 72, short: 56 }
 
-/** A passing message above the tab bar. It stays longer when it offers an action, such as Undo. */
+/** A passing message at the foot of the screen. It stays longer when it offers an action, such as Undo. */
 export function showToast(message: string, action?: ToastAction): void {
+  // The library lifts a toast above the keyboard only on iOS.
+  if (action) Keyboard.dismiss()
   AccessibilityInfo.announceForAccessibility(message)
   Toast.show({ type: 'note', text1: message, props: { action }, visibilityTime: action ? ACTING_MS : READING_MS })
 }
@@ -51,8 +50,7 @@ function Note({ text1, isVisible, hide, props: { action } }: ToastConfigParams<{
 
 const CONFIG: ToastConfig = { note: (params) => <Note {...params} /> }
 
+/** One for each tab, so that a toast covers neither the storage alert below it nor the keys on another tab. */
 export function Toasts() {
-  const { bottom } = useSafeAreaInsets()
-  const clearance = TAB_BAR_CLEARANCE[useIsShortWindow() ? 'short' : 'upright']
-  return <Toast type='note' config={CONFIG} position='bottom' bottomOffset={bottom + clearance} />
+  return useIsFocused() && <Toast type='note' config={CONFIG} position='bottom' bottomOffset={12} />
 }

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native'
+
 import type { Lang } from '@/engine/language'
 import { FONTS, type FontWeight } from '@/theme/fonts'
 
@@ -17,5 +19,7 @@ export function sizeClass(size: TextSize, lang: Lang): string {
 }
 
 export function typeFace(weight: FontWeight, lang: Lang): string {
-  return FONTS[lang === 'ar' ? 'arabic' : 'latin'][weight]
+  const [own, other] = lang === 'ar' ? [FONTS.arabic, FONTS.latin] : [FONTS.latin, FONTS.arabic]
+  // A phone takes one family. A browser would set the letters that it lacks in a serif.
+  return Platform.OS === 'web' ? `${own[weight]}, ${other[weight]}, sans-serif` : own[weight]
 }

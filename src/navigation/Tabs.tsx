@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { enableScreens } from 'react-native-screens'
 
 import { StorageAlert } from '@/components/StorageAlert'
+import { Toasts } from '@/components/Toasts'
 import { useInterfaceLang } from '@/hooks/useInterfaceLang'
 import { usePalette } from '@/hooks/usePalette'
 import { HomeScreen } from '@/screens/home/HomeScreen'
@@ -36,6 +37,12 @@ export function Tabs() {
       <Tab.Navigator
         screenListeners={{ focus: () => void dispatch(refreshFromKeyboard()) }}
         screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => (
+          <>
+            {children}
+            <Toasts />
+          </>
+        )}
         tabBar={(props) => (
           <>
             <StorageAlert />

@@ -2,6 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Platform, Pressable, View } from 'react-native'
 
+import { useAndroidBack } from '@/hooks/useAndroidBack'
 import { useInterfaceLang } from '@/hooks/useInterfaceLang'
 import { isolate } from '@/i18n/direction'
 import { useObserved } from '@/keyboard/context'
@@ -25,6 +26,7 @@ export function KeyboardTryout() {
   const kind = useObserved(field, (contents) => contents.kind)
   const layoutLang = useObserved(runtime.session, (state) => state.lang)
   const emptyLang = isOpen && layoutLang === 'ar' ? 'ar' : ui.lang
+  useAndroidBack(isOpen ? () => setKeyboard('none') : null)
 
   return (
     <View className='border-t border-divider bg-page'>

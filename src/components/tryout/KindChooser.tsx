@@ -28,7 +28,7 @@ export function KindChooser({ kind, onChoose }: KindChooserProps) {
             aria-checked={each === kind}
             testID={`field-kind-${each}`}
             onPress={() => onChoose(each)}
-            className={`min-h-11 grow flex-row items-center gap-2 rounded px-2 active:opacity-70 ${isShort ? '' : 'basis-[30%]'} ${each === kind ? 'bg-tint' : 'bg-card'}`}
+            className={`min-h-11 grow flex-row items-center gap-2 rounded px-2 active:opacity-70 ${isShort ? '' : 'min-w-[30%]'} ${each === kind ? 'bg-tint' : 'bg-card'}`}
           >
             <Icon name={TRYOUT_KINDS[each].icon} tone={tone} size={16} />
             <Text size='small' weight='medium' tone={tone} className='shrink'>

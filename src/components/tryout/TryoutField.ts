@@ -4,7 +4,7 @@ import { Observable } from '@/engine/Observable'
 
 import { TRYOUT_KINDS, type TryoutKind } from './fieldKinds'
 
-export interface FieldContents {
+interface FieldContents {
   kind: TryoutKind
   text: string
   start: number

@@ -9,7 +9,7 @@ import { device } from './device'
 import type { TryoutField } from './TryoutField'
 
 /** The part of the environment that the app's screen knows. */
-export type Surroundings = Pick<HostEnvironment, 'visible' | 'fullAccess' | 'scheme' | 'screenHeight'>
+type Surroundings = Pick<HostEnvironment, 'visible' | 'fullAccess' | 'scheme' | 'screenHeight'>
 
 /** `action` is the return key of a one-line field, and `nextKeyboard` a wish for the system's keyboard. */
 export type LeaveReason = 'action' | 'nextKeyboard'

@@ -3,8 +3,8 @@ import { type CSSProperties, useLayoutEffect, useRef } from 'react'
 import { usePalette } from '@/hooks/usePalette'
 import { DIRECTIONS, leadingLang } from '@/i18n/direction'
 import { useObserved } from '@/keyboard/context'
-import { FONTS } from '@/theme/fonts'
 
+import { typeFace } from '../typography'
 import type { TryoutInputProps } from './TryoutInput'
 
 type TextBox = HTMLInputElement & HTMLTextAreaElement
@@ -29,7 +29,7 @@ const TEXT_BOX: CSSProperties = {
   outline: 0,
   resize: 'none',
   background: 'none',
-  font: `1rem/1.5rem ${FONTS.latin.regular}, ${FONTS.arabic.regular}, sans-serif`,
+  font: `1rem/1.5rem ${typeFace('regular', 'en')}`,
 }
 
 /** Makes the frame as high as the lines of text, within its limits. Only a collapsed box reveals that it needs less. */

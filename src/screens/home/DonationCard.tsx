@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next'
 
-import { RowGroup } from '@/components/RowGroup'
 import { Icon } from '@/components/Icon'
 import { openLink } from '@/components/openLink'
 import { PressableRow, RowLabel } from '@/components/Row'
+import { RowGroup } from '@/components/RowGroup'
 
 import { donationUrl } from './donationUrl'
 

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 
-import { RowGroup } from '@/components/RowGroup'
 import { Icon } from '@/components/Icon'
 import { IconButton } from '@/components/IconButton'
+import { RowGroup } from '@/components/RowGroup'
 import { Screen } from '@/components/Screen'
 import { Text } from '@/components/Text'
 import { useInterfaceLang } from '@/hooks/useInterfaceLang'

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next'
 
-import { RowGroup } from '@/components/RowGroup'
 import { ConfirmedButton } from '@/components/ConfirmedButton'
 import { LinkRow } from '@/components/Row'
+import { RowGroup } from '@/components/RowGroup'
 import { Screen } from '@/components/Screen'
 import { showToast } from '@/components/Toasts'
 import { translationFor } from '@/content/quran/translations'
@@ -16,11 +16,17 @@ import { LanguageSettings } from './LanguageSettings'
 import { SettingSwitch } from './SettingRows'
 
 export function SettingsScreen({ navigation }: SettingsPageProps) {
-  const { t } = useTranslation(['settings', 'common', 'privacy', 'credits'])
+  const { t, i18n } = useTranslation(['settings', 'common', 'privacy', 'credits'])
   const dispatch = useAppDispatch()
   const phrases = useAppSelector(selectPhrases)
   const { fullAccess } = useAppSelector(selectKeyboardStatus)
   const translation = translationFor(useAppSelector(selectSettings).translationLang)
+
+  const reset = async () => {
+    await dispatch(resetAll())
+    // The reset may have changed the language, and `t` keeps the old one.
+    showToast(i18n.t('settings:reset.done'))
+  }
 
   return (
     <Screen title={t('common:tabs.Settings')}>
@@ -61,7 +67,7 @@ export function SettingsScreen({ navigation }: SettingsPageProps) {
         icon='rotate-ccw'
         question={t('reset.title')}
         message={`${t('reset.message')}\n\n${t(fullAccess ? 'reset.wordsGo' : 'reset.wordsStay')}`}
-        onConfirm={() => void dispatch(resetAll()).then(() => showToast(t('reset.done')))}
+        onConfirm={() => void reset()}
       />
     </Screen>
   )

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { RowGroup } from '@/components/RowGroup'
 import { Icon } from '@/components/Icon'
 import { PressableRow, RowLabel } from '@/components/Row'
+import { RowGroup } from '@/components/RowGroup'
 import { Screen } from '@/components/Screen'
 import { translationFor, TRANSLATIONS } from '@/content/quran/translations'
 import { selectSettings, updateSettings, useAppDispatch, useAppSelector } from '@/store'

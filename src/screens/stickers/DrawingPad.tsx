@@ -20,13 +20,12 @@ interface DrawingPadProps {
   strokes: Point[][]
   color: string
   disabled: boolean
-  error?: string
   onChange: Dispatch<SetStateAction<Point[][]>>
   /** Told when a finger comes down and lifts, so that the page can hold still. */
   onDrawingChange: (isDrawing: boolean) => void
 }
 
-export function DrawingPad({ strokes, color, disabled, error, onChange, onDrawingChange }: DrawingPadProps) {
+export function DrawingPad({ strokes, color, disabled, onChange, onDrawingChange }: DrawingPadProps) {
   const { t } = useTranslation(['stickers', 'common'])
   const isFull = strokes.length >= MAX_STROKES
   const isEmpty = strokes.length === 0
@@ -36,7 +35,6 @@ export function DrawingPad({ strokes, color, disabled, error, onChange, onDrawin
     onStroke: (stroke) => onChange((drawn) => [...drawn, stroke].slice(0, MAX_STROKES)),
   })
   const finished = useMemo(() => pathData(strokes), [strokes])
-  const problem = isFull ? t('strokeLimit', { limit: MAX_STROKES }) : error
 
   const clear = () => {
     onChange([])
@@ -54,7 +52,7 @@ export function DrawingPad({ strokes, color, disabled, error, onChange, onDrawin
           role='img'
           aria-label={t('pad')}
           onLayout={onLayout}
-          className={`items-center justify-center gap-2 overflow-hidden rounded border bg-card ${error ? 'border-error' : 'border-outline'}`}
+          className='items-center justify-center gap-2 overflow-hidden rounded border border-outline bg-card'
           style={{ aspectRatio: PAD.width / PAD.height }}
         >
           {isEmpty && !unfinished && (
@@ -77,8 +75,8 @@ export function DrawingPad({ strokes, color, disabled, error, onChange, onDrawin
       </GestureDetector>
       <View className='flex-row items-center'>
         <View className='flex-1'>
-          {problem ? (
-            <Failure message={problem} />
+          {isFull ? (
+            <Failure message={t('strokeLimit', { limit: MAX_STROKES })} />
           ) : (
             <Text size='small' tone='secondaryText'>
               {t('strokes', { used: strokes.length, limit: MAX_STROKES })}

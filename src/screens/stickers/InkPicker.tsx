@@ -9,7 +9,7 @@ const NAMES = Object.keys(INKS) as (keyof typeof INKS)[]
 export function InkPicker({ value, onChange }: { value: string; onChange: (color: string) => void }) {
   const { t } = useTranslation('stickers')
   return (
-    <View role='radiogroup' aria-label={t('colour')} className='grow flex-row flex-wrap content-evenly rounded bg-card'>
+    <View role='radiogroup' aria-label={t('colour')} className='grow flex-row flex-wrap content-around rounded bg-card'>
       {NAMES.map((name) => {
         const isChosen = INKS[name] === value
         return (

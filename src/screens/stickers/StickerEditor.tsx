@@ -1,11 +1,11 @@
 import { useMemo, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Keyboard, View } from 'react-native'
+import { Keyboard, type TextInput, View } from 'react-native'
 
 import { Button } from '@/components/Button'
-import { SectionTitle } from '@/components/RowGroup'
 import { Failure } from '@/components/Failure'
 import { Field } from '@/components/Field'
+import { SectionTitle } from '@/components/RowGroup'
 import { SegmentedControl } from '@/components/SegmentedControl'
 import type { Point } from '@/engine/layout/letterRows'
 import { INKS } from '@/services/stickers/art/art'
@@ -30,32 +30,40 @@ export function StickerEditor({ onDrawingChange }: { onDrawingChange: (isDrawing
   const [strokes, setStrokes] = useState<Point[][]>([])
   const [color, setColor] = useState(INKS.teal)
   const [animation, setAnimation] = useState<StickerAnimation>('pulse')
-  const [status, setStatus] = useState<'editing' | 'noDrawing' | 'saving' | 'failed'>('editing')
+  const [failure, setFailure] = useState<'noDrawing' | 'save' | null>(null)
+  const [isSaving, setSaving] = useState(false)
   // State would come too late to stop a second tap in the same frame.
   const isBusy = useRef(false)
+  const wordsInput = useRef<TextInput>(null)
 
   const words = useTypedWords(() => save())
   const drawing = useMemo(() => (strokes.length > 0 ? drawingArt(strokes) : null), [strokes])
   const isDrawn = kind === 'drawn'
   const art = isDrawn ? drawing : words.art
-  const isSaving = status === 'saving'
 
   async function save(): Promise<void> {
     if (isBusy.current) return
-    if (!art) return isDrawn ? setStatus('noDrawing') : words.form.setFieldError('text', t('errors.noText'))
+    if (!art) return isDrawn ? setFailure('noDrawing') : words.form.setFieldError('text', t('errors.noText'))
     isBusy.current = true
-    setStatus('saving')
+    setSaving(true)
+    setFailure(null)
     Keyboard.dismiss()
     try {
       const source = { kind, animation, color, text: isDrawn ? null : words.text, strokes: isDrawn ? strokes : null }
       await add(await exportGif(art, animation, color), source, t('saved'))
       if (isDrawn) setStrokes([])
       else words.form.resetForm()
-      setStatus('editing')
     } catch {
-      setStatus('failed')
+      setFailure('save')
     }
+    setSaving(false)
     isBusy.current = false
+  }
+
+  function submitWords(): Promise<void> {
+    // On a small screen, the field and its error can be out of sight of the button.
+    if (!art) wordsInput.current?.focus()
+    return words.form.submitForm()
   }
 
   return (
@@ -66,6 +74,7 @@ export function StickerEditor({ onDrawingChange }: { onDrawingChange: (isDrawing
         value={kind}
         onChange={(chosen) => {
           setKind(chosen)
+          setFailure(null)
           if (chosen === 'typed') words.loadFonts()
         }}
       />
@@ -74,15 +83,15 @@ export function StickerEditor({ onDrawingChange }: { onDrawingChange: (isDrawing
           strokes={strokes}
           color={color}
           disabled={isSaving}
-          error={status === 'noDrawing' ? t('errors.noDrawing') : undefined}
           onDrawingChange={onDrawingChange}
           onChange={(change) => {
             setStrokes(change)
-            setStatus('editing')
+            setFailure(null)
           }}
         />
       ) : (
         <Field
+          ref={wordsInput}
           label={t('words')}
           hint={t('wordsHint')}
           error={words.error}
@@ -113,11 +122,11 @@ export function StickerEditor({ onDrawingChange }: { onDrawingChange: (isDrawing
           onChange={setAnimation}
         />
       </View>
-      {status === 'failed' && <Failure message={t('errors.save')} />}
+      {failure && <Failure message={t(`errors.${failure}`)} />}
       <Button
         label={t(isSaving ? 'saving' : 'save')}
         disabled={isSaving || (!isDrawn && !words.isReady)}
-        onPress={() => void (isDrawn ? save() : words.form.submitForm())}
+        onPress={() => void (isDrawn ? save() : submitWords())}
       />
     </View>
   )

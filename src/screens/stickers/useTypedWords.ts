@@ -1,5 +1,5 @@
 import { useFormik } from 'formik'
-import { useMemo, useState } from 'react'
+import { useEffect, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { loadTypesetter } from '@/services/stickers/lettering/loadTypesetter'
@@ -18,6 +18,9 @@ export function useTypedWords(onSubmit: () => Promise<void>) {
     [t, typesetter],
   )
   const form = useFormik({ initialValues: { text: '' }, validationSchema: schema, onSubmit })
+  const { validateForm } = form
+  // Formik checks only as the text changes, but the fonts may arrive and the language change after that.
+  useEffect(() => void validateForm(), [schema, validateForm])
   const text = cleanStickerText(form.values.text)
   const art = useMemo(
     () => (typesetter && schema.isValidSync({ text }) ? textArt(text, typesetter) : null),

@@ -4,19 +4,16 @@ import { View } from 'react-native'
 
 import { IconButton } from '@/components/IconButton'
 import { Text } from '@/components/Text'
-import { showToast } from '@/components/Toasts'
 import type { LearnedWord } from '@/engine/learning/types'
-import { isolate } from '@/i18n/direction'
-import { deleteWord, useAppDispatch } from '@/store'
 
 interface WordRowProps {
   learned: LearnedWord
   className: string
+  onDelete: (word: string, tappedAt: number) => void
 }
 
-export const WordRow = memo(function WordRow({ learned: { word, lang, count }, className }: WordRowProps) {
+export const WordRow = memo(function WordRow({ learned: { word, lang, count }, className, onDelete }: WordRowProps) {
   const { t } = useTranslation(['words', 'common'])
-  const dispatch = useAppDispatch()
 
   return (
     <View className={`min-h-14 flex-row items-center gap-3 py-2 pe-2 ps-4 ${className}`}>
@@ -31,10 +28,7 @@ export const WordRow = memo(function WordRow({ learned: { word, lang, count }, c
       <IconButton
         icon='trash-2'
         label={t('deleteWord', { word })}
-        onPress={() => {
-          dispatch(deleteWord(word))
-          showToast(t('deleted', { word: isolate(word) }))
-        }}
+        onPress={({ timeStamp }) => onDelete(word, timeStamp)}
       />
     </View>
   )

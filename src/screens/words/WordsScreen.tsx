@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { SectionTitle } from '@/components/RowGroup'
 import { ConfirmedButton } from '@/components/ConfirmedButton'
 import { EmptyState } from '@/components/EmptyState'
 import { cardSlice, ListScreen } from '@/components/ListScreen'
+import { SectionTitle } from '@/components/RowGroup'
 import { ScreenHeader } from '@/components/Screen'
 import { SearchField } from '@/components/SearchField'
 import { showToast } from '@/components/Toasts'
@@ -12,6 +12,7 @@ import type { LearnedWord } from '@/engine/learning/types'
 import { useSearch } from '@/hooks/useSearch'
 import { deleteAllWords, selectKeyboardStatus, selectWords, useAppDispatch, useAppSelector } from '@/store'
 
+import { useDeleteWord } from './useDeleteWord'
 import { WordRow } from './WordRow'
 
 const wordOf = ({ word }: LearnedWord) => word
@@ -22,6 +23,7 @@ export function WordsScreen() {
   const words = useAppSelector(selectWords)
   const { fullAccess } = useAppSelector(selectKeyboardStatus)
   const { query, setQuery, matches, prepare } = useSearch(words, wordOf)
+  const deleteWord = useDeleteWord()
   const hasWords = words.length > 0
 
   const deleteAll = (
@@ -45,7 +47,11 @@ export function WordsScreen() {
       query={hasWords ? query : ''}
       keyExtractor={wordOf}
       renderItem={(word, index) => (
-        <WordRow learned={word} className={cardSlice(index === 0, index === matches.length - 1)} />
+        <WordRow
+          learned={word}
+          className={cardSlice(index === 0, index === matches.length - 1)}
+          onDelete={deleteWord}
+        />
       )}
       header={
         <>
