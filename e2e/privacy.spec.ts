@@ -1,9 +1,9 @@
 import { expect, test } from '@playwright/test'
 
-import { button, openTab } from './app/pages'
+import { addShortcut, button, choose, openTab } from './app/pages'
 import { Keyboard } from './support'
 import { watchNetwork } from './support/network'
-import { draw } from './support/pictures'
+import { draw, grainyPicture } from './support/pictures'
 
 const stored = (page) => page.evaluate(() => JSON.stringify({ ...localStorage, ...sessionStorage }).toLowerCase())
 
@@ -20,12 +20,27 @@ test('with AI off, using every feature requests nothing but the files of the app
   ])
   await button(page, 'Save sticker').tap()
   await expect(page.getByRole('listitem')).toHaveCount(1)
-  for (const tab of ['Shortcuts', 'My Words', 'Settings', 'Home']) await openTab(page, tab)
+  await choose(page, 'Type')
+  await page.getByRole('textbox', { name: 'Words' }).fill('Salam')
+  await button(page, 'Save sticker').tap()
+  await expect(page.getByRole('listitem')).toHaveCount(2)
+  const photo = { name: 'photo', mimeType: 'image/png', buffer: await grainyPicture(page, 64, 64, 'image/png') }
+  const [picker] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Add photo').tap()])
+  await picker.setFiles(photo)
+  await expect(page.getByRole('listitem')).toHaveCount(3)
+  await openTab(page, 'Shortcuts')
+  await addShortcut(page, ';jk', 'JazakAllahu khairan')
+  for (const tab of ['My Words', 'Settings', 'Home']) await openTab(page, tab)
 
   await keyboard.type('teh ;ia ')
   await keyboard.swipe('hello')
   await keyboard.tap(view.getByRole('button', { name: 'Assalamu alaikum', exact: true }))
   await expect(field).toHaveValue('the إن شاء الله hello Assalamu alaikum ')
+  await keyboard.type('bismillah')
+  await keyboard.tap(view.getByTestId('suggestion-bar').getByText('بسم الله'))
+  await keyboard.type('المستشقى ')
+  await expect(field).toHaveValue(/بسم الله المستشفى $/)
+  await keyboard.useLang('en')
 
   await keyboard.setText('See you tomorow')
   await keyboard.tap(view.getByTestId('check-button'))
@@ -37,25 +52,42 @@ test('with AI off, using every feature requests nothing but the files of the app
   await keyboard.tap(view.getByRole('button', { name: 'Paste', exact: true }))
   await keyboard.tap(view.getByTestId('reply-idea').first())
 
-  await keyboard.tap('islamic', view.getByRole('tab', { name: 'Hijri' }), view.getByRole('tab', { name: 'Quran' }))
+  await keyboard.tap('islamic', view.getByTestId(/^dua-/).first())
+  await keyboard.tap(view.getByRole('tab', { name: 'Hijri' }), view.getByTestId('hijri-en'))
+  await expect(field).toHaveValue(/[\u064B-\u0652].* AH/s)
+  await keyboard.tap(view.getByRole('tab', { name: 'Quran' }))
   await keyboard.key('space').waitFor()
   await keyboard.type('1:1')
   await keyboard.tap(view.getByTestId('quran-result'))
-  await expect(field).toHaveValue(/Mubarak.* 1:1\)/)
+  await expect(field).toHaveValue(/Mubarak.* 1:1\)/s)
   if (await back.isVisible()) await keyboard.tap(back)
-  await keyboard.tap('settings', back, 'pictures', back)
+  await keyboard.tap('settings', back, 'pictures', view.getByRole('button', { name: 'Salam' }))
+  await expect(view.getByText('Copied – paste in chat')).toBeVisible()
+  await keyboard.tap(view.getByRole('tab', { name: 'Emoji' }), view.getByRole('button', { name: '😀' }))
+  await expect(field).toHaveValue(/😀/)
 
   expect(requests).toEqual([])
 })
 
 test('nothing typed in a password or private field reaches storage', async ({ page }) => {
   const keyboard = await Keyboard.open(page, { fullAccess: true })
-  const typed = { password: 'vorzquil', private: 'zumbrixa', message: 'zaynoushka' }
-  for (const [kind, word] of Object.entries(typed)) {
-    await keyboard.chooseField(kind)
-    await keyboard.type(`hi ${word} hi ${word} `)
+  const writeTwice = (word) => keyboard.type(`hi ${word} hi ${word} `)
+  // Hiding the keyboard makes it save, as the ordinary field's word shows.
+  const hideAndShow = async () => {
+    for (const name of ['Put the keyboard away', 'Show the keyboard']) await button(page, name).tap()
+    await keyboard.key('space').waitFor()
   }
-  // The ordinary field's word shows that the keyboard has saved.
-  await expect.poll(() => stored(page)).toContain(typed.message)
-  expect(await stored(page)).not.toMatch(new RegExp(`${typed.password}|${typed.private}`))
+  await writeTwice('zaynoushka')
+  await hideAndShow()
+  const before = await stored(page)
+  expect(before).toContain('zaynoushka')
+
+  for (const kind of ['password', 'private'] as const) {
+    await keyboard.chooseField(kind)
+    await writeTwice('vorzquil')
+    await keyboard.type('once ')
+    await hideAndShow()
+    // Not even a count or a hash may be added.
+    expect(await stored(page), kind).toBe(before)
+  }
 })
