@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test'
+
 import arAssist from '../../src/i18n/locales/ar/assist.json'
 import arIslamic from '../../src/i18n/locales/ar/islamic.json'
 import arKeyboard from '../../src/i18n/locales/ar/keyboard.json'
