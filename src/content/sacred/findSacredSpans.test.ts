@@ -68,6 +68,7 @@ test.each([
   ['نزلت ﴿اقرا﴾ اولا', '﴿اقرا﴾'],
   ['نقرا {فاذكروني اذكركم} امبارح', '{فاذكروني اذكركم}'],
   ['دعيت اللهم قني عذابك يوم تبعث عبادك امبارح', 'اللهم قني عذابك يوم تبعث عبادك'],
+  ['قال تعالى: الم ذلك الكتاب لا ريب فيه', 'الم ذلك الكتاب لا ريب فيه'],
 ])('finds the quotation typed in %s', async (text, quotation) => expect(await locked(text)).toEqual([quotation]))
 
 test('locks English that is quoted beside its reference', async () => {

@@ -12,6 +12,8 @@ import { knownRuns, runsOf, wordsOf, type Word } from './words'
 
 /** Translations are made of everyday words, so it takes more of them in a row to be sure. */
 const LATIN_RUN = 5
+/** Between two verses: a sign, with a space on each side. */
+const VERSE_GAP = 3
 
 /** Alef wasla, the dagger alef, open tanween and the small signs of recitation, which only the mushaf's spelling has. */
 const MUSHAF_SIGN = /[\u0670\u0671\u06D6-\u06ED\u08F0-\u08F2]/
@@ -68,14 +70,13 @@ async function citedSpans(text: string, words: readonly Word[], loadAsset: LoadA
 
 async function verseSpans(text: string, words: readonly Word[], loadAsset: LoadAsset): Promise<Span[]> {
   const isKnown = readFingerprints(await loadAsset(ASSETS.fingerprints))
-  // A verse of one word may be an everyday word too (والعصر), so it also needs its vowels, a reference or a verse sign.
+  const runs = [...knownRuns(words, ARABIC_RUN, isKnown), ...knownRuns(words, 2, isKnown)]
+  // A verse of one word may be an everyday word too (والعصر), so it needs its vowels, a reference or a verse beside it.
   const isQuoted = ({ start, end }: Span) =>
-    MARK.test(text.slice(start, end)) || /^ ?[(﴾\u06DD]/.test(text.slice(end, end + 2))
-  return [
-    ...knownRuns(words, ARABIC_RUN, isKnown),
-    ...knownRuns(words, 2, isKnown),
-    ...knownRuns(words, 1, isKnown).filter(isQuoted),
-  ]
+    MARK.test(text.slice(start, end)) ||
+    /^ ?[(﴾\u06DD]/.test(text.slice(end, end + 2)) ||
+    runs.some((run) => Math.max(run.start - end, start - run.end) <= VERSE_GAP)
+  return [...runs, ...knownRuns(words, 1, isKnown).filter(isQuoted)]
 }
 
 async function duaSpans(text: string, words: readonly Word[], loadAsset: LoadAsset): Promise<Span[]> {

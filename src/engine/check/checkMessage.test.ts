@@ -196,6 +196,12 @@ it('drops outside fixes that are out of range, overlapping, or on locked or prot
   expect(screenFixes({ text, locked: [{ start: 37, end: 43 }] }, suggester, fixes)).toEqual([fixes[0]])
 })
 
+it('drops an outside fix that touches another, as the two could join a word to a verse', () => {
+  const message = { text: 'كتبت: قل هو الله أحد', locked: [{ start: 6, end: 20 }] }
+  const fixes = [4, 5].map((start) => ({ start, end: start + 1, replacement: '' }))
+  expect(screenFixes(message, suggester, fixes)).toEqual([fixes[0]])
+})
+
 it.each([
   [0, 4, 'ف'],
   [18, 21, 'ا ثم'],

@@ -94,5 +94,7 @@ export function screenFixes<Item extends Fix>(
     replacement !== text.slice(start, end) &&
     isWholeWords(text, { start, end }) &&
     isWholeWords(applyFixes(text, [{ start, end, replacement }]), { start, end: start + replacement.length })
-  return withoutOverlaps(fixes.filter(isInRange).filter(isClean).filter(createGuard(message, dictionary)))
+  const safe = withoutOverlaps(fixes.filter(isInRange).filter(isClean).filter(createGuard(message, dictionary)))
+  // Two that touch could do together what neither may do alone.
+  return safe.filter((fix, index) => fix.start !== safe[index - 1]?.end)
 }
