@@ -14,6 +14,8 @@ import { addTo, isOffered, type Vocabulary } from './vocabulary'
 const SHARES = { word: 5e-8, pair: 1e-6 }
 /** A hamza is in doubt unless its spelling is this many times commoner than all its rivals together. */
 const CLEAR_LEAD = 4
+/** What a quotation follows: nothing, the basmala, or قال تعالى. */
+const LEAD_INS = [START, 'الرحيم', 'تعالى']
 
 /** The words of each verse and du'a, as people type them: in everyday spelling, without vowels. */
 export function readSacredTexts(): string[][] {
@@ -28,7 +30,8 @@ export function addSacredWords(vocabulary: Vocabulary, texts: string[][]): void 
   for (const word of texts.flat()) addTo(shares, word, SHARES.word)
   for (const [word, share] of shares) {
     const { kind, probability } = vocabulary.get(word) ?? { kind: Kind.None, probability: 0 }
-    if (kind === Kind.Doubtful) continue
+    // Nobody types a hamza by accident, so a word that has one (بإذني) is no mere slip.
+    if (kind === Kind.Doubtful && !/[أإ]/.test(word)) continue
     vocabulary.set(word, {
       spelling: word,
       kind: Math.max(kind, Kind.Standard),
@@ -39,9 +42,12 @@ export function addSacredWords(vocabulary: Vocabulary, texts: string[][]): void 
 
 /** Some of them are slips anywhere else (جمعه for جمعة), so they are kept only after the word that they follow here. */
 export function slipLikePairs(vocabulary: Vocabulary, texts: string[][]): Ngrams {
+  const openings = texts.flatMap(([first]) => LEAD_INS.map((leadIn) => [leadIn, first]))
+  const recital = texts.flat()
+  const afterBare = recital.slice(1).map((second, at) => [withBareAlefs(recital[at]), second])
   return pairsWhere(
-    texts.map((words) => [START, ...words]),
-    (_, second) => vocabulary.get(second)?.kind === Kind.Doubtful,
+    [...openings, recital, ...afterBare],
+    (first, second) => vocabulary.get(second)?.kind === Kind.Doubtful && (first === START || vocabulary.has(first)),
   )
 }
 
@@ -54,7 +60,9 @@ export function hamzaPairs(vocabulary: Vocabulary, texts: string[][]): Ngrams {
     const isEverFixed = (vocabulary.get(withBareAlefs(word))?.kind ?? Kind.None) < Kind.Standard
     return isEverFixed && share < CLEAR_LEAD * ((twinShares.get(twinKey(word)) ?? 0) - share)
   }
-  return pairsWhere(texts, (first, second) => isInDoubt(first) || isInDoubt(second))
+  // A doubtful word's rivals keep their pairs too, or what follows both (أنكم كنتم) would speak for it alone.
+  const contested = new Set(texts.flat().filter(isInDoubt).map(withBareAlefs))
+  return pairsWhere(texts, (first, second) => contested.has(withBareAlefs(first)) || isInDoubt(second))
 }
 
 function pairsWhere(texts: string[][], isWanted: (first: string, second: string) => boolean): Ngrams {

@@ -1,3 +1,5 @@
+import { withBareAlefs } from '@/engine/text/arabic'
+
 import { readSacredTexts } from '../lexicon/sacredWords'
 import { swipePath } from '../support/simulateSwipes'
 import { HOSTS_WITH_CONTEXT } from './habits'
@@ -17,6 +19,19 @@ test('no word of a verse or a du’a is corrected when it is typed by hand', () 
   const tried = pairs.map((pair) => pair.split(' ')).filter(([, word]) => atRisk.has(word))
   expect([words.size > 14_000, tried.length > 50]).toEqual([true, true])
   expect(tried.filter(([before, word]) => correctionOf(word, before && `${before} `))).toEqual([])
+})
+
+test.each(['بسم الله الرحمن الرحيم الم ذلك الكتاب', 'قال تعالى: آلآن وقد عصيت قبل', 'ام أمنتم من في السماء'])(
+  'nor is one after a lead-in, or after a word without its hamza: %s',
+  (text) => expect(typed(`${text}.`).text.slice(2)).toBe(`${text.slice(2)}.`),
+)
+
+test('a hamza that autocorrect gave it is never changed by its next word', () => {
+  const { suggester } = new Typist().engine
+  const pairs = readSacredTexts().flatMap((words) => words.slice(1).map((next, at) => [words[at], next]))
+  const corrected = pairs.filter(([word]) => !suggester.isKnown(withBareAlefs(word)))
+  expect(corrected.length).toBeGreaterThan(5000)
+  expect(corrected.filter(([word, next]) => suggester.hamzaBefore(word, next))).toEqual([])
 })
 
 test('a verse’s word is still corrected where it is a slip', () => {
@@ -41,9 +56,27 @@ describe('a hamza that was left out', () => {
   test('is also settled by a picked or swiped word', () => {
     const picked = typed('انا اعطيناك').pick('أعطيناك')
     expect(picked.text).toBe('إنا أعطيناك ')
+    expect(picked.backspace().text).toBe('أنا اعطيناك')
     const swiped = swipe(swipe(typed(''), 'انا'), 'انزلناه')
     expect(swiped.text).toBe('إنا أنزلناه ')
     expect(swiped.backspace().text).toBe('أنا ')
+    expect(swipe(typed('انا'), 'انزلناه').text).toBe('إنا أنزلناه ')
+  })
+
+  test('follows the reading of a swipe that the user picks', () => {
+    const typist = swipe(typed('انا '), 'سمعنا')
+    expect(typist.text).toBe('إنا سمعنا ')
+    expect(typist.pick('سمعت').text).toBe('أنا سمعت ')
+  })
+
+  test('is left as it was swiped when autocorrect is off', () => {
+    const typist = new Typist({ lang: 'ar', settings: { autocorrect: false } })
+    expect(swipe(typist, 'انا').type('لله ').text).toBe('أنا لله ')
+  })
+
+  test('is learned as it ends up', () => {
+    const { pairs } = typed('انا لله. '.repeat(3)).engine.suggester.memory
+    expect([pairs.after('إنا').pairs.has('لله'), pairs.after('أنا')]).toEqual([true, undefined])
   })
 
   test('goes back with one backspace, for good', () => {

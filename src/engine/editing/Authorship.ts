@@ -10,7 +10,7 @@ export class Authorship {
   /** One entry for each of the last UTF-16 units before the caret. */
   private touches: (Point | null)[] = []
   private insisted: { text: string; end: number }[] = []
-  /** The last word whose spelling we chose, by a correction or a swipe, while it stands untouched. */
+  /** The last word, if we chose its spelling or could not choose among its fixes, while it stands untouched. */
   guess: { text: string; end: number } | null = null
 
   /** The caret has gone elsewhere, so the remembered offsets mean nothing. */

@@ -1,12 +1,12 @@
 import type { FieldMirror } from '../field/FieldMirror'
 import type { Point } from '../layout/letterRows'
-import type { WordSource } from '../suggest/types'
 import { endsWithEmoji } from '../text/clusters'
 import { continuesAddress, isClosingPunctuation, lastPiece } from '../text/words'
 import type { Authorship } from './Authorship'
 import { type Focus, RANKING_CONTEXT } from './focus'
+import type { HamzaReviser } from './HamzaReviser'
 import type { Learner } from './Learner'
-import { type Respelling, withLastWord } from './respelling'
+import { contextOf, type Respelling, withLastWord } from './respelling'
 import { needsSpaceAfter, spacedEdit, swallowsSpace, takesPeriod } from './spacing'
 import type { Suggestion } from './state'
 
@@ -28,8 +28,8 @@ export interface Aftermath {
   spaceTime?: number
   /** Backspace took the separator after a word, so the user has come back to that word. */
   hasReturnedToWord?: boolean
-  /** The other readings of a swipe, and the length of the text that one would replace. */
-  alternatives?: { words: readonly string[]; replaces: number }
+  /** The other readings of a swipe, the length of the text that one would replace, and our guess before it. */
+  alternatives?: { words: readonly string[]; replaces: number; guess: Authorship['guess'] }
 }
 
 /** Turns keys, picks and swipes into edits, and reverses the automatic ones. */
@@ -40,7 +40,7 @@ export class Editor {
     private readonly field: FieldMirror,
     private readonly authorship: Authorship,
     private readonly learner: Learner,
-    private readonly words: WordSource,
+    private readonly hamza: HamzaReviser,
   ) {}
 
   type(text: string, focus: Focus, time: number, touch: Point | null): void {
@@ -99,15 +99,21 @@ export class Editor {
   pick({ text, kind, replaces }: Suggestion, focus: Focus): void {
     const { field } = this
     const start = field.caret - replaces
-    const before = field.before.slice(0, field.before.length - replaces).slice(-RANKING_CONTEXT)
+    const { ownFrom, guess } = this.authorship
     const { alternatives } = this.takeAftermath()
     if (alternatives) this.learner.retractFrom(start + 1)
     const word = focus.kind === 'word' && !alternatives ? focus : null
     if (word && kind !== 'typed') this.retractRevisited(word)
     const replaced = field.before.slice(field.before.length - replaces)
-    const earlier = kind === 'word' ? (word?.joinedCapitals ?? this.secondGuess(replaced, text)) : null
+    const revision = kind === 'word' ? this.hamza.revise(replaced, text, alternatives?.guess ?? guess) : null
+    const earlier = kind === 'word' ? (word?.joinedCapitals ?? revision) : null
+    const before = contextOf(this.field.before, replaced, revision)
     const { original, applied } = withLastWord(earlier, replaced, text)
+    const from = field.caret - original.length
     const end = this.insertWords(applied, original.length, word?.tail)
+    if (revision) {
+      this.aftermath.change = { cause: 'word', original, applied: field.before.slice(from - field.caret), ownFrom }
+    }
     if (kind === 'word') this.learner.keepOffered(text, before, end)
     else if (kind === 'typed' && word) this.learner.keepTyped({ ...word, isInsisted: true }, end)
     else {
@@ -145,9 +151,9 @@ export class Editor {
   /** The space that comes with a swiped word ends the word before it, as the space bar would. */
   insertSwiped([word, ...others]: readonly string[], focus: Focus): void {
     const { field } = this
-    const { ownFrom } = this.authorship
+    const { ownFrom, guess } = this.authorship
     const caret = field.caret
-    const respelling = needsSpaceAfter(field.before) ? this.finishWord(focus) : this.secondGuess('', word)
+    const respelling = needsSpaceAfter(field.before) ? this.finishWord(focus, word) : this.hamza.revise('', word)
     if (respelling) this.replace(respelling.original, respelling.applied)
     const original = respelling?.original ?? ''
     const end = this.insertWords(word)
@@ -157,7 +163,7 @@ export class Editor {
     this.authorship.insist(word, end)
     this.authorship.guess = { text: word, end }
     this.aftermath.change = { cause: 'insertion', original, applied, ownFrom }
-    this.aftermath.alternatives = { words: others, replaces }
+    this.aftermath.alternatives = { words: others, replaces, guess }
   }
 
   private typeSpace(focus: Focus, last: Aftermath, time: number): void {
@@ -188,30 +194,26 @@ export class Editor {
     const respelling = this.finishWord(focus)
     if (respelling) this.applyChange('word', respelling.original, respelling.applied + separator)
     else this.replace('', separator)
-    if (focus.kind === 'word' && focus.change) this.authorship.guess = { text: focus.change, end: field.caret - 1 }
+    if (focus.kind !== 'word') return
+    const isUndecided = focus.isOwn && !focus.isInsisted && focus.ranking.standing === 'slip'
+    if (focus.change || isUndecided) this.authorship.guess = { text: focus.change ?? focus.head, end: field.caret - 1 }
   }
 
   /** Counts the word at the caret as it is going to stand, and returns the change that is due. */
-  private finishWord(focus: Focus): Respelling | null {
+  private finishWord(focus: Focus, next?: string): Respelling | null {
     if (focus.kind === 'trigger') return null
     if (focus.kind === 'gap') return focus.joinedCapitals
-    const { head, change, isOwn, isInsisted } = focus
-    const earlier = focus.joinedCapitals ?? (isOwn && !isInsisted ? this.secondGuess(head, change ?? head) : null)
+    const { head, isOwn, isInsisted } = focus
+    const change = focus.change && next ? this.hamza.spell(focus.change, next) : focus.change
+    const revision = isOwn && !isInsisted ? this.hamza.revise(head, change ?? head) : null
+    const earlier = focus.joinedCapitals ?? revision
+    const before = contextOf(this.field.before, head, revision)
     if (change === null) {
-      this.keepAsTyped(focus)
+      this.keepAsTyped({ ...focus, before })
       return earlier
     }
-    this.learner.keepOffered(change, focus.before, this.field.caret - head.length + change.length)
+    this.learner.keepOffered(change, before, this.field.caret - head.length + change.length)
     return withLastWord(earlier, head, change)
-  }
-
-  /** Mends the hamza that we gave the word before `head`, if `head` becoming `word` shows that we chose wrongly. */
-  private secondGuess(head: string, word: string): Respelling | null {
-    const { guess } = this.authorship
-    if (guess?.end !== this.field.caret - head.length - 1) return null
-    const original = `${guess.text} ${head}`
-    const better = this.field.before.endsWith(original) && this.words.hamzaBefore(guess.text, word)
-    return better ? { original, applied: `${better} ${head}` } : null
   }
 
   private keepAsTyped(focus: Focus): void {

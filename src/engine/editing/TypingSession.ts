@@ -15,6 +15,7 @@ import { barFor, sameBar } from './bar'
 import { Editor } from './Editor'
 import { type Focus, NOTHING_TO_OFFER, RANKING_CONTEXT, readFocus } from './focus'
 import { KeyMode } from './KeyMode'
+import { HamzaReviser } from './HamzaReviser'
 import { Learner } from './Learner'
 import { rewriteAroundCaret } from './rewrite'
 import { withShift } from './shift'
@@ -46,7 +47,10 @@ export class TypingSession extends Observable<TypingState> {
     super({ lang: 'en', shift: 'off', page: 'letters', traits: PLAIN_TEXT_FIELD, bar: [] })
     this.field = new FieldMirror(parts.send)
     this.learner = new Learner(this.field, parts.memory, parts.now)
-    this.editor = new Editor(this.field, this.authorship, this.learner, parts.words)
+    const hamza = new HamzaReviser(this.field, this.authorship, this.learner, (word, next) =>
+      this.settings.autocorrect ? (parts.words.hamzaBefore(word, next) ?? word) : word,
+    )
+    this.editor = new Editor(this.field, this.authorship, this.learner, hamza)
   }
 
   configure(settings: TypingSettings): void {

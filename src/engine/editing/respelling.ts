@@ -10,3 +10,9 @@ export function withLastWord(earlier: Respelling | null, head: string, word: str
   const { original, applied } = earlier
   return { original, applied: applied.slice(0, applied.length - head.length) + word }
 }
+
+/** The text before `head`, with which `before` ends, as it stands once a respelling is made. */
+export function contextOf(before: string, head: string, respelling: Respelling | null): string {
+  const respelled = respelling ? before.slice(0, -respelling.original.length) + respelling.applied : before
+  return respelled.slice(0, respelled.length - head.length)
+}

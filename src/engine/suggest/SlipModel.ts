@@ -17,7 +17,7 @@ const ROW_HEIGHT = 1.2
 const DIAGONAL_EXTRA = 10
 const SWAP_ACROSS_A_LETTER = 30
 /** A touch is between two keys if the other costs less than this. */
-export const NEAR_MISS = 36
+export const BETWEEN_KEYS = 36
 
 /** The last few letters typed, standing for other letters of the word. */
 export interface Rewrite {
@@ -138,7 +138,7 @@ export class SlipModel {
     const misses = []
     for (const key of (this.neighbours[code] ??= this.keysBeside(code))) {
       const cost = Math.max(MIN_TOUCH_COST, touchCost(touch, key) - pressedCost)
-      if (cost < NEAR_MISS) misses.push({ letter: key.letter, cost })
+      if (cost < BETWEEN_KEYS) misses.push({ letter: key.letter, cost })
     }
     return misses
   }

@@ -228,6 +228,12 @@ describe('suggestions', () => {
     expect(offered.filter((word) => /^[أإآ]لله|^اللة$|^اللهي$/.test(word))).toEqual([])
   })
 
+  it('keeps a person’s name whose touch fell near the key of another name', () => {
+    for (const [name, other] of Object.entries({ Karem: 'Karen', Simin: 'Simon', Maryan: 'Maryam' })) {
+      expect(rank(name, 'I met ', { touches: touchesToward(name, other, 0.46) }).correction).toBeNull()
+    }
+  })
+
   it('adds no Islamic capital when those are off', () => {
     const off = { islamicCapitals: false }
     expect([rank('ramadna', '', off).correction, rank('ramadan', '', off).correction]).toEqual(['ramadan', null])

@@ -7,7 +7,7 @@ import { affixedCost } from './affixes'
 import { differInPronoun } from './arabicAffixes'
 import type { Candidate } from './candidates'
 import { hasCapital, isAllCapitals } from './casing'
-import { NEAR_MISS } from './SlipModel'
+import { BETWEEN_KEYS } from './SlipModel'
 import type { WordContext } from './WordContext'
 
 const TRIPLED = /(.)\1\1/
@@ -16,8 +16,8 @@ const ONE_PRESS_TOO_MANY = /([a-np-z])\1\1(?!\1|$)/
 const DIVINE_NAME = /لله[مي]?( |$)/
 /** A protected word that is commoner than this is English first, and a name second (said). */
 const ENGLISH_FIRST_COST = 85
-/** Stricter than for other words, as a name that we lack is often one key from a name that we have. */
-const NAME_MISS = 24
+/** Strict, as a person's name that we lack is often one key from another that we have (Karem, Karen). */
+const MISSED_NAME = { slipCost: 24, wordCost: 105 }
 const OPENS_WITH_AL = /^[وف]?([بك]?ال|لل)/
 
 /** A word as the user typed it, and what the dictionary makes of it. */
@@ -50,7 +50,7 @@ export function isDeliberate(typedWord: TypedWord, fix: Candidate, context: Word
 
 /** Whether the touches alone show the fix: they fell on the edges of its keys. */
 export function isNearMiss({ key, touches }: TypedWord, fix: Candidate): boolean {
-  const isCheap = fix.key.length === key.length && fix.slipCost < NEAR_MISS
+  const isCheap = fix.key.length === key.length && fix.slipCost < BETWEEN_KEYS
   return isCheap && touches.some(Boolean) && twinKey(fix.key) !== twinKey(key)
 }
 
@@ -89,11 +89,12 @@ function isName(typedWord: TypedWord, fix: Candidate, context: WordContext): boo
   return !(fix.key.startsWith("i'") && twinKey(fix.key) === key) && !justMissesName(typedWord, fix, context.lexicon)
 }
 
-/** Whether the touches fell on the very edges of the keys of a name that we know (Mondau). */
+/** Whether the touches fell on the very edges of the keys of one of the commonest names (Mondau). */
 function justMissesName(typedWord: TypedWord, fix: Candidate, lexicon: Lexicon): boolean {
   const [word] = fix.words
   const takesCapital = lexicon.casing(word) !== Casing.Lower || lexicon.kind(word) >= Kind.Protected
-  return takesCapital && typedWord.word === NO_NODE && fix.slipCost < NAME_MISS && isNearMiss(typedWord, fix)
+  const isLikely = lexicon.cost(word) <= MISSED_NAME.wordCost && fix.slipCost < MISSED_NAME.slipCost
+  return takesCapital && isLikely && typedWord.word === NO_NODE && isNearMiss(typedWord, fix)
 }
 
 function isPossessive(key: string, { lexicon, memory }: WordContext): boolean {

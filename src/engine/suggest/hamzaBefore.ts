@@ -5,11 +5,11 @@ const ALEFS = 'اأإآ'
 /** A word that is already in the field changes only for a spelling that is this much likelier. */
 const CLEAR_LEAD = 40
 
-/** The word with another hamza on one alef, if the model has seen that before `next` and clearly prefers it. */
+/** The word with another hamza on one alef, if the model has seen only that before `next` and clearly prefers it. */
 export function hamzaBefore(key: string, next: string, lexicon: Lexicon): string | null {
   const { ngrams } = lexicon
   const [word, nextWord] = [lexicon.find(key), lexicon.find(next)]
-  if (word === NO_NODE || nextWord === NO_NODE) return null
+  if (word === NO_NODE || nextWord === NO_NODE || ngrams.hasSeen(ngrams.afterOne(word), nextWord)) return null
   const pairCost = (first: number) => {
     const after = ngrams.afterOne(first)
     // Our phrases come on top of a word's frequency in public text, and the cost of backing off tells by how much.
