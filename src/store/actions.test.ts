@@ -162,6 +162,15 @@ describe('a sticker', () => {
   })
 })
 
+test('reset all tells whether it was saved', async () => {
+  app.dispatch(updateSettings({ swipe: false }))
+  await settle()
+  device.onAccess = () => Promise.reject(new Error('Disk full'))
+  expect(await app.dispatch(resetAll())).toBe(false)
+  device.onAccess = () => {}
+  expect(await app.dispatch(resetAll())).toBe(true)
+})
+
 test('reset all restores everything but the AI checks used', async () => {
   const keyboard = await device.openKeyboard()
   keyboard.learn('zorbly')

@@ -11,8 +11,8 @@ import type { AppThunk } from './types'
 const { updatedAt, ...DEFAULT_VALUES } = DEFAULT_SETTINGS
 
 /** Puts everything back as it was on the first day, except the count of AI checks used. */
-export function resetAll(): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
+export function resetAll(): AppThunk<Promise<boolean>> {
+  return (dispatch, getState) => {
     dispatch(updateSettings(DEFAULT_VALUES))
     dispatch(setInterfaceLanguage('system'))
     dispatch(resetShortcuts())
@@ -20,6 +20,6 @@ export function resetAll(): AppThunk<Promise<void>> {
     // Without Full Access the keyboard might hear of this only much later, and would lose all it had learned by then.
     if (getState().keyboardStatus.fullAccess) dispatch(deleteAllWords())
     for (const { id } of selectStickers(getState())) dispatch(deleteSticker(id))
-    await dispatch(saveChanges())
+    return dispatch(saveChanges())
   }
 }

@@ -23,9 +23,9 @@ export function SettingsScreen({ navigation }: SettingsPageProps) {
   const translation = translationFor(useAppSelector(selectSettings).translationLang)
 
   const reset = async () => {
-    await dispatch(resetAll())
+    const isSaved = await dispatch(resetAll())
     // The reset may have changed the language, and `t` keeps the old one.
-    showToast(i18n.t('settings:reset.done'))
+    if (isSaved) showToast(i18n.t('settings:reset.done'))
   }
 
   return (
