@@ -43,7 +43,6 @@ export const APP_ICONS = [
   'rotate-ccw',
   'shield-check',
   'trash-2',
-  'type',
   'undo-2',
   'zap',
 ]

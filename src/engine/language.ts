@@ -11,6 +11,15 @@ export function langOfWord(word: string): Lang | null {
   return isArabic ? 'ar' : 'en'
 }
 
+/** The language of a text's first letter, which sets its direction. Null if it has no English or Arabic letter. */
+export function leadingLang(text: string): Lang | null {
+  for (const character of text) {
+    const lang = langOfWord(character)
+    if (lang) return lang
+  }
+  return null
+}
+
 export function otherLang(lang: Lang): Lang {
   return lang === 'en' ? 'ar' : 'en'
 }

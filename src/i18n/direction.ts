@@ -1,4 +1,4 @@
-import { type Lang, langOfWord } from '@/engine/language'
+import { type Lang, leadingLang } from '@/engine/language'
 
 export type Direction = 'ltr' | 'rtl'
 
@@ -6,15 +6,6 @@ export const DIRECTIONS: Record<Lang, Direction> = { en: 'ltr', ar: 'rtl' }
 
 const ISOLATES: Record<Direction, string> = { ltr: '\u2066', rtl: '\u2067' }
 const END_ISOLATE = '\u2069'
-
-/** The language of a text's first letter, which sets its direction. Null if it has no English or Arabic letter. */
-export function leadingLang(text: string): Lang | null {
-  for (const character of text) {
-    const lang = langOfWord(character)
-    if (lang) return lang
-  }
-  return null
-}
 
 /** Keeps a text in its own direction inside a sentence: otherwise `;ia` reads `ia;` in Arabic. */
 export function isolate(text: string): string {

@@ -1,7 +1,8 @@
 import { type CSSProperties, useLayoutEffect, useRef } from 'react'
 
 import { usePalette } from '@/hooks/usePalette'
-import { DIRECTIONS, leadingLang } from '@/i18n/direction'
+import { leadingLang } from '@/engine/language'
+import { DIRECTIONS } from '@/i18n/direction'
 import { useObserved } from '@/keyboard/context'
 
 import { typeFace } from '../typography'

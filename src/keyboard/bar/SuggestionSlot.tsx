@@ -133,6 +133,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   // The two lines overlap, since each keeps room for Arabic's marks and tails.
-  trigger: { maxWidth: '100%', lineHeight: 18, marginBottom: -8 },
+  trigger: { maxWidth: '100%', lineHeight: 18, marginBottom: -6 },
   words: { maxWidth: '100%', lineHeight: 28 },
 })

@@ -5,7 +5,7 @@ import { Icon } from '@/components/Icon'
 import { PressableRow } from '@/components/Row'
 import { SwipeToDelete } from '@/components/SwipeToDelete'
 import { Text } from '@/components/Text'
-import { leadingLang } from '@/i18n/direction'
+import { leadingLang } from '@/engine/language'
 import type { Shortcut } from '@/sharing/records'
 import { onOneLine } from '@/validation/characters'
 

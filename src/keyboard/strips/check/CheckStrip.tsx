@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import type { CheckIssue } from '@/engine/check/issues'
-import { langOfWord } from '@/engine/language'
+import { leadingLang } from '@/engine/language'
 import { leadingWord, trailingWord } from '@/engine/text/words'
 
 import { relayService } from '../../ai/relayService'
@@ -30,7 +30,7 @@ export function CheckStrip({ shape, onClose }: StripProps) {
   useEffect(() => runtime.session.subscribe(() => check.isStale() && onClose()), [runtime, check, onClose])
 
   const { phase, ai, text, open, accepted } = state
-  const textLang = langOfWord(/\p{L}/u.exec(text)?.[0] ?? '') ?? layoutLang
+  const textLang = leadingLang(text) ?? layoutLang
   const hasIssues = phase === 'ready' && open.length > 0
   // Until the AI has answered, the message is not known to be clean.
   const isDone = phase === 'ready' && ai !== 'waiting'

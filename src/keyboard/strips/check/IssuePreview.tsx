@@ -32,14 +32,7 @@ export function IssuePreview({ state: { text, open, accepted }, lang, onAccept }
       {head.length > LONGEST_LEAD_IN ? `…${LEAD_IN.exec(head.slice(-LONGEST_LEAD_IN))?.[0] ?? ''}` : head}
       {open.slice(0, MOST_SHOWN).map((issue, index) => (
         <Fragment key={issue.start}>
-          <Label
-            testID='check-issue'
-            size={14}
-            font='system'
-            color='error'
-            style={[styles.line, underline]}
-            onPress={() => onAccept(issue)}
-          >
+          <Label size={14} font='system' color='error' style={[styles.line, underline]} onPress={() => onAccept(issue)}>
             {text.slice(issue.start, issue.end)}
           </Label>
           {between(issue.end, open[index + 1]?.start ?? text.length)}
