@@ -42,21 +42,22 @@ export function wholeWords(beam: Beam, context: WordContext, slips: SlipModel): 
   const shortlist = new Shortlist(WHOLE_WORDS)
   const trust = context.opensSentence || context.followsPause ? weights.trustAtOpening : weights.trustInside
   const offer = (word: number, slipCost: number) => {
-    if (!lexicon.isOffered(word)) return
     const cost = lexicon.cost(word)
     if (slipCost + weights.context * (cost - weights.mostLift) >= shortlist.limit) return
     const lift = Math.min(weights.mostLift, trust * (cost - context.packedCost(word)))
     shortlist.offer(word, slipCost, slipCost + weights.context * (cost - lift))
   }
 
-  for (let index = 0; index < beam.size; index++) offer(beam.nodes[index], beam.costs[index])
+  const { nodes, costs, size } = beam
+  for (let index = 0; index < size; index++) if (lexicon.isOffered(nodes[index])) offer(nodes[index], costs[index])
   // The word's last letter may be the one that was missed.
-  for (let index = 0; index < Math.min(beam.size, CUT_SHORT_READINGS); index++) {
-    const node = beam.nodes[index]
+  for (let index = 0; index < Math.min(size, CUT_SHORT_READINGS); index++) {
+    const node = nodes[index]
     for (let child = lexicon.firstChild(node), end = lexicon.childrenEnd(node); child < end; child++) {
-      if (beam.costs[index] + weights.context * (lexicon.bestCost(child) - MOST_CONTEXT_GAIN) > shortlist.limit) break
+      if (costs[index] + weights.context * (lexicon.bestCost(child) - MOST_CONTEXT_GAIN) > shortlist.limit) break
+      if (!lexicon.isOffered(child)) continue
       const code = lexicon.letterCode(child)
-      offer(child, beam.costs[index] + (code === lexicon.letterCode(node) ? weights.missedDouble : missed[code]))
+      offer(child, costs[index] + (code === lexicon.letterCode(node) ? weights.missedDouble : missed[code]))
     }
   }
   return toCandidates(shortlist, context)
@@ -78,9 +79,12 @@ export function completions(beam: Beam, context: WordContext, isCapitalised: boo
     const { followers } = ngrams
     const costMask = FOLLOWER_COST_MASK
     let limit = costLimit() - backoff
-    for (let place = ngrams.seek(history, from), end = ngrams.seek(history, to); place < end; place++) {
-      if ((followers[place] & costMask) >= limit) continue
-      const word = followers[place] >> FOLLOWER_SHIFT
+    const beyond = to << FOLLOWER_SHIFT
+    for (let place = ngrams.seek(history, from), { end } = history; place < end; place++) {
+      const follower = followers[place]
+      if (follower >= beyond) break
+      if ((follower & costMask) >= limit) continue
+      const word = follower >> FOLLOWER_SHIFT
       if (lexicon.isOffered(word)) offer(word)
       limit = costLimit() - backoff
     }
