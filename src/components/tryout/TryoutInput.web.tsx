@@ -30,7 +30,8 @@ const TEXT_BOX: CSSProperties = {
   outline: 0,
   resize: 'none',
   background: 'none',
-  font: `1rem/1.5rem ${typeFace('regular', 'en')}`,
+  fontSize: '1rem',
+  lineHeight: '1.5rem',
 }
 
 /** Makes the frame as high as the lines of text, within its limits. Only a collapsed box reveals that it needs less. */
@@ -59,8 +60,12 @@ export function TryoutInput({ field, label, placeholder, emptyLang, keyboard }: 
     }
     const show = () => {
       const { text, start, end, isFromKeys } = field.getState()
-      const direction = DIRECTIONS[leadingLang(text) ?? emptyLang]
-      if (box.dir !== direction) box.dir = direction
+      const lang = leadingLang(text) ?? emptyLang
+      if (box.dir !== DIRECTIONS[lang]) {
+        box.dir = DIRECTIONS[lang]
+        // Text that needs the fallback font takes several times as long to lay out, after every key.
+        box.style.fontFamily = typeFace('regular', lang)
+      }
       if (box.value !== text) box.value = text
       if (box.selectionStart !== start || box.selectionEnd !== end) box.setSelectionRange(start, end)
       // The caret shows only in a box with the focus, which a tap on the bar or a panel takes away.
