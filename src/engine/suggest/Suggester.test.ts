@@ -228,6 +228,13 @@ describe('suggestions', () => {
     expect(offered.filter((word) => /^[أإآ]لله|^اللة$|^اللهي$/.test(word))).toEqual([])
   })
 
+  it('makes no other word of one that drops its last hamza', () => {
+    for (const [word, other] of Object.entries({ العزا: 'العزل', الغطا: 'الغطل', الزملا: 'الزملت' })) {
+      const { correction } = rank(word, 'وين ', { touches: touchesToward(word, other, 0.46) })
+      expect([null, `${word}ء`]).toContain(correction)
+    }
+  })
+
   it('keeps a person’s name whose touch fell near the key of another name', () => {
     for (const [name, other] of Object.entries({ Karem: 'Karen', Simin: 'Simon', Maryan: 'Maryam' })) {
       expect(rank(name, 'I met ', { touches: touchesToward(name, other, 0.46) }).correction).toBeNull()

@@ -44,7 +44,7 @@ export function isDeliberate(typedWord: TypedWord, fix: Candidate, context: Word
     isName(typedWord, fix, context) ||
     (lexicon.lang === 'en'
       ? isPossessive(key, context) || hasOwnApostrophe(key, fix) || isOwnRomanisation(key, fix, lexicon)
-      : isLooseDialect(key, fix, context) || isOwnPronoun(typedWord, fix))
+      : isLooseDialect(key, fix, context) || dropsLastHamza(key, fix, lexicon) || isOwnPronoun(typedWord, fix))
   )
 }
 
@@ -69,6 +69,12 @@ function isOwnPronoun(typedWord: TypedWord, fix: Candidate): boolean {
 /** Dialect drops the hamza of its verbs and pronouns (تاكل, وانت). What starts with ال is still a clear slip. */
 function isLooseDialect(key: string, fix: Candidate, { register }: WordContext): boolean {
   return register.dialect > 0 && withBareAlefs(fix.key) === key && !OPENS_WITH_AL.test(key)
+}
+
+/** Speech drops a last hamza (العزا). A fix may add it, but not make another word. */
+function dropsLastHamza(key: string, fix: Candidate, lexicon: Lexicon): boolean {
+  const whole = `${key}ء`
+  return key.endsWith('ا') && fix.key !== whole && lexicon.kind(lexicon.find(whole)) >= Kind.Standard
 }
 
 /** An apostrophe takes effort to type, so a fix may move or drop one but not rewrite the word around it (d'ali). */
