@@ -19,6 +19,7 @@ async function write(keyboard: Keyboard, keys: string) {
     const boxes = await Promise.all(fixed.map((part) => part.boundingBox()))
     return boxes.map(({ y, height }) => [y, height])
   }
+  await keyboard.catchUp()
   const place = await rows()
   for (const [at, character] of [...keys].entries()) {
     const key = keyboard.key(character)

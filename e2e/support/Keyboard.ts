@@ -52,6 +52,7 @@ export class Keyboard {
 
   /** Types exactly this text, changing language, page and shift and holding keys as it needs. */
   async type(text: string): Promise<void> {
+    await this.catchUp()
     for (const character of text) {
       const id = { ' ': 'space', '\n': 'enter' }[character] ?? character.toLowerCase()
       let key = id
@@ -64,6 +65,11 @@ export class Keyboard {
       if (character.toLowerCase() !== character.toUpperCase()) await this.setShift(character !== id)
       await (key === id ? this.tap(id) : this.choose(key, id))
     }
+  }
+
+  /** Waits until the keyboard has heard of a moved caret, which a browser reports only after its next frame. */
+  async catchUp(): Promise<void> {
+    await this.page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve))))
   }
 
   /** Holds a key, slides to one of its alternatives and lifts. */
