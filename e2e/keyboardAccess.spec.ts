@@ -30,7 +30,7 @@ for (const lang of ['en', 'ar']) {
         test(`every ${part} passes axe, with nothing clipped`, async ({ page }) => {
           const keyboard = await Keyboard.open(page)
           await tour(keyboard, lang, async (name) => {
-            const found = await axeFaults(page, '[data-testid=keyboard]')
+            const found = await axeFaults(page, { part: '[data-testid=keyboard]', moreTags: ['best-practice'] })
             expect.soft([...found, ...(await clippedLabels(keyboard.view))], name).toEqual([])
           })
         })

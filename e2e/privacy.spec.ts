@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test'
 
-import { addShortcut, button, choose, openTab } from './app/pages'
+import { addShortcut, button, openTab } from './app/pages'
+import { addPhoto, save, saveTyped, tiles } from './app/stickers'
 import { Keyboard } from './support'
 import { watchNetwork } from './support/network'
 import { draw, grainyPicture } from './support/pictures'
@@ -18,16 +19,12 @@ test('with AI off, using every feature requests nothing but the files of the app
     [0.2, 0.5],
     [0.8, 0.1],
   ])
-  await button(page, 'Save sticker').tap()
-  await expect(page.getByRole('listitem')).toHaveCount(1)
-  await choose(page, 'Type')
-  await page.getByRole('textbox', { name: 'Words' }).fill('Salam')
-  await button(page, 'Save sticker').tap()
-  await expect(page.getByRole('listitem')).toHaveCount(2)
-  const photo = { name: 'photo', mimeType: 'image/png', buffer: await grainyPicture(page, 64, 64, 'image/png') }
-  const [picker] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Add photo').tap()])
-  await picker.setFiles(photo)
-  await expect(page.getByRole('listitem')).toHaveCount(3)
+  await save(page)
+  await expect(tiles(page)).toHaveCount(1)
+  await saveTyped(page, 'Salam')
+  await expect(tiles(page)).toHaveCount(2)
+  await addPhoto(page, 'image/png', await grainyPicture(page, 64, 64, 'image/png'))
+  await expect(tiles(page)).toHaveCount(3)
   await openTab(page, 'Shortcuts')
   await addShortcut(page, ';jk', 'JazakAllahu khairan')
   for (const tab of ['My Words', 'Settings', 'Home']) await openTab(page, tab)
@@ -90,4 +87,10 @@ test('nothing typed in a password or private field reaches storage', async ({ pa
     // Not even a count or a hash may be added.
     expect(await stored(page), kind).toBe(before)
   }
+
+  // Nor may it go out with a later save.
+  await keyboard.chooseField('message')
+  await writeTwice('zumbrixa')
+  await expect.poll(() => stored(page)).toContain('zumbrixa')
+  expect(await stored(page)).not.toContain('vorzquil')
 })

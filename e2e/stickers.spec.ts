@@ -4,9 +4,10 @@ import { expect, type Page, type Route, test } from '@playwright/test'
 import { PNG } from 'pngjs'
 
 import { decodeGif } from '../scripts/support/decodeGif'
-import { axeFaults } from './support/axe'
 import { answer, button, choose, openTab } from './app/pages'
+import { addPhoto, save, saveTyped, tiles, words } from './app/stickers'
 import { Keyboard } from './support'
+import { axeFaults } from './support/axe'
 import { draw, grainyPicture, onlyPicture, storedPictures, withExif } from './support/pictures'
 
 const TICK = [
@@ -15,25 +16,9 @@ const TICK = [
   [0.8, 0.1],
 ]
 
-const words = (page: Page) => page.getByRole('textbox', { name: 'Words' })
-const save = (page: Page) => button(page, 'Save sticker').tap()
-const tiles = (page: Page) => page.getByRole('listitem')
-
 async function openStickers(page: Page) {
   await page.goto('/')
   await openTab(page, 'Stickers')
-}
-
-async function saveTyped(page: Page, text: string) {
-  await choose(page, 'Type')
-  await words(page).fill(text)
-  await save(page)
-  await expect(words(page)).toHaveValue('')
-}
-
-async function addPhoto(page: Page, mimeType: string, buffer: Buffer) {
-  const [picker] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Add photo').tap()])
-  await picker.setFiles({ name: 'photo', mimeType, buffer })
 }
 
 const shownSize = (page: Page) =>

@@ -8,6 +8,7 @@ import enAssist from '../../src/i18n/locales/en/assist.json'
 import enIslamic from '../../src/i18n/locales/en/islamic.json'
 import enKeyboard from '../../src/i18n/locales/en/keyboard.json'
 import enPictures from '../../src/i18n/locales/en/pictures.json'
+import { button } from '../app/pages'
 
 const TYPING = {
   en: {
@@ -28,7 +29,6 @@ const PANELS = {
 export async function tourTyping(keyboard, lang, look) {
   const { assist, slip, trigger, message, copied } = TYPING[lang]
   const { view } = keyboard
-  const button = (name) => view.getByRole('button', { name, exact: true })
   await keyboard.useLang(lang)
 
   await keyboard.type(slip)
@@ -42,20 +42,20 @@ export async function tourTyping(keyboard, lang, look) {
 
   await keyboard.setText(message)
   await keyboard.tap(view.getByTestId('check-button'))
-  await button(assist.check.fixAll).waitFor()
+  await button(view, assist.check.fixAll).waitFor()
   await look('a check')
-  await button(assist.check.fixAll).tap()
+  await button(view, assist.check.fixAll).tap()
   await view.getByText(assist.check.fixed).waitFor()
   await look('all fixed')
-  await button(assist.close).tap()
+  await button(view, assist.close).tap()
 
   await keyboard.copy(copied)
-  await button(assist.replies.paste).waitFor()
+  await button(view, assist.replies.paste).waitFor()
   await look('the offer to paste')
-  await button(assist.replies.paste).tap()
+  await button(view, assist.replies.paste).tap()
   await view.getByTestId('reply-idea').first().waitFor()
   await look('reply ideas')
-  await button(assist.close).tap()
+  await button(view, assist.close).tap()
 }
 
 /** The same for each panel in each of its states. */
