@@ -1,9 +1,9 @@
-import { Platform, View, type ViewProps } from 'react-native'
+import { View, type ViewProps } from 'react-native'
 
-import type { Direction } from '@/i18n/direction'
+import type { Lang } from '@/engine/language'
+import { flowing } from '@/keyboard/parts/flow'
 
-/** A view whose children lay out in the given direction. The browser takes it as an attribute, phones as a style. */
-export function Directed({ direction, style, ...props }: ViewProps & { direction: Direction }) {
-  const directionProps = Platform.OS === 'web' ? { dir: direction, style } : { style: [{ direction }, style] }
-  return <View {...props} {...directionProps} />
+/** A view whose children lay out in a language's direction. */
+export function Directed({ lang, style, ...props }: ViewProps & { lang: Lang }) {
+  return <View {...props} {...flowing(lang, style)} />
 }

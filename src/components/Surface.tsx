@@ -5,7 +5,6 @@ import { useColorScheme, View } from 'react-native'
 
 import { InterfaceLangContext } from '@/hooks/useInterfaceLang'
 import { PaletteContext } from '@/hooks/usePalette'
-import { DIRECTIONS } from '@/i18n/direction'
 import { PALETTES } from '@/theme/palette'
 
 import { Directed } from './Directed'
@@ -23,7 +22,7 @@ export function Surface({ children }: { children: ReactNode }) {
     <PaletteContext value={palette}>
       <InterfaceLangContext value={lang}>
         <View className='flex-1' style={colours}>
-          <Directed direction={DIRECTIONS[lang]} className='flex-1'>
+          <Directed lang={lang} className='flex-1'>
             {children}
           </Directed>
         </View>

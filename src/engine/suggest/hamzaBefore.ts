@@ -20,11 +20,12 @@ export function hamzaBefore(key: string, next: string, lexicon: Lexicon): string
   let bestCost = pairCost(word) - CLEAR_LEAD
   for (let at = 0; at < key.length; at++) {
     for (const alef of ALEFS.includes(key[at]) ? ALEFS : '') {
-      const twinKey = key.slice(0, at) + alef + key.slice(at + 1)
-      const twin = lexicon.find(twinKey)
-      if (!ngrams.hasSeen(ngrams.afterOne(twin), nextWord) || pairCost(twin) >= bestCost) continue
-      best = twinKey
-      bestCost = pairCost(twin)
+      const spelling = key.slice(0, at) + alef + key.slice(at + 1)
+      const twin = lexicon.find(spelling)
+      const cost = ngrams.hasSeen(ngrams.afterOne(twin), nextWord) ? pairCost(twin) : Infinity
+      if (cost >= bestCost) continue
+      best = spelling
+      bestCost = cost
     }
   }
   return best

@@ -47,7 +47,7 @@ export function CreditsScreen({ navigation }: SettingsPageProps) {
   return (
     <Screen title={t('title')} onBack={navigation.goBack}>
       <Credit topic='quran' sources={QURAN_SOURCES}>
-        <Directed direction='ltr' className='rounded bg-page p-3'>
+        <Directed lang='en' className='rounded bg-page p-3'>
           <Text size='caption' tone='secondaryText' lang='en' className='web:!text-left'>
             {TANZIL_NOTICE}
           </Text>
